@@ -1,0 +1,26 @@
+import type { CoordinateFormat } from '../utils/formatCoordinates';
+import type { UnitSystem } from '../utils/formatDistance';
+
+export const BASE_LAYERS = ['topo', 'satellite', 'hybrid', 'road'] as const;
+export type BaseLayer = (typeof BASE_LAYERS)[number];
+
+export interface Settings {
+  units: UnitSystem;
+  coordFormat: CoordinateFormat;
+  backgroundTracking: boolean;
+  keepAwake: boolean;
+  baseLayer: BaseLayer;
+  theme: 'system' | 'light' | 'dark';
+  /** The red theme. It is apart from `theme`, so that turning it off restores that choice. */
+  nightMode: boolean;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  units: 'imperial',
+  coordFormat: 'decimal',
+  backgroundTracking: true,
+  keepAwake: false,
+  baseLayer: 'hybrid',
+  theme: 'system',
+  nightMode: false,
+};

@@ -1,0 +1,15 @@
+export interface TileSources {
+  /** Raster URL templates with `{z}`, `{y}` and `{x}`. */
+  topo: string;
+  satellite: string;
+  hybrid: string;
+  /** TileJSON address of vector tiles in the OpenMapTiles schema. */
+  road: string;
+}
+
+export interface AppConfig {
+  /** Without a trailing slash. */
+  apiUrl: string;
+  version: string;
+  tileSources: TileSources;
+}

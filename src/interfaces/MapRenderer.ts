@@ -1,0 +1,56 @@
+import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { FeatureCollection } from 'geojson';
+import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
+import type { CameraTarget, MapCamera, MapViewport } from '../domain/mapCamera';
+import type { Coordinate } from '../utils/geodesy';
+
+export interface EdgePadding {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+export interface MapHandle {
+  moveCamera(target: CameraTarget, options: { padding: EdgePadding; durationMs: number }): void;
+}
+
+export interface MapViewProps {
+  ref?: Ref<MapHandle>;
+  mapStyle: StyleSpecification;
+  initialCamera: MapCamera;
+  /** Not called when an overlay's `onFeaturePress` takes the press. */
+  onPress?(coordinate: Coordinate): void;
+  onLongPress?(coordinate: Coordinate): void;
+  onUserPan?(): void;
+  /** Called when the camera comes to rest. */
+  onViewportChange?(viewport: MapViewport): void;
+  children?: ReactNode;
+}
+
+type WithoutSource<Layer> = Layer extends { source: string } ? Omit<Layer, 'source'> : never;
+export type OverlayLayer = WithoutSource<LayerSpecification>;
+
+/** Overlays draw in mount order: mount each once, with an empty collection when it has nothing to show. */
+export interface MapOverlayProps {
+  id: string;
+  /** Serialized at each change of identity: memoize it. */
+  data: FeatureCollection;
+  layers: OverlayLayer[];
+  cluster?: { radiusPx: number; maxZoom: number };
+  onFeaturePress?(properties: Record<string, unknown>, coordinate: Coordinate): void;
+}
+
+export interface MapMarkerProps {
+  id: string;
+  coordinate: Coordinate;
+  onPress?(): void;
+  onDragEnd?(coordinate: Coordinate): void;
+  children: ReactElement;
+}
+
+export interface MapRenderer {
+  MapView: ComponentType<MapViewProps>;
+  MapOverlay: ComponentType<MapOverlayProps>;
+  MapMarker: ComponentType<MapMarkerProps>;
+}
