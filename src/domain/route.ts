@@ -1,0 +1,31 @@
+import type { Coordinate } from '../utils/geodesy';
+
+export interface Waypoint extends Coordinate {
+  /** The saved point that this waypoint was made from. */
+  pointId: string | null;
+  name: string | null;
+}
+
+export interface RouteWaypoint extends Waypoint {
+  /** The index of this waypoint's vertex in `Route.geometry`. It never decreases along the route. */
+  geometryIndex: number;
+  /** Whether the leg that ends here is straight although snapping was requested. */
+  isFallbackLeg: boolean;
+}
+
+export interface Route {
+  id: string;
+  name: string;
+  /** At least two: the first and the last vertex of `geometry`. */
+  waypoints: RouteWaypoint[];
+  snapped: boolean;
+  geometry: Coordinate[];
+  distanceM: number;
+  createdAt: number;
+}
+
+/** What a list shows of a route. Its size does not depend on the geometry's. */
+export interface RouteSummary extends Pick<Route, 'id' | 'name' | 'distanceM' | 'createdAt'> {
+  waypointCount: number;
+  previewPath: Coordinate[];
+}
