@@ -1,0 +1,87 @@
+import type { SqlJsStatic } from 'sql.js';
+import type { AppConfig } from '../src/interfaces/AppConfig';
+import type { Clock } from '../src/interfaces/Clock';
+import type { MapRenderer } from '../src/interfaces/MapRenderer';
+import type { Services } from '../src/interfaces/Services';
+import { createFakeAppState, type FakeAppState } from './appState.fake';
+import { createFakeBilling, type FakeBilling } from './billing.fake';
+import { createFakeCrashReporter, type FakeCrashReporter } from './crashReporter.fake';
+import { createFakeDatabase, type FakeDatabase } from './database.fake';
+import { createFakeDevice, type FakeDevice } from './device.fake';
+import { createFakeForegroundService, type FakeForegroundService } from './foregroundService.fake';
+import { createFakeLinks, type FakeLinks } from './links.fake';
+import { createFakeLocation, type FakeLocation } from './location.fake';
+import { createFakeNetwork, type FakeNetwork, type Transport } from './network.fake';
+import { createFakeNotifications, type FakeNotifications } from './notifications.fake';
+import { createFakePermissions, type FakePermissions } from './permissions.fake';
+import type { PhoneState } from './phoneState';
+import { createProcessClock } from './processClock';
+import { createFakeTokenStorage } from './tokenStorage.fake';
+
+export interface FakeServicesOptions {
+  /** The result of sql.js's `initSqlJs()`. */
+  sqlJs: SqlJsStatic;
+  state: PhoneState;
+  clock: Clock;
+  config: AppConfig;
+  mapRenderer: MapRenderer;
+  /** Without one, every request and socket fails, as with an unreachable server. */
+  transport?: Transport;
+  launchUrl?: string;
+}
+
+export interface FakeServices extends Services {
+  appState: FakeAppState;
+  billing: FakeBilling;
+  crashReporter: FakeCrashReporter;
+  database: FakeDatabase;
+  device: FakeDevice;
+  foregroundService: FakeForegroundService;
+  links: FakeLinks;
+  location: FakeLocation;
+  network: FakeNetwork;
+  notifications: FakeNotifications;
+  permissions: FakePermissions;
+  /** Copies the database into the phone state. */
+  saveDatabase(): void;
+  /** Ends timers and sockets without notice. To restart, create services over the same state. */
+  killApp(): void;
+}
+
+/** The services of one run of the app's process. */
+export function createFakeServices(options: FakeServicesOptions): FakeServices {
+  const { sqlJs, state, config, mapRenderer, transport, launchUrl } = options;
+  const clock = createProcessClock(options.clock);
+  const appState = createFakeAppState();
+  const database = createFakeDatabase(sqlJs, state.databaseBytes);
+  const network = createFakeNetwork(state, transport);
+
+  function saveDatabase(): void {
+    state.databaseBytes = database.exportBytes();
+  }
+
+  return {
+    appState,
+    billing: createFakeBilling(clock, state.billing, () => state.isOnline),
+    clock,
+    config,
+    crashReporter: createFakeCrashReporter(),
+    database,
+    device: createFakeDevice(state.device),
+    foregroundService: createFakeForegroundService(appState),
+    generateId: () => crypto.randomUUID(),
+    links: createFakeLinks(launchUrl),
+    location: createFakeLocation(clock, () => state.permissions.location === 'granted'),
+    mapRenderer,
+    network,
+    notifications: createFakeNotifications(clock, state.notificationsById),
+    permissions: createFakePermissions(state.permissions),
+    tokenStorage: createFakeTokenStorage(state),
+    saveDatabase,
+    killApp() {
+      clock.terminate();
+      network.terminate();
+      saveDatabase();
+    },
+  };
+}
