@@ -21,3 +21,5 @@ export const DEFAULT_CAMERA: MapCamera = {
 
 /** The zoom at which single stands and trails can be told apart. */
 export const FIELD_ZOOM = 13.5;
+
+export const MAX_MAP_ZOOM = 18;

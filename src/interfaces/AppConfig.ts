@@ -5,6 +5,8 @@ export interface TileSources {
   hybrid: string;
   /** TileJSON address of vector tiles in the OpenMapTiles schema. */
   road: string;
+  /** Replaces the providers' credits when the tiles come from elsewhere. */
+  credit?: string;
 }
 
 export interface AppConfig {

@@ -19,6 +19,8 @@ export interface MapViewProps {
   ref?: Ref<MapHandle>;
   mapStyle: StyleSpecification;
   initialCamera: MapCamera;
+  /** Whether a twist rotates the map; true by default. */
+  isRotationEnabled?: boolean;
   /** Not called when an overlay's `onFeaturePress` takes the press. */
   onPress?(coordinate: Coordinate): void;
   onLongPress?(coordinate: Coordinate): void;
@@ -41,6 +43,7 @@ export interface MapOverlayProps {
   onFeaturePress?(properties: Record<string, unknown>, coordinate: Coordinate): void;
 }
 
+/** A view centered on a coordinate. Android draws it once, as a bitmap: change `key` when its content changes. */
 export interface MapMarkerProps {
   id: string;
   coordinate: Coordinate;
