@@ -7,7 +7,7 @@ module.exports = {
   setupFilesAfterEnv: ['./tests/support/setup.ts'],
   // These packages ship untranspiled source or ES modules.
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@shopify|@maplibre|@exodus|expo|geodesy|magvar|saxen|suncalc|standard-navigation))',
+    'node_modules/(?!(@?react-native|@react-navigation|@shopify|@maplibre|@exodus|expo|geodesy|magvar|saxen|suncalc|standard-navigation|uuid))',
   ],
   testTimeout: 120_000,
 };
