@@ -21,7 +21,9 @@ export interface Route {
   snapped: boolean;
   geometry: Coordinate[];
   distanceM: number;
+  notes: string | null;
   createdAt: number;
+  updatedAt: number;
 }
 
 /** What a list shows of a route. Its size does not depend on the geometry's. */

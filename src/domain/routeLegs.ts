@@ -1,0 +1,31 @@
+import { type Coordinate, getPathLengthM } from '../utils/geodesy';
+import type { Route, RouteWaypoint, Waypoint } from './route';
+
+export interface RouteLeg {
+  /** From one waypoint to the next, both included. */
+  geometry: Coordinate[];
+  /** Whether the leg is straight although snapping was requested. */
+  isFallback: boolean;
+}
+
+export type RouteShape = Pick<Route, 'waypoints' | 'geometry' | 'distanceM'>;
+
+/** `legs[i]` joins `waypoints[i]` to `waypoints[i + 1]`. */
+export function joinLegs(waypoints: readonly Waypoint[], legs: readonly RouteLeg[]): RouteShape {
+  let geometryIndex = 0;
+  const routeWaypoints = waypoints.map(({ lat, lon, pointId, name }, index): RouteWaypoint => {
+    const leg = legs[index - 1];
+    geometryIndex += leg ? leg.geometry.length - 1 : 0;
+    return { lat, lon, pointId, name, geometryIndex, isFallbackLeg: leg?.isFallback ?? false };
+  });
+  const vertices = [...waypoints.slice(0, 1), ...legs.flatMap(leg => leg.geometry.slice(1))];
+  const geometry = vertices.map(({ lat, lon }) => ({ lat, lon }));
+  return { waypoints: routeWaypoints, geometry, distanceM: getPathLengthM(geometry) };
+}
+
+export function splitLegs({ waypoints, geometry }: RouteShape): RouteLeg[] {
+  return waypoints.slice(1).map((end, index) => ({
+    geometry: geometry.slice(waypoints[index]?.geometryIndex, end.geometryIndex + 1),
+    isFallback: end.isFallbackLeg,
+  }));
+}
