@@ -13,7 +13,9 @@ from app.errors import (
     ServiceUnavailableError,
     describe_errors,
 )
+from app.places.router import router as places_router
 from app.resources import open_resources
+from app.routing.router import router as routing_router
 
 MAX_BODY_BYTES = 16 * 1024
 
@@ -43,4 +45,6 @@ def create_app(settings: Settings) -> FastAPI:
         expose_headers=["Retry-After"],
     )
     app.include_router(health.router)
+    app.include_router(places_router)
+    app.include_router(routing_router)
     return app
