@@ -1,0 +1,31 @@
+import { getVersion } from 'react-native-device-info';
+import type { AppConfig } from '../interfaces/AppConfig';
+
+// babel-preset-expo replaces each `process.env.EXPO_PUBLIC_*` when it bundles.
+declare const process: { env: Record<string, string | undefined> };
+
+const USGS_SERVICES_URL = 'https://basemap.nationalmap.gov/arcgis/rest/services';
+
+/** Debug builds only: metro.config.js fails a release build that has no API address. */
+const DEBUG_API_URL = 'http://localhost:8000';
+
+function getUsgsTemplate(serviceName: string): string {
+  return `${USGS_SERVICES_URL}/${serviceName}/MapServer/tile/{z}/{y}/{x}`;
+}
+
+export function readAppConfig(): AppConfig {
+  return {
+    apiUrl: (process.env.EXPO_PUBLIC_API_URL || DEBUG_API_URL).replace(/\/+$/, ''),
+    version: getVersion(),
+    tileSources: {
+      topo: getUsgsTemplate('USGSTopo'),
+      satellite: getUsgsTemplate('USGSImageryOnly'),
+      hybrid: getUsgsTemplate('USGSImageryTopo'),
+      road: process.env.EXPO_PUBLIC_ROAD_TILES_URL || 'https://tiles.openfreemap.org/planet',
+    },
+  };
+}
+
+export function readSentryDsn(): string | undefined {
+  return process.env.EXPO_PUBLIC_SENTRY_DSN;
+}

@@ -1,0 +1,60 @@
+import { Platform } from 'react-native';
+import { isLocationEnabled } from 'react-native-device-info';
+import Geolocation, {
+  PositionError,
+  type GeoError,
+  type GeoPosition,
+} from 'react-native-geolocation-service';
+import type { Fix } from '../domain/fix';
+import type { LocationError, LocationService } from '../interfaces/LocationService';
+
+/** For an unknown value iOS reports a negative number and Android reports 0. */
+function readMeasurement(value: number | null): number | null {
+  return value === null || value < 0 || (value === 0 && Platform.OS === 'android') ? null : value;
+}
+
+function convertPosition({ coords, timestamp }: GeoPosition): Fix {
+  const hasElevation = coords.altitude !== 0 && (coords.altitudeAccuracy ?? 0) >= 0;
+  return {
+    lat: coords.latitude,
+    lon: coords.longitude,
+    timeMs: Math.round(timestamp),
+    accuracyM: readMeasurement(coords.accuracy),
+    elevationM: hasElevation ? coords.altitude : null,
+    speedMps: readMeasurement(coords.speed),
+    courseDeg: readMeasurement(coords.heading),
+  };
+}
+
+/** The library has one code for disabled location services and for a lost signal. */
+async function classifyError({ code }: GeoError): Promise<LocationError> {
+  if (code === PositionError.PERMISSION_DENIED) {
+    return 'permissionDenied';
+  }
+  return (await isLocationEnabled()) ? 'unavailable' : 'servicesOff';
+}
+
+export const location: LocationService = {
+  watchPosition({ intervalMs, onFix, onError }) {
+    const watchId = Geolocation.watchPosition(
+      position => {
+        // On iOS a negative accuracy marks the coordinates themselves as invalid.
+        if (position.coords.accuracy >= 0) {
+          onFix(convertPosition(position));
+        }
+      },
+      error => void classifyError(error).then(onError),
+      {
+        accuracy: { android: 'high', ios: 'best' },
+        // Fixes must keep arriving at rest: they drive the heartbeat while timers stall.
+        distanceFilter: 0,
+        interval: intervalMs,
+        // The library starts the Play Services provider asynchronously, so a watcher that is
+        // cleared just after its start would keep the GPS on for good.
+        forceLocationManager: true,
+        showsBackgroundLocationIndicator: true,
+      },
+    );
+    return () => Geolocation.clearWatch(watchId);
+  },
+};
