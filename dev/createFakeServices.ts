@@ -8,6 +8,7 @@ import { createFakeBilling, type FakeBilling } from './billing.fake';
 import { createFakeCrashReporter, type FakeCrashReporter } from './crashReporter.fake';
 import { createFakeDatabase, type FakeDatabase } from './database.fake';
 import { createFakeDevice, type FakeDevice } from './device.fake';
+import { createFakeFileSystem, type FakeFileSystem } from './fileSystem.fake';
 import { createFakeForegroundService, type FakeForegroundService } from './foregroundService.fake';
 import { createFakeLinks, type FakeLinks } from './links.fake';
 import { createFakeLocation, type FakeLocation } from './location.fake';
@@ -36,6 +37,7 @@ export interface FakeServices extends Services {
   crashReporter: FakeCrashReporter;
   database: FakeDatabase;
   device: FakeDevice;
+  fileSystem: FakeFileSystem;
   foregroundService: FakeForegroundService;
   links: FakeLinks;
   location: FakeLocation;
@@ -54,6 +56,7 @@ export function createFakeServices(options: FakeServicesOptions): FakeServices {
   const clock = createProcessClock(options.clock);
   const appState = createFakeAppState();
   const database = createFakeDatabase(sqlJs, state.databaseBytes);
+  const fileSystem = createFakeFileSystem(state.filesByPath);
   const network = createFakeNetwork(state, transport);
 
   function saveDatabase(): void {
@@ -68,6 +71,7 @@ export function createFakeServices(options: FakeServicesOptions): FakeServices {
     crashReporter: createFakeCrashReporter(),
     database,
     device: createFakeDevice(state.device),
+    fileSystem,
     foregroundService: createFakeForegroundService(appState),
     generateId: () => crypto.randomUUID(),
     links: createFakeLinks(launchUrl),
@@ -80,6 +84,7 @@ export function createFakeServices(options: FakeServicesOptions): FakeServices {
     saveDatabase,
     killApp() {
       clock.terminate();
+      fileSystem.terminate();
       network.terminate();
       saveDatabase();
     },

@@ -1,62 +1,60 @@
 import type { FileSystem } from '../src/interfaces/FileSystem';
 
 export interface FakeFileSystem extends FileSystem {
-  files: Map<string, Uint8Array>;
-  /** While true, a write leaves a truncated file and rejects. */
-  isFull: boolean;
+  /** While the disk is full, a write leaves a truncated file and rejects. */
+  setDiskFull(isFull: boolean): void;
+  /** No later write or deletion happens or settles, as when the app's process ends. */
+  terminate(): void;
 }
 
-/** `onChange` receives each write, and `undefined` for each deletion. */
-export function createFakeFileSystem(
-  files = new Map<string, Uint8Array>(),
-  onChange?: (path: string, bytes: Uint8Array | undefined) => void,
-): FakeFileSystem {
-  function setFile(path: string, bytes: Uint8Array): void {
-    files.set(path, bytes);
-    onChange?.(path, bytes);
+export const FAKE_ROOT_URL = 'file:///documents';
+
+export function createFakeFileSystem(filesByPath: Map<string, Uint8Array>): FakeFileSystem {
+  let isDiskFull = false;
+  let isTerminated = false;
+
+  async function runMutation(mutate: () => void): Promise<void> {
+    return isTerminated ? new Promise(() => {}) : mutate();
   }
 
-  function deleteFile(path: string): void {
-    files.delete(path);
-    onChange?.(path, undefined);
-  }
-
-  const fileSystem: FakeFileSystem = {
-    files,
-    isFull: false,
-    rootUrl: 'file:///documents',
-
-    async createDirectory() {},
-
+  return {
+    rootUrl: FAKE_ROOT_URL,
+    createDirectory: () => runMutation(() => {}),
     async listFiles(path) {
       const prefix = `${path}/`;
-      return [...files]
+      return [...filesByPath]
         .filter(([key]) => key.startsWith(prefix) && !key.includes('/', prefix.length))
         .map(([key, bytes]) => ({ name: key.slice(prefix.length), sizeBytes: bytes.length }));
     },
-
-    async writeFile(path, bytes) {
-      if (fileSystem.isFull) {
-        setFile(path, bytes.slice(0, bytes.length / 2));
-        throw new Error(`ENOSPC: no space left on device, write '${path}'`);
-      }
-      setFile(path, bytes);
+    writeFile: (path, bytes) =>
+      runMutation(() => {
+        filesByPath.set(path, isDiskFull ? bytes.slice(0, bytes.length / 2) : bytes);
+        if (isDiskFull) {
+          throw new Error(`ENOSPC: no space left on device, write '${path}'`);
+        }
+      }),
+    moveFile: (sourcePath, targetPath) =>
+      runMutation(() => {
+        const bytes = filesByPath.get(sourcePath);
+        if (!bytes || filesByPath.has(targetPath)) {
+          throw new Error(`Cannot move '${sourcePath}' to '${targetPath}'`);
+        }
+        filesByPath.set(targetPath, bytes);
+        filesByPath.delete(sourcePath);
+      }),
+    deletePath: path =>
+      runMutation(() => {
+        if (!filesByPath.delete(path)) {
+          [...filesByPath.keys()]
+            .filter(key => key.startsWith(`${path}/`))
+            .forEach(key => filesByPath.delete(key));
+        }
+      }),
+    setDiskFull(isFull) {
+      isDiskFull = isFull;
     },
-
-    async moveFile(sourcePath, targetPath) {
-      const bytes = files.get(sourcePath);
-      if (!bytes || files.has(targetPath)) {
-        throw new Error(`Cannot move '${sourcePath}' to '${targetPath}'`);
-      }
-      setFile(targetPath, bytes);
-      deleteFile(sourcePath);
-    },
-
-    async deletePath(path) {
-      [...files.keys()]
-        .filter(key => key === path || key.startsWith(`${path}/`))
-        .forEach(deleteFile);
+    terminate() {
+      isTerminated = true;
     },
   };
-  return fileSystem;
 }

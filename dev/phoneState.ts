@@ -12,6 +12,7 @@ export interface PhoneState {
   /** As of the last `saveDatabase` or `killApp`; null before the first launch. */
   databaseBytes: Uint8Array | null;
   device: DeviceState;
+  filesByPath: Map<string, Uint8Array>;
   isOnline: boolean;
   notificationsById: Map<string, PostedNotification>;
   permissions: PermissionStatuses;
@@ -24,6 +25,7 @@ export function createPhoneState(): PhoneState {
     billing: { behavior: 'succeed', subscription: null },
     databaseBytes: null,
     device: { freeStorageBytes: 32e9, battery: { level: 0.85, isCharging: false } },
+    filesByPath: new Map(),
     isOnline: true,
     notificationsById: new Map(),
     permissions: {

@@ -1,12 +1,15 @@
 import { addProtocol, type RequestParameters } from 'maplibre-gl';
-import type { FakeFileSystem } from '../fileSystem.fake';
+import { FAKE_ROOT_URL } from '../fileSystem.fake';
 
-const BUNDLED_DIRECTORY = '../../src/assets/bundled/';
-const ASSET_URLS = import.meta.glob<string>('../../src/assets/bundled/**/*.{pbf,png,json}', {
-  query: '?url&inline',
-  import: 'default',
-  eager: true,
-});
+const ASSET_DIRECTORY = '../../src/assets/';
+/** Lazy, as a map reads few of the glyph ranges. */
+const ASSET_LOADERS = import.meta.glob<string>(
+  '../../src/assets/{glyphs,sprites}/**/*.{pbf,png,json}',
+  {
+    query: '?url',
+    import: 'default',
+  },
+);
 
 /** maplibre-gl never hands `file://` to a custom protocol, so those URLs get another scheme. */
 export function transformRequest(url: string): RequestParameters {
@@ -14,19 +17,19 @@ export function transformRequest(url: string): RequestParameters {
 }
 
 /** Serves what the phone reads from its package (`asset://`) and its storage (`file://`). */
-export function addLocalProtocols(fileSystem: FakeFileSystem): void {
+export function addLocalProtocols(readFile: (path: string) => Uint8Array | undefined): void {
   addProtocol('asset', async ({ url, type }) => {
-    const assetUrl = ASSET_URLS[url.replace('asset://', BUNDLED_DIRECTORY)];
-    if (!assetUrl) {
+    const loadAssetUrl = ASSET_LOADERS[url.replace('asset://', ASSET_DIRECTORY)];
+    if (!loadAssetUrl) {
       throw new Error(`No bundled asset at ${url}`);
     }
-    const response = await fetch(assetUrl);
+    const response = await fetch(await loadAssetUrl());
     return { data: await (type === 'json' ? response.json() : response.arrayBuffer()) };
   });
 
-  const rootUrl = transformRequest(fileSystem.rootUrl).url;
+  const rootUrl = transformRequest(FAKE_ROOT_URL).url;
   addProtocol('device', async ({ url }) => {
-    const bytes = fileSystem.files.get(url.slice(rootUrl.length + 1));
+    const bytes = readFile(url.slice(rootUrl.length + 1));
     if (!bytes) {
       throw Object.assign(new Error(`No file at ${url}`), { status: 404 });
     }
