@@ -1,0 +1,75 @@
+import { useMemo, type ReactElement } from 'react';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useTheme } from '../../hooks/useTheme';
+import type { OverlayLayer } from '../../interfaces/MapRenderer';
+import type { MapColors } from '../../styles/colors';
+import { createFeatureCollection, createPointFeature } from '../../utils/geoJson';
+import { MapOverlay } from './MapOverlay';
+import { createLabelLayer } from './overlayLayers';
+
+const MIN_LABEL_ZOOM = 11;
+/** Below this zoom, a pin that would overlap another is drawn as its dot alone. */
+const ALL_PINS_ZOOM = 13;
+
+function createPinLayers(colors: MapColors): OverlayLayer[] {
+  return [
+    {
+      id: 'points-dot',
+      type: 'circle',
+      maxzoom: ALL_PINS_ZOOM,
+      paint: {
+        'circle-radius': 2.5,
+        'circle-color': colors.point,
+        'circle-stroke-color': colors.band,
+        'circle-stroke-width': 1,
+      },
+    },
+    {
+      id: 'points-pin',
+      type: 'symbol',
+      layout: {
+        'icon-image': ['get', 'icon'],
+        'icon-anchor': 'bottom',
+        'icon-padding': 0,
+        'icon-allow-overlap': ['step', ['zoom'], false, ALL_PINS_ZOOM, true],
+      },
+    },
+  ];
+}
+
+/** Pins and labels have a source each: on the phone, a glyph failure drops every symbol of its source. */
+export function PointsOverlay({ onPointPress }: { onPointPress?(id: string): void }): ReactElement {
+  const points = useAppStore('points', state => state.points);
+  const colors = useTheme().mapColors;
+  const pinLayers = useMemo(() => createPinLayers(colors), [colors]);
+  const labelLayers = useMemo(
+    () => [{ ...createLabelLayer({ id: 'point-labels', colors }), minzoom: MIN_LABEL_ZOOM }],
+    [colors],
+  );
+  const data = useMemo(
+    () =>
+      createFeatureCollection(
+        points.map(point =>
+          createPointFeature(point, {
+            id: point.id,
+            label: point.name,
+            icon: `pin-${point.category}`,
+          }),
+        ),
+      ),
+    [points],
+  );
+  const onFeaturePress =
+    onPointPress && (({ id }: Record<string, unknown>) => onPointPress(String(id)));
+  return (
+    <>
+      <MapOverlay
+        id="point-labels"
+        data={data}
+        layers={labelLayers}
+        onFeaturePress={onFeaturePress}
+      />
+      <MapOverlay id="points" data={data} layers={pinLayers} onFeaturePress={onFeaturePress} />
+    </>
+  );
+}
