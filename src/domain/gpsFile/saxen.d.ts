@@ -1,0 +1,14 @@
+/** saxen ships no types. These cover the calls that we make. */
+declare module 'saxen' {
+  export class Parser {
+    on(
+      event: 'openTag',
+      listener: (name: string, getAttributes: () => Record<string, string>) => void,
+    ): this;
+    on(event: 'closeTag', listener: () => void): this;
+    on(event: 'text' | 'cdata', listener: (text: string) => void): this;
+    on(event: 'error', listener: (error: Error) => void): this;
+    write(xml: string): this;
+    end(): void;
+  }
+}
