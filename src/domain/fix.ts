@@ -11,3 +11,6 @@ export interface Fix extends Coordinate {
 
 /** From this age on, a fix no longer counts as the current position. */
 export const FIX_STALE_AFTER_MS = 30_000;
+
+/** A fix that is less accurate is shown on the map but not recorded. */
+export const MAX_RECORDED_ACCURACY_M = 50;

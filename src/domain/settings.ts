@@ -13,6 +13,7 @@ export interface Settings {
   theme: 'system' | 'light' | 'dark';
   /** The red theme. It is apart from `theme`, so that turning it off restores that choice. */
   nightMode: boolean;
+  hasSeenIntroduction: boolean;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -23,4 +24,5 @@ export const DEFAULT_SETTINGS: Settings = {
   baseLayer: 'hybrid',
   theme: 'system',
   nightMode: false,
+  hasSeenIntroduction: false,
 };

@@ -80,3 +80,10 @@ export function getBoundingBox(coordinates: readonly Coordinate[]): BoundingBox 
   }
   return box;
 }
+
+export function isInBoundingBox(
+  { lat, lon }: Coordinate,
+  [minLon, minLat, maxLon, maxLat]: BoundingBox,
+): boolean {
+  return lat >= minLat && lat <= maxLat && lon >= minLon && lon <= maxLon;
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import type { ColorToken } from '../../styles/colors';
+import { FLOATING_SHADOW, RADII, SPACING } from '../../styles/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Stack';
+import { Touchable } from './Touchable';
+
+type BannerTone = 'neutral' | 'info' | 'safety' | 'error';
+
+const TONE_COLORS: Record<BannerTone, { fill: ColorToken; accent: ColorToken }> = {
+  neutral: { fill: 'surface', accent: 'primaryStrong' },
+  info: { fill: 'primaryContainer', accent: 'primaryStrong' },
+  safety: { fill: 'safetyContainer', accent: 'safetyStrong' },
+  error: { fill: 'errorContainer', accent: 'error' },
+};
+
+interface Props {
+  icon: IconName;
+  title?: string;
+  message: string;
+  tone?: BannerTone;
+  action?: { label: string; onPress(): void };
+  /** Adds the shadow that it needs over the map. */
+  isFloating?: boolean;
+}
+
+export function Banner({
+  icon,
+  title,
+  message,
+  tone = 'info',
+  action,
+  isFloating,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const { fill, accent } = TONE_COLORS[tone];
+  return (
+    <Row
+      gap="md"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[fill] }, isFloating && styles.floating]}
+    >
+      <Icon name={icon} color={accent} />
+      <Column isFlexible style={styles.text}>
+        {title && <AppText variant="labelStrong">{title}</AppText>}
+        <AppText variant="label" color={title ? 'onSurfaceVariant' : 'onSurface'}>
+          {message}
+        </AppText>
+      </Column>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <AppText variant="labelStrong" color={accent} isCentered>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACING.lg, borderRadius: RADII.card },
+  floating: { boxShadow: FLOATING_SHADOW },
+  text: { paddingVertical: SPACING.md },
+  action: { minHeight: 48, minWidth: 48, maxWidth: 96, justifyContent: 'center' },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../hooks/useFormatters';
+import { formatCompassPoint } from '../../utils/formatBearing';
+import { getBearingDeg, getDistanceM, type Coordinate } from '../../utils/geodesy';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+
+/** The distance and direction at the end of a list row. */
+export function DirectionLabel({ from, to }: { from: Coordinate; to: Coordinate }): ReactElement {
+  const { formatDistance } = useFormatters();
+  const bearingDeg = getBearingDeg(from, to);
+  return (
+    <View style={styles.label}>
+      <AppText variant="bodyStrong">{formatDistance(getDistanceM(from, to))}</AppText>
+      <Row gap="xs">
+        <Icon
+          name="arrow-up"
+          size={14}
+          color="onSurfaceVariant"
+          rotationDeg={Math.round(bearingDeg)}
+        />
+        <AppText variant="label" color="onSurfaceVariant">
+          {formatCompassPoint(bearingDeg)}
+        </AppText>
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ label: { alignItems: 'flex-end' } });

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../styles/theme';
+import { AppText } from './AppText';
+
+interface Props {
+  value: string;
+  unit?: string;
+  caption: string;
+  isSmall?: boolean;
+  isDimmed?: boolean;
+}
+
+/** A live number with its unit and a caption below. */
+export function Figure({ value, unit, caption, isSmall, isDimmed }: Props): ReactElement {
+  return (
+    <View accessible style={styles.figure}>
+      <AppText
+        variant={isSmall ? 'figureSmall' : 'figure'}
+        color={isDimmed ? 'onSurfaceVariant' : 'onSurface'}
+        maxFontSizeMultiplier={1.3}
+      >
+        {value}
+        {unit && (
+          <AppText
+            variant="labelStrong"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={1.3}
+            style={styles.unit}
+          >{` ${unit}`}</AppText>
+        )}
+      </AppText>
+      <AppText variant="label" color="onSurfaceVariant">
+        {caption}
+      </AppText>
+    </View>
+  );
+}
+
+export function FigureRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs },
+  figure: { flexGrow: 1 },
+  // A nested line height would replace the figure's own on a phone.
+  unit: { lineHeight: undefined },
+});

@@ -1,0 +1,51 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import { nameSchema } from '../../domain/name';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { FormTextField } from './FormTextField';
+
+const formSchema = object({ name: nameSchema });
+
+interface Props {
+  title: string;
+  initialName: string;
+  /** Returns whether the name was saved. After a failure the dialog stays open with what was typed. */
+  onSave(name: string): boolean;
+  onClose(): void;
+}
+
+export function NameDialog({ title, initialName, onSave, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit, setError } = useForm({
+    resolver: yupResolver(formSchema),
+    defaultValues: { name: initialName },
+  });
+  const submitForm = handleSubmit(({ name }) =>
+    onSave(name) ? onClose() : setError('name', { message: 'common.saveFailed' }),
+  );
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      buttons={
+        <>
+          <Button isFlexible variant="outlined" label={t('common.cancel')} onPress={onClose} />
+          <Button isFlexible label={t('common.save')} onPress={submitForm} />
+        </>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('common.name')}
+        autoFocus
+        selectTextOnFocus
+        onSubmitEditing={() => submitForm()}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../styles/theme';
+import { AppText } from './AppText';
+import { Column, Row } from './Stack';
+
+interface Props {
+  title: string;
+  subtitle?: ReactNode;
+  action?: ReactNode;
+  /** Scrolls and pads the children. Leave it off when they hold a list of their own. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+export function TabScreen({
+  title,
+  subtitle,
+  action,
+  isScrollable,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const edgePadding = useIsWideLayout()
+    ? { paddingBottom: insets.bottom }
+    : { paddingLeft: insets.left, paddingRight: insets.right };
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }, edgePadding]}>
+      <Row style={styles.header}>
+        <Column isFlexible>
+          <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.15}>
+            {title}
+          </AppText>
+          {subtitle}
+        </Column>
+        {action}
+      </Row>
+      {isScrollable ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    minHeight: TOUCH_TARGET_SIZE,
+    marginHorizontal: SPACING.lg,
+    marginVertical: SPACING.md,
+  },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+    gap: SPACING.lg,
+  },
+}));

@@ -1,0 +1,91 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { RADII, SPACING, TYPOGRAPHY } from '../../styles/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Column, Row } from './Stack';
+
+export interface TextFieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { colors, name: themeName } = useTheme();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Column gap="xs">
+      <AppText variant="labelStrong" color="onSurfaceVariant" aria-hidden>
+        {label}
+      </AppText>
+      <TextInput
+        aria-label={label}
+        keyboardAppearance={themeName === 'light' ? 'light' : 'dark'}
+        placeholderTextColor={colors.onSurfaceVariant}
+        selectionColor={colors.primaryStrong}
+        {...inputProps}
+        onFocus={() => setIsFocused(true)}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          !!error && styles.invalid,
+          style,
+        ]}
+      />
+      {error ? (
+        <Row gap="xs" role="alert" accessible>
+          <Icon name="alert-circle" size={16} color="error" />
+          <AppText variant="label" color="error" style={styles.message}>
+            {error}
+          </AppText>
+        </Row>
+      ) : (
+        hint && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {hint}
+          </AppText>
+        )
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  input: {
+    minHeight: 52,
+    paddingHorizontal: SPACING.md + 2,
+    borderRadius: RADII.input,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+    color: colors.onSurface,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: {
+    minHeight: 96,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.md,
+    textAlignVertical: 'top',
+  },
+  focused: { borderWidth: 2, paddingHorizontal: SPACING.md + 1, borderColor: colors.primaryStrong },
+  invalid: { borderColor: colors.error },
+  message: { flexShrink: 1 },
+}));

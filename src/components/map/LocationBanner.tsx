@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useLocationStatus } from '../../hooks/useLocationStatus';
+import { useServices } from '../../hooks/useServices';
+import { Banner } from '../common/Banner';
+
+export function LocationBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const { permissions } = useServices();
+  const requestPermission = useAppStore('permissions', state => state.requestPermission);
+  const status = useLocationStatus();
+  if (status === 'ready') {
+    return null;
+  }
+
+  const settingsAction = {
+    label: t('location.openSettings'),
+    onPress: () => void permissions.openSystemSettings(),
+  };
+  const actions = {
+    undetermined: { label: t('location.allow'), onPress: () => void requestPermission('location') },
+    denied: settingsAction,
+    approximate: settingsAction,
+    servicesOff: settingsAction,
+    searching: undefined,
+  };
+  return (
+    <Banner
+      isFloating
+      tone="neutral"
+      icon={
+        status === 'searching' || status === 'approximate'
+          ? 'crosshairs-question'
+          : 'crosshairs-off'
+      }
+      title={t(status === 'approximate' ? 'location.approximateTitle' : 'location.mapReaderMode')}
+      message={t(`location.reasons.${status}`)}
+      action={actions[status]}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { EdgeInsets } from 'react-native-safe-area-context';
+import { useStores } from '../../hooks/useAppStore';
+import { useCameraTarget } from '../../hooks/useCameraTarget';
+import type { EdgePadding, MapHandle } from '../../interfaces/MapRenderer';
+import { BaseMap } from './BaseMap';
+import { MainMapCard } from './MainMapCard';
+import { MainMapControls } from './MainMapControls';
+import { MainMapHeader } from './MainMapHeader';
+import { MainMapOverlays } from './MainMapOverlays';
+import { MapChrome } from './MapChrome';
+
+/** Each part subscribes to its own state, so a fix does not render this component. */
+export function MainMap({ insets }: { insets: EdgeInsets }): ReactElement {
+  const navigation = useNavigation();
+  const { map } = useStores();
+  const mapRef = useRef<MapHandle>(null);
+  const [{ camera, setCamera, setSelection, stopFollowing }] = useState(map.getState);
+  const [padding, setPadding] = useState<EdgePadding>(insets);
+  useCameraTarget(mapRef, padding);
+
+  return (
+    <View style={styles.container}>
+      <BaseMap
+        ref={mapRef}
+        initialCamera={camera}
+        onPress={() => setSelection(null)}
+        onLongPress={coordinate => navigation.navigate('PointForm', { coordinate })}
+        onUserPan={stopFollowing}
+        onViewportChange={setCamera}
+      >
+        <MainMapOverlays />
+      </BaseMap>
+      <MapChrome
+        insets={insets}
+        header={<MainMapHeader />}
+        controls={<MainMapControls />}
+        card={<MainMapCard />}
+        onPaddingChange={setPadding}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

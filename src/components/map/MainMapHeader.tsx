@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row } from '../common/Stack';
+import { AccuracyChip } from './AccuracyChip';
+import { LocationBanner } from './LocationBanner';
+import { NightModeControl } from './NightModeControl';
+
+export function MainMapHeader(): ReactElement {
+  return (
+    <>
+      <Row pointerEvents="box-none" style={styles.topRow}>
+        <NightModeControl />
+      </Row>
+      <LocationBanner />
+      <Row pointerEvents="box-none" style={styles.chips}>
+        <AccuracyChip />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  topRow: { justifyContent: 'flex-end' },
+  chips: { flexWrap: 'wrap', columnGap: 6, rowGap: 0 },
+});

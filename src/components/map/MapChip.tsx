@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../hooks/useTheme';
+import type { ColorToken } from '../../styles/colors';
+import { FLOATING_SHADOW, RADII, SPACING, TOUCH_TARGET_SIZE } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { Icon, type IconName } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+
+interface Props {
+  icon: IconName;
+  iconColor?: ColorToken;
+  text: string;
+  /** For a screen reader, when `text` is too terse. */
+  label?: string;
+  onPress?(): void;
+}
+
+/** A status in the row at the top of the map. */
+export function MapChip({
+  icon,
+  iconColor = 'primaryStrong',
+  text,
+  label,
+  onPress,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const chip = (
+    <View style={styles.chip}>
+      <Icon name={icon} size={18} color={iconColor} />
+      <AppText
+        variant="labelStrong"
+        maxFontSizeMultiplier={1.3}
+        numberOfLines={1}
+        style={styles.text}
+      >
+        {text}
+      </AppText>
+    </View>
+  );
+  return onPress ? (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.target}>
+      {chip}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={label} pointerEvents="none" style={styles.target}>
+      {chip}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // The touch target is taller than the chip; the negative margin keeps wrapped rows close.
+  target: {
+    minHeight: TOUCH_TARGET_SIZE,
+    maxWidth: '100%',
+    marginVertical: -SPACING.xs,
+    justifyContent: 'center',
+  },
+  chip: {
+    minHeight: 34,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: 10,
+    paddingRight: SPACING.md,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
+  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../../hooks/useTheme';
+import type { EdgePadding } from '../../interfaces/MapRenderer';
+import { FLOATING_SHADOW, RADII, SPACING } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+import { Row } from '../common/Stack';
+import { MapChrome } from './MapChrome';
+
+interface Props {
+  title: string;
+  /** Shown below the title bar. */
+  banner?: ReactNode;
+  controls?: ReactNode;
+  card: ReactNode;
+  onPaddingChange?(padding: EdgePadding): void;
+  /** The screen's BaseMap. */
+  children: ReactNode;
+}
+
+/** The frame of a screen above the tabs that has a map of its own. */
+export function MapScreenFrame({ title, banner, children, ...chromeProps }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  return (
+    <View style={styles.screen}>
+      {children}
+      <MapChrome
+        {...chromeProps}
+        insets={useSafeAreaInsets()}
+        header={
+          <>
+            <Row gap="xs" style={styles.titleBar}>
+              <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
+              <AppText role="heading" variant="subheading" numberOfLines={1} style={styles.title}>
+                {title}
+              </AppText>
+            </Row>
+            {banner}
+          </>
+        }
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  titleBar: {
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.lg,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../styles/theme';
+import { Sheet } from '../common/Sheet';
+import { AddPointTool } from '../points/AddPointTool';
+import type { ToolProps } from './ToolTile';
+
+export function ToolsSheet({ onClose }: ToolProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('map.tools')} onClose={onClose}>
+      <View style={styles.grid}>
+        <AddPointTool onClose={onClose} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACING.sm },
+});

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getBearingDeg, getDistanceM } from '../../utils/geodesy';
+import { AppText } from '../common/AppText';
+import { IconBadge } from '../common/IconBadge';
+import { IconButton } from '../common/IconButton';
+import { Row } from '../common/Stack';
+import { MapCard, MapCardHeader } from '../map/MapCard';
+import { CATEGORY_ICONS } from './categoryIcons';
+import { DeletePointDialog } from './DeletePointDialog';
+
+export function PointCard({ pointId }: { pointId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatBearing, formatCoordinates, formatDistance, formatHeight } = useFormatters();
+  const points = useAppStore('points', state => state.points);
+  const point = useMemo(() => points.find(({ id }) => id === pointId), [pointId, points]);
+  const fix = useAppStore('location', state => state.fix);
+  const setSelection = useAppStore('map', state => state.setSelection);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  useEffect(() => {
+    if (!point) {
+      setSelection(null);
+    }
+  }, [point, setSelection]);
+  if (!point) {
+    return null;
+  }
+
+  const direction = fix
+    ? [formatDistance(getDistanceM(fix, point)), formatBearing(getBearingDeg(fix, point))]
+    : [];
+  const elevation = point.elevationM === null ? [] : [formatHeight(point.elevationM)];
+  return (
+    <MapCard>
+      <MapCardHeader
+        leading={<IconBadge icon={CATEGORY_ICONS[point.category]} />}
+        title={point.name}
+        subtitle={[t(`points.categories.${point.category}`), ...direction].join(' · ')}
+        onClose={() => setSelection(null)}
+      />
+      <AppText variant="label" color="onSurfaceVariant" selectable>
+        {[formatCoordinates(point), ...elevation].join(' · ')}
+      </AppText>
+      {point.notes && (
+        <AppText variant="label" numberOfLines={3}>
+          {point.notes}
+        </AppText>
+      )}
+      <Row>
+        <IconButton
+          isOutlined
+          icon="pencil-outline"
+          label={t('common.edit')}
+          onPress={() => navigation.navigate('PointForm', { pointId })}
+        />
+        <IconButton
+          isOutlined
+          icon="trash-can-outline"
+          label={t('common.delete')}
+          onPress={() => setIsConfirmingDeletion(true)}
+        />
+      </Row>
+      {isConfirmingDeletion && (
+        <DeletePointDialog point={point} onClose={() => setIsConfirmingDeletion(false)} />
+      )}
+    </MapCard>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { PointFilter } from '../../domain/pointList';
+import { SPACING } from '../../styles/theme';
+import { Chip } from '../common/Chip';
+import { SearchField } from '../common/SearchField';
+import { CategoryChips } from './CategoryChips';
+
+interface Props {
+  filter: PointFilter;
+  totalCount: number;
+  onChange(filter: PointFilter): void;
+}
+
+export function PointFilterBar({ filter, totalCount, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <View style={styles.search}>
+        <SearchField
+          label={t('points.search')}
+          value={filter.query}
+          onChangeText={query => onChange({ ...filter, query })}
+        />
+      </View>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={t('points.categoryFilter')}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        <Chip
+          label={t('points.all', { count: totalCount })}
+          isSelected={filter.category === null}
+          onPress={() => onChange({ ...filter, category: null })}
+        />
+        <CategoryChips
+          value={filter.category}
+          onChange={category => onChange({ ...filter, category })}
+        />
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.lg },
+  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+});

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppStore } from '../../hooks/useAppStore';
+import { SwitchRow } from '../common/SwitchRow';
+
+export function KeepAwakeRow(): ReactElement {
+  const { t } = useTranslation();
+  const keepAwake = useAppStore('settings', state => state.settings.keepAwake);
+  const updateSettings = useAppStore('settings', state => state.updateSettings);
+  return (
+    <SwitchRow
+      icon="cellphone-screenshot"
+      title={t('settings.keepAwake.title')}
+      subtitle={t(keepAwake ? 'settings.keepAwake.on' : 'settings.keepAwake.off')}
+      value={keepAwake}
+      onChange={value => updateSettings({ keepAwake: value })}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+/** What the map's one bottom card shows. */
+export type MapSelection = { kind: 'point'; id: string };

@@ -1,0 +1,38 @@
+import { getDistanceM, type Coordinate } from '../utils/geodesy';
+import { normalizeSearchText } from '../utils/normalizeSearchText';
+import type { Point, PointCategory } from './point';
+
+export interface PointFilter {
+  query: string;
+  category: PointCategory | null;
+}
+
+// Records are immutable, so each is normalized once and not at each keystroke.
+const searchTexts = new WeakMap<Point, string>();
+
+function getSearchText(point: Point): string {
+  const text = searchTexts.get(point) ?? normalizeSearchText(`${point.name} ${point.notes ?? ''}`);
+  searchTexts.set(point, text);
+  return text;
+}
+
+/** Keeps the points whose name or notes contain each word of `query`. */
+export function filterPoints(points: readonly Point[], { query, category }: PointFilter): Point[] {
+  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  return points.filter(
+    point =>
+      (category === null || point.category === category) &&
+      words.every(word => getSearchText(point).includes(word)),
+  );
+}
+
+/** Nearest first, or newest first when `origin` is null. */
+export function sortByDistance<Item extends Coordinate & { createdAt: number }>(
+  items: readonly Item[],
+  origin: Coordinate | null,
+): Item[] {
+  return items
+    .map(item => ({ item, sortKey: origin ? getDistanceM(origin, item) : -item.createdAt }))
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(({ item }) => item);
+}

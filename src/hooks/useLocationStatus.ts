@@ -1,0 +1,25 @@
+import { useAppStore } from './useAppStore';
+
+export type LocationStatus =
+  'undetermined' | 'denied' | 'servicesOff' | 'approximate' | 'searching' | 'ready';
+
+export function useLocationStatus(): LocationStatus {
+  const statuses = useAppStore('permissions', state => state.statuses);
+  const areServicesOff = useAppStore('location', state => state.error === 'servicesOff');
+  const hasCurrentFix = useAppStore('location', state => state.fix !== null && !state.isFixStale);
+  if (statuses && statuses.location !== 'granted') {
+    return statuses.location;
+  }
+  if (areServicesOff) {
+    return 'servicesOff';
+  }
+  if (statuses && !statuses.isLocationPrecise) {
+    return 'approximate';
+  }
+  return hasCurrentFix ? 'ready' : 'searching';
+}
+
+/** False disables Navigate, Record and sharing. */
+export function useHasLocationPermission(): boolean {
+  return useAppStore('permissions', state => state.statuses?.location === 'granted');
+}

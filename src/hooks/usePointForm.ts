@@ -1,0 +1,78 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import type { Point, PointDraft } from '../domain/point';
+import {
+  parseDecimalCoordinates,
+  pointFormSchema,
+  type PointFormValues,
+} from '../domain/pointForm';
+import { formatCoordinates } from '../utils/formatCoordinates';
+import { useStores } from './useAppStore';
+import { useServices } from './useServices';
+
+type PointFormParameters = ReactNavigation.RootParamList['PointForm'];
+
+interface PointForm {
+  control: Control<PointFormValues>;
+  hasChanges: boolean;
+  /** Validates and saves. `onSaved` is not called when either fails. */
+  submitForm(onSaved: (point: Point) => void): void;
+}
+
+function createInitialDraft(parameters: PointFormParameters, points: Point[]): PointDraft {
+  if ('coordinate' in parameters) {
+    const { coordinate, name = '', elevationM = null } = parameters;
+    return {
+      lat: coordinate.lat,
+      lon: coordinate.lon,
+      name,
+      elevationM,
+      category: 'other',
+      notes: null,
+      preferredWindDirections: [],
+    };
+  }
+  const point = points.find(({ id }) => id === parameters.pointId);
+  if (!point) {
+    throw new Error(`No point has id ${parameters.pointId}`);
+  }
+  return point;
+}
+
+export function usePointForm(parameters: PointFormParameters): PointForm {
+  const { device, generateId } = useServices();
+  const { points } = useStores();
+  // A fixed id makes a double tap on Save harmless.
+  const [pointId] = useState(() => ('pointId' in parameters ? parameters.pointId : generateId()));
+  const [initialDraft] = useState(() => createInitialDraft(parameters, points.getState().points));
+  const initialCoordinates = formatCoordinates(initialDraft, 'decimal');
+  const { control, formState, handleSubmit } = useForm<PointFormValues>({
+    resolver: yupResolver(pointFormSchema),
+    defaultValues: {
+      name: initialDraft.name,
+      category: initialDraft.category,
+      coordinates: initialCoordinates,
+      notes: initialDraft.notes ?? '',
+    },
+  });
+
+  function submitForm(onSaved: (point: Point) => void): void {
+    void handleSubmit(({ coordinates, notes, ...values }) => {
+      // Untouched text is rounded, so it does not replace the exact position.
+      const movedPosition =
+        coordinates === initialCoordinates
+          ? null
+          : { ...parseDecimalCoordinates(coordinates), elevationM: null };
+      const point = points
+        .getState()
+        .savePoint({ ...initialDraft, ...values, ...movedPosition, notes: notes || null }, pointId);
+      if (point) {
+        device.vibrate();
+        onSaved(point);
+      }
+    })();
+  }
+
+  return { control, hasChanges: formState.isDirty, submitForm };
+}

@@ -1,0 +1,43 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  delete: 'Delete',
+  deleteNamed: 'Delete {{name}}',
+  deleteTitle: 'Delete “{{name}}”?',
+  done: 'Done',
+  edit: 'Edit',
+  name: 'Name',
+  navigate: 'Navigate',
+  rename: 'Rename',
+  retry: 'Try again',
+  save: 'Save',
+  saveFailed: 'Couldn’t save. Free up some storage on this device and try again.',
+  subscriberOnly: 'Needs a subscription',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your points, tracks and charts are still on this device.',
+  },
+  tabs: {
+    Map: 'Map',
+    Points: 'Points',
+    RoutesAndTracks: 'Routes & Tracks',
+    Buddies: 'Buddies',
+    Settings: 'Settings',
+  },
+} as const;
+
+export const validation = {
+  nameRequired: 'Enter a name.',
+  nameTooLong: 'Keep the name to 60 characters or fewer.',
+  coordinatesInvalid: 'Enter latitude and longitude, like 35.28473, -111.63211.',
+  latitudeOutOfRange: 'Latitude must be between -90 and 90.',
+  longitudeOutOfRange: 'Longitude must be between -180 and 180.',
+} as const;

@@ -1,0 +1,23 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { NoticeBar } from '../components/common/NoticeBar';
+import { useKeepAwake } from '../hooks/useKeepAwake';
+import { useTheme } from '../hooks/useTheme';
+import { RootStack } from './RootStack';
+
+/** The screens, and what is shown above all of them. */
+export function AppNavigator(): ReactElement {
+  const { colors, name } = useTheme();
+  useKeepAwake();
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: name !== 'light',
+    colors: { ...DefaultTheme.colors, background: colors.background, card: colors.surface },
+  };
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <RootStack />
+      <NoticeBar />
+    </NavigationContainer>
+  );
+}

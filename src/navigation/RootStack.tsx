@@ -1,0 +1,33 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useAppStore } from '../hooks/useAppStore';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { IntroductionScreen } from '../screens/IntroductionScreen';
+import { PaywallScreen } from '../screens/PaywallScreen';
+import { PointFormScreen } from '../screens/PointFormScreen';
+import type { RootStackParameters } from './parameters';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParameters>();
+
+export function RootStack(): ReactElement {
+  const hasSeenIntroduction = useAppStore('settings', state => state.settings.hasSeenIntroduction);
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+    >
+      {hasSeenIntroduction ? (
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      ) : (
+        <Stack.Screen name="Introduction" component={IntroductionScreen} />
+      )}
+
+      {/* Modals are cards that slide up: a native iOS modal would cover the app-wide SOS banner. */}
+      <Stack.Group screenOptions={{ animation: isMotionReduced ? 'none' : 'slide_from_bottom' }}>
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="PointForm" component={PointFormScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

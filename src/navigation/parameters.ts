@@ -1,0 +1,27 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { Coordinate } from '../utils/geodesy';
+
+export type TabParameters = {
+  Map: undefined;
+  Points: undefined;
+  RoutesAndTracks: undefined;
+  Buddies: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParameters = {
+  Introduction: undefined;
+  Tabs: NavigatorScreenParams<TabParameters> | undefined;
+  Paywall: undefined;
+  PointForm:
+    { pointId: string } | { coordinate: Coordinate; name?: string; elevationM?: number | null };
+};
+
+declare global {
+  // React Navigation types `useNavigation` from this namespace, which lower layers can read without an import.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParameters {}
+  }
+}

@@ -1,0 +1,4 @@
+import { SETTINGS_AND_POINTS } from './001_settingsAndPoints';
+
+/** Append only: migration N takes `user_version` from N - 1 to N. */
+export const MIGRATIONS = [SETTINGS_AND_POINTS];

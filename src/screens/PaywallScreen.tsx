@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BenefitList } from '../components/billing/BenefitList';
+import { PlanPicker } from '../components/billing/PlanPicker';
+import { AppText } from '../components/common/AppText';
+import { Banner } from '../components/common/Banner';
+import { Button } from '../components/common/Button';
+import { LoadingState } from '../components/common/LoadingState';
+import { RidgeIllustration } from '../components/common/RidgeIllustration';
+import { StackScreen } from '../components/common/StackScreen';
+import type { PlanId } from '../domain/entitlement';
+import { useAppStore } from '../hooks/useAppStore';
+import { usePaywallExit } from '../hooks/usePaywallExit';
+import { usePlans } from '../hooks/usePlans';
+import type { BillingOutcome } from '../stores/entitlementStore';
+
+export function PaywallScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { plans, reloadPlans } = usePlans();
+  const purchasePlan = useAppStore('entitlement', state => state.purchasePlan);
+  const restorePurchase = useAppStore('entitlement', state => state.restorePurchase);
+  const [preferredPlanId, setPreferredPlanId] = useState<PlanId>('yearly');
+  const [status, setStatus] = useState<BillingOutcome | 'purchasing' | 'restoring' | null>(null);
+  usePaywallExit();
+
+  const plan = Array.isArray(plans)
+    ? (plans.find(({ id }) => id === preferredPlanId) ?? plans[0])
+    : undefined;
+
+  async function purchase(planId: PlanId): Promise<void> {
+    setStatus('purchasing');
+    setStatus(await purchasePlan(planId));
+  }
+
+  async function restore(): Promise<void> {
+    setStatus('restoring');
+    setStatus(await restorePurchase());
+  }
+
+  return (
+    <StackScreen
+      isModal
+      title={t('paywall.title')}
+      footer={
+        <>
+          {(status === 'failed' || status === 'pending' || status === 'nothingToRestore') && (
+            <Banner
+              icon="information-outline"
+              tone={status === 'failed' ? 'error' : 'info'}
+              message={t(`paywall.outcomes.${status}`)}
+            />
+          )}
+          <Button
+            label={t('paywall.subscribe')}
+            isDisabled={!plan || status === 'restoring'}
+            isLoading={status === 'purchasing'}
+            onPress={() => plan && purchase(plan.id)}
+          />
+          <Button
+            variant="text"
+            label={t('paywall.restore')}
+            isDisabled={status === 'purchasing'}
+            isLoading={status === 'restoring'}
+            onPress={restore}
+          />
+        </>
+      }
+    >
+      <RidgeIllustration icon="binoculars" />
+      <AppText role="heading" variant="subheading" isCentered>
+        {t('paywall.heading')}
+      </AppText>
+      <BenefitList />
+      {plans === 'loading' && <LoadingState label={t('paywall.loadingPlans')} />}
+      {plans === 'unavailable' && (
+        <Banner
+          icon="cloud-off-outline"
+          tone="error"
+          message={t('paywall.plansUnavailable')}
+          action={{ label: t('common.retry'), onPress: reloadPlans }}
+        />
+      )}
+      {Array.isArray(plans) && (
+        <PlanPicker plans={plans} selectedId={plan?.id} onChange={setPreferredPlanId} />
+      )}
+      <AppText variant="caption" color="onSurfaceVariant">
+        {t('paywall.terms')}
+      </AppText>
+    </StackScreen>
+  );
+}

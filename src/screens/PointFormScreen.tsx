@@ -1,0 +1,49 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/common/Button';
+import { Row } from '../components/common/Stack';
+import { StackScreen } from '../components/common/StackScreen';
+import { useDiscardGuard } from '../components/common/useDiscardGuard';
+import { PointFields } from '../components/points/PointFields';
+import type { Point } from '../domain/point';
+import { useStores } from '../hooks/useAppStore';
+import { useOpenMap } from '../hooks/useOpenMap';
+import { usePointForm } from '../hooks/usePointForm';
+
+export function PointFormScreen({
+  route,
+}: StaticScreenProps<ReactNavigation.RootParamList['PointForm']>): ReactElement {
+  const { t } = useTranslation();
+  const { map } = useStores();
+  const openMap = useOpenMap();
+  const { control, hasChanges, submitForm } = usePointForm(route.params);
+  const { allowLeaving, discardDialog } = useDiscardGuard(hasChanges);
+
+  function showSavedPoint(point: Point): void {
+    allowLeaving();
+    map.getState().setSelection({ kind: 'point', id: point.id });
+    map.getState().revealCoordinate(point);
+    openMap();
+  }
+
+  return (
+    <StackScreen
+      isModal
+      title={t('pointId' in route.params ? 'points.form.editTitle' : 'points.form.addTitle')}
+      footer={
+        <Row>
+          <Button
+            isFlexible
+            icon="check"
+            label={t('common.save')}
+            onPress={() => submitForm(showSavedPoint)}
+          />
+        </Row>
+      }
+    >
+      <PointFields control={control} />
+      {discardDialog}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SubscriptionRow } from '../components/billing/SubscriptionRow';
+import { Section } from '../components/common/Section';
+import { TabScreen } from '../components/common/TabScreen';
+import { DisplaySection } from '../components/settings/DisplaySection';
+import { KeepAwakeRow } from '../components/settings/KeepAwakeRow';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TabScreen isScrollable title={t('settings.title')}>
+      <Section title={t('settings.sections.account')}>
+        <SubscriptionRow />
+      </Section>
+      <Section title={t('settings.sections.field')}>
+        <KeepAwakeRow />
+      </Section>
+      <DisplaySection />
+    </TabScreen>
+  );
+}

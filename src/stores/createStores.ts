@@ -1,0 +1,52 @@
+import type { Services } from '../interfaces/Services';
+import { migrateDatabase } from '../offline/migrateDatabase';
+import { createDeviceStore, type DeviceStore } from './deviceStore';
+import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
+import { createLocationStore, type LocationStore } from './locationStore';
+import { createMapStore, type MapStore } from './mapStore';
+import { createNoticeStore, type NoticeStore } from './noticeStore';
+import { createPermissionStore, type PermissionStore } from './permissionStore';
+import { createPointStore, type PointStore } from './pointStore';
+import { createSettingsStore, type SettingsStore } from './settingsStore';
+
+export interface Stores {
+  device: DeviceStore;
+  entitlement: EntitlementStore;
+  location: LocationStore;
+  map: MapStore;
+  notices: NoticeStore;
+  permissions: PermissionStore;
+  points: PointStore;
+  settings: SettingsStore;
+}
+
+function createStores(services: Services): Stores {
+  migrateDatabase(services.database);
+  const notices = createNoticeStore(services);
+  const device = createDeviceStore(services);
+  const settings = createSettingsStore(services, { notices });
+  const permissions = createPermissionStore(services, { device });
+  const location = createLocationStore(services, { device, permissions, settings });
+  const entitlement = createEntitlementStore(services, { device, notices });
+  const map = createMapStore(services, { location, notices });
+  const points = createPointStore(services, { notices });
+  return {
+    device,
+    entitlement,
+    location,
+    map,
+    notices,
+    permissions,
+    points,
+    settings,
+  };
+}
+
+const storesByServices = new WeakMap<Services, Stores>();
+
+/** Android remounts the app with each new activity while a recording goes on, so stores outlive the React tree. */
+export function getStores(services: Services): Stores {
+  const stores = storesByServices.get(services) ?? createStores(services);
+  storesByServices.set(services, stores);
+  return stores;
+}

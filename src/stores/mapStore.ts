@@ -1,0 +1,121 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import {
+  DEFAULT_CAMERA,
+  FIELD_ZOOM,
+  type CameraTarget,
+  type MapCamera,
+  type MapViewport,
+} from '../domain/mapCamera';
+import type { MapSelection } from '../domain/mapSelection';
+import type { Services } from '../interfaces/Services';
+import { createStoredValue } from '../offline/storedValueRepository';
+import { getDistanceM, isInBoundingBox, type BoundingBox, type Coordinate } from '../utils/geodesy';
+import { watchFixes, type LocationStore } from './locationStore';
+import type { NoticeStore } from './noticeStore';
+
+/** While the camera follows the user, it is stored once in this distance and not at each fix. */
+const CAMERA_SAVE_DISTANCE_M = 50;
+/** Centering on something zooms in only from further out than this. */
+const MIN_USEFUL_ZOOM = 11;
+
+export interface MapState {
+  /** Where the camera last came to rest. */
+  camera: MapCamera;
+  /** A move that the map has yet to make. */
+  cameraTarget: CameraTarget | null;
+  isFollowing: boolean;
+  selection: MapSelection | null;
+  setCamera(viewport: MapViewport): void;
+  clearCameraTarget(): void;
+  centerOn(coordinate: Coordinate): void;
+  /** Centers on `coordinate` only when it is out of view. */
+  revealCoordinate(coordinate: Coordinate): void;
+  moveCamera(target: CameraTarget): void;
+  startFollowing(): void;
+  stopFollowing(): void;
+  setSelection(selection: MapSelection | null): void;
+}
+
+export type MapStore = StoreApi<MapState>;
+
+export function createMapStore(
+  { database }: Services,
+  { location, notices }: { location: LocationStore; notices: NoticeStore },
+): MapStore {
+  const storedCamera = createStoredValue<MapCamera>(database, 'camera');
+  let savedCamera = storedCamera.read();
+  let visibleBounds: BoundingBox | null = null;
+
+  const store = createStore<MapState>((set, get) => ({
+    camera: savedCamera ?? DEFAULT_CAMERA,
+    cameraTarget: null,
+    isFollowing: savedCamera === null,
+    selection: null,
+    setCamera({ bounds, ...camera }) {
+      visibleBounds = bounds;
+      set({ camera });
+      if (shouldSaveCamera(camera)) {
+        savedCamera = camera;
+        notices.getState().attemptSave(() => storedCamera.write(camera));
+      }
+    },
+    clearCameraTarget() {
+      set({ cameraTarget: null });
+    },
+    centerOn(coordinate) {
+      get().moveCamera(createCenteredTarget(coordinate));
+    },
+    revealCoordinate(coordinate) {
+      if (!visibleBounds || !isInBoundingBox(coordinate, visibleBounds)) {
+        get().centerOn(coordinate);
+      }
+    },
+    moveCamera(cameraTarget) {
+      set({ cameraTarget, isFollowing: false });
+    },
+    startFollowing() {
+      const { fix } = location.getState();
+      set({ isFollowing: true, cameraTarget: fix && createCenteredTarget(fix) });
+    },
+    stopFollowing() {
+      set({ isFollowing: false });
+    },
+    setSelection(selection) {
+      set({ selection });
+    },
+  }));
+
+  function shouldSaveCamera(camera: MapCamera): boolean {
+    if (!store.getState().isFollowing) {
+      return true;
+    }
+    // The default view is not stored, so that a first launch without a fix still ends up following.
+    if (savedCamera === null) {
+      return location.getState().fix !== null;
+    }
+    return (
+      camera.zoom !== savedCamera.zoom ||
+      getDistanceM(camera.center, savedCamera.center) > CAMERA_SAVE_DISTANCE_M
+    );
+  }
+
+  function createCenteredTarget({ lat, lon }: Coordinate): CameraTarget {
+    const center = { lat, lon };
+    return store.getState().camera.zoom < MIN_USEFUL_ZOOM
+      ? { center, zoom: FIELD_ZOOM }
+      : { center };
+  }
+
+  let isFirstFix = true;
+  watchFixes(location, fix => {
+    if (store.getState().isFollowing) {
+      // Later fixes leave the zoom to the user.
+      const cameraTarget = isFirstFix
+        ? createCenteredTarget(fix)
+        : { ...store.getState().cameraTarget, center: { lat: fix.lat, lon: fix.lon } };
+      store.setState({ cameraTarget });
+    }
+    isFirstFix = false;
+  });
+  return store;
+}

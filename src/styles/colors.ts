@@ -1,0 +1,108 @@
+/** In this theme `primary` and `safety` are fills only: text and icons use the `Strong` tokens. */
+export const LIGHT_COLORS = {
+  background: '#F4F7F7',
+  surface: '#FFFFFF',
+  surfaceVariant: '#E9EFEF',
+  divider: '#D5DEDE',
+  outline: '#6F8284',
+  onSurface: '#10201F',
+  onSurfaceVariant: '#4C5F60',
+  primary: '#40E0D0',
+  onPrimary: '#04282A',
+  primaryStrong: '#006B6B',
+  primaryContainer: '#D7F7F3',
+  safety: '#FF6700',
+  onSafety: '#1F0C00',
+  safetyStrong: '#A63F00',
+  safetyContainer: '#FFE9D9',
+  error: '#B8122F',
+  onError: '#FFFFFF',
+  errorContainer: '#FDE6E9',
+  success: '#176B33',
+  scrim: 'rgba(6, 19, 20, 0.5)',
+};
+
+export type Colors = typeof LIGHT_COLORS;
+export type ColorToken = keyof Colors;
+
+export const DARK_COLORS: Colors = {
+  background: '#0E1415',
+  surface: '#182124',
+  surfaceVariant: '#222E31',
+  divider: '#2E3C40',
+  outline: '#7C9194',
+  onSurface: '#F2F7F7',
+  onSurfaceVariant: '#A9BBBD',
+  primary: '#40E0D0',
+  onPrimary: '#04282A',
+  primaryStrong: '#5CE6D8',
+  primaryContainer: '#103837',
+  safety: '#FF7A1F',
+  onSafety: '#1F0C00',
+  safetyStrong: '#FFA463',
+  safetyContainer: '#3A2110',
+  error: '#FF8E98',
+  onError: '#2E040A',
+  errorContainer: '#3D171D',
+  success: '#6FD98F',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+};
+
+export const NIGHT_COLORS: Colors = {
+  background: '#000000',
+  surface: '#120101',
+  surfaceVariant: '#1F0303',
+  divider: '#3D0907',
+  outline: '#C4231A',
+  onSurface: '#FF5A48',
+  onSurfaceVariant: '#F5382A',
+  primary: '#F5382A',
+  onPrimary: '#000000',
+  primaryStrong: '#FF5A48',
+  primaryContainer: '#2B0403',
+  safety: '#FF5A48',
+  onSafety: '#000000',
+  safetyStrong: '#FF5A48',
+  safetyContainer: '#2B0403',
+  error: '#FF5A48',
+  onError: '#000000',
+  errorContainer: '#2B0403',
+  success: '#FF5A48',
+  scrim: 'rgba(0, 0, 0, 0.8)',
+};
+
+export const DAY_MAP_COLORS = {
+  casing: '#061314',
+  band: '#FFFFFF',
+  route: '#40E0D0',
+  walkedRoute: '#B9C4C5',
+  track: '#FFD23F',
+  ruler: '#FFFFFF',
+  position: '#1E88E5',
+  point: '#006B6B',
+  area: '#40E0D0',
+  buddy: '#FF6700',
+  staleBuddy: '#5F6B6C',
+  sos: '#B8122F',
+  label: '#FFFFFF',
+  labelBackground: '#061314',
+};
+
+export type MapColors = typeof DAY_MAP_COLORS;
+
+export const NIGHT_MAP_COLORS: MapColors = {
+  casing: '#000000',
+  band: '#FF5A48',
+  route: '#FF5A48',
+  walkedRoute: '#8F1A12',
+  track: '#FF5A48',
+  ruler: '#FF5A48',
+  position: '#C4231A',
+  point: '#2B0403',
+  area: '#FF5A48',
+  buddy: '#FF5A48',
+  staleBuddy: '#3D0907',
+  sos: '#FF5A48',
+  label: '#FF5A48',
+  labelBackground: '#000000',
+};
