@@ -8,6 +8,7 @@ import { createFakeBilling, type FakeBilling } from './billing.fake';
 import { createFakeCrashReporter, type FakeCrashReporter } from './crashReporter.fake';
 import { createFakeDatabase, type FakeDatabase } from './database.fake';
 import { createFakeDevice, type FakeDevice } from './device.fake';
+import { createFakeDocuments, type FakeDocuments } from './documents.fake';
 import { createFakeFileSystem, type FakeFileSystem } from './fileSystem.fake';
 import { createFakeForegroundService, type FakeForegroundService } from './foregroundService.fake';
 import { createFakeLinks, type FakeLinks } from './links.fake';
@@ -37,6 +38,7 @@ export interface FakeServices extends Services {
   crashReporter: FakeCrashReporter;
   database: FakeDatabase;
   device: FakeDevice;
+  documents: FakeDocuments;
   fileSystem: FakeFileSystem;
   foregroundService: FakeForegroundService;
   links: FakeLinks;
@@ -71,6 +73,7 @@ export function createFakeServices(options: FakeServicesOptions): FakeServices {
     crashReporter: createFakeCrashReporter(),
     database,
     device: createFakeDevice(state.device),
+    documents: createFakeDocuments(),
     fileSystem,
     foregroundService: createFakeForegroundService(appState),
     generateId: () => crypto.randomUUID(),

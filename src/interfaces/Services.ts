@@ -5,6 +5,7 @@ import type { Clock } from './Clock';
 import type { CrashReporter } from './CrashReporter';
 import type { Database } from './Database';
 import type { DeviceService } from './DeviceService';
+import type { DocumentService } from './DocumentService';
 import type { FileSystem } from './FileSystem';
 import type { ForegroundService } from './ForegroundService';
 import type { LinkService } from './LinkService';
@@ -24,6 +25,7 @@ export interface Services {
   crashReporter: CrashReporter;
   database: Database;
   device: DeviceService;
+  documents: DocumentService;
   fileSystem: FileSystem;
   foregroundService: ForegroundService;
   /** Returns a random UUID. */

@@ -32,3 +32,32 @@ export const fileSystem: FileSystem = {
     }
   },
 };
+
+/** Android's `content:` URLs have no path to `stat`, so they are read through a copy. */
+export async function readExternalFileAsBase64(
+  url: string,
+  checkSize: (sizeBytes: number) => void,
+): Promise<string> {
+  const isContentUrl = url.startsWith('content:');
+  const path = isContentUrl
+    ? `${RNFS.CachesDirectoryPath}/import-${Date.now()}`
+    : decodeURIComponent(url.replace(/^file:\/\//, ''));
+  if (isContentUrl) {
+    await RNFS.copyFile(url, path);
+  }
+  try {
+    checkSize((await RNFS.stat(path)).size);
+    return await RNFS.readFile(path, 'base64');
+  } finally {
+    if (isContentUrl) {
+      await RNFS.unlink(path);
+    }
+  }
+}
+
+/** Returns the file's URL. On Android, react-native-share can serve only the cache directory. */
+export async function writeCacheFile(name: string, text: string): Promise<string> {
+  const path = `${RNFS.CachesDirectoryPath}/${name}`;
+  await RNFS.writeFile(path, text, 'utf8');
+  return `file://${encodeURI(path)}`;
+}
