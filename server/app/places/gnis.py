@@ -2,9 +2,11 @@
 
 import csv
 import io
+import re
 import zipfile
 import zlib
 from collections.abc import Iterable, Iterator
+from contextlib import suppress
 from pathlib import Path
 from typing import IO, NamedTuple
 
@@ -39,14 +41,20 @@ class PlaceRow(NamedTuple):
     population: int
 
 
+def parse_degrees(text: str, column_name: str, limit: int) -> float:
+    with suppress(ValueError):
+        if abs(degrees := float(text or 0)) <= limit:
+            return degrees
+    raise ValueError(f"{column_name} is {text!r}, expected decimal degrees in -{limit}..{limit}")
+
+
 def parse_row(values: list[str]) -> PlaceRow | None:
     """Return None for a feature that has no name or no coordinates (0.0 or empty)."""
     feature_id, name, feature_class, county, state, lat_text, lon_text = values
-    lat, lon = float(lat_text or 0), float(lon_text or 0)
-    if not (-90 <= lat <= 90 and -180 <= lon <= 180):
-        raise ValueError(f"prim_lat_dec {lat} or prim_long_dec {lon} is out of range")
-    if not 0 < int(feature_id) < 2**63:
-        raise ValueError(f"feature_id {feature_id} is out of range")
+    lat = parse_degrees(lat_text, "prim_lat_dec", 90)
+    lon = parse_degrees(lon_text, "prim_long_dec", 180)
+    if not re.fullmatch("[0-9]{1,18}", feature_id):
+        raise ValueError(f"feature_id is {feature_id!r}, expected a positive integer")
     if len(name) > MAX_NAME_LENGTH:
         raise ValueError(f"feature_name is longer than {MAX_NAME_LENGTH} characters")
     search_name = build_search_name(name)
