@@ -8,7 +8,7 @@ from app.dependencies import ResourcesDep
 
 
 async def get_lookup_connection(resources: ResourcesDep) -> AsyncIterator[AsyncConnection]:
-    engine = resources.engine.execution_options(isolation_level="REPEATABLE READ")
+    engine = resources.lookup_engine.execution_options(isolation_level="REPEATABLE READ")
     async with engine.connect() as connection:
         yield connection
 

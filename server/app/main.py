@@ -1,10 +1,12 @@
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import aclosing, asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from app import health
+from app.auth.account_router import router as account_router
+from app.auth.router import router as auth_router
 from app.config import Settings
 from app.error_handlers import add_error_handlers
 from app.errors import (
@@ -13,9 +15,15 @@ from app.errors import (
     ServiceUnavailableError,
     describe_errors,
 )
+from app.groups.router import router as groups_router
 from app.places.router import router as places_router
+from app.plans.router import router as plans_router
+from app.realtime.router import router as realtime_router
+from app.realtime.subscriber import Subscriber
 from app.resources import open_resources
+from app.roll_call.router import router as roll_call_router
 from app.routing.router import router as routing_router
+from app.sos.router import router as sos_router
 
 MAX_BODY_BYTES = 16 * 1024
 
@@ -23,8 +31,11 @@ MAX_BODY_BYTES = 16 * 1024
 def create_app(settings: Settings) -> FastAPI:
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[dict[str, object]]:
-        async with open_resources(settings) as resources:
-            yield {"resources": resources}
+        async with (
+            open_resources(settings) as resources,
+            aclosing(Subscriber(settings.redis_url)) as subscriber,
+        ):
+            yield {"resources": resources, "subscriber": subscriber}
 
     app = FastAPI(
         title="Ridgetine",
@@ -45,6 +56,13 @@ def create_app(settings: Settings) -> FastAPI:
         expose_headers=["Retry-After"],
     )
     app.include_router(health.router)
+    app.include_router(auth_router)
+    app.include_router(account_router)
+    app.include_router(groups_router)
+    app.include_router(sos_router)
+    app.include_router(plans_router)
+    app.include_router(roll_call_router)
+    app.include_router(realtime_router)
     app.include_router(places_router)
     app.include_router(routing_router)
     return app

@@ -6,12 +6,11 @@ from redis.asyncio import BlockingConnectionPool, Redis
 from redis.asyncio.retry import Retry
 from redis.backoff import NoBackoff
 from redis.exceptions import ConnectionError as RedisConnectionError
-from sqlalchemy import Engine
 from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.config import Settings
-from app.database import build_async_engine, build_sync_engine
+from app.database import build_async_engine
 
 REDIS_TIMEOUT_S = 2
 REDIS_POOL_SIZE = 32
@@ -23,7 +22,8 @@ class Resources:
 
     settings: Settings
     engine: AsyncEngine
-    sync_engine: Engine
+    # A separate pool, so that slow searches and routes cannot make an SOS wait.
+    lookup_engine: AsyncEngine
     redis: Redis
 
     def open_session(self) -> AsyncSession:
@@ -50,11 +50,11 @@ def build_redis(settings: Settings) -> Redis:
 @asynccontextmanager
 async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
     resources = Resources(
-        settings, build_async_engine(settings), build_sync_engine(settings), build_redis(settings)
+        settings, build_async_engine(settings), build_async_engine(settings), build_redis(settings)
     )
     try:
         yield resources
     finally:
         await resources.redis.aclose()
         await resources.engine.dispose()
-        resources.sync_engine.dispose()
+        await resources.lookup_engine.dispose()

@@ -1,8 +1,18 @@
 from typing import Annotated
 
-from pydantic import BaseModel, ConfigDict, Field
+from pydantic import BaseModel, BeforeValidator, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 
+
+def collapse_whitespace(value: object) -> object:
+    return " ".join(value.split()) if isinstance(value, str) else value
+
+
+Name = Annotated[
+    str,
+    Field(min_length=1, max_length=60, pattern=r"^[^\x00-\x1f\x7f]+$"),
+    BeforeValidator(collapse_whitespace),
+]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 
