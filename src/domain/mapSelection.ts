@@ -1,2 +1,3 @@
 /** What the map's one bottom card shows. */
-export type MapSelection = { kind: 'point'; id: string };
+export type MapSelection =
+  { kind: 'point'; id: string } | { kind: 'route'; id: string } | { kind: 'ruler' };

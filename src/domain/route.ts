@@ -27,7 +27,7 @@ export interface Route {
 }
 
 /** What a list shows of a route. Its size does not depend on the geometry's. */
-export interface RouteSummary extends Pick<Route, 'id' | 'name' | 'distanceM' | 'createdAt'> {
+export interface RouteSummary extends Omit<Route, 'waypoints' | 'geometry'> {
   waypointCount: number;
   previewPath: Coordinate[];
 }

@@ -5,6 +5,7 @@ import { useReducedMotion } from '../hooks/useReducedMotion';
 import { IntroductionScreen } from '../screens/IntroductionScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { PointFormScreen } from '../screens/PointFormScreen';
+import { RouteBuilderScreen } from '../screens/RouteBuilderScreen';
 import type { RootStackParameters } from './parameters';
 import { TabNavigator } from './TabNavigator';
 
@@ -22,6 +23,7 @@ export function RootStack(): ReactElement {
       ) : (
         <Stack.Screen name="Introduction" component={IntroductionScreen} />
       )}
+      <Stack.Screen name="RouteBuilder" component={RouteBuilderScreen} />
 
       {/* Modals are cards that slide up: a native iOS modal would cover the app-wide SOS banner. */}
       <Stack.Group screenOptions={{ animation: isMotionReduced ? 'none' : 'slide_from_bottom' }}>

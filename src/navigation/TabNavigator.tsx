@@ -6,6 +6,7 @@ import { MainMap } from '../components/map/MainMap';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { MapScreen } from '../screens/MapScreen';
 import { PointsScreen } from '../screens/PointsScreen';
+import { RoutesAndTracksScreen } from '../screens/RoutesAndTracksScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SIDE_PANEL_WIDTH } from '../styles/theme';
 import type { TabParameters } from './parameters';
@@ -44,6 +45,7 @@ export function TabNavigator(): ReactElement {
     >
       <Tabs.Screen name="Map" component={MapScreen} />
       <Tabs.Screen name="Points" component={PointsScreen} />
+      <Tabs.Screen name="RoutesAndTracks" component={RoutesAndTracksScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

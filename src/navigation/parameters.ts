@@ -13,6 +13,7 @@ export type RootStackParameters = {
   Introduction: undefined;
   Tabs: NavigatorScreenParams<TabParameters> | undefined;
   Paywall: undefined;
+  RouteBuilder: { routeId?: string };
   PointForm:
     { pointId: string } | { coordinate: Coordinate; name?: string; elevationM?: number | null };
 };

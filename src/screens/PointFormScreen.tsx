@@ -10,6 +10,7 @@ import type { Point } from '../domain/point';
 import { useStores } from '../hooks/useAppStore';
 import { useOpenMap } from '../hooks/useOpenMap';
 import { usePointForm } from '../hooks/usePointForm';
+import { useStartNavigation } from '../hooks/useStartNavigation';
 
 export function PointFormScreen({
   route,
@@ -17,6 +18,7 @@ export function PointFormScreen({
   const { t } = useTranslation();
   const { map } = useStores();
   const openMap = useOpenMap();
+  const { canNavigate, startNavigation } = useStartNavigation();
   const { control, hasChanges, submitForm } = usePointForm(route.params);
   const { allowLeaving, discardDialog } = useDiscardGuard(hasChanges);
 
@@ -27,12 +29,26 @@ export function PointFormScreen({
     openMap();
   }
 
+  // The form closes first, so that a dismissed paywall leaves the saved point on the map.
+  function navigateToSavedPoint(point: Point): void {
+    showSavedPoint(point);
+    startNavigation({ type: 'point', id: point.id });
+  }
+
   return (
     <StackScreen
       isModal
       title={t('pointId' in route.params ? 'points.form.editTitle' : 'points.form.addTitle')}
       footer={
         <Row>
+          <Button
+            isFlexible
+            variant="outlined"
+            icon="near-me"
+            label={t('common.navigate')}
+            isDisabled={!canNavigate}
+            onPress={() => submitForm(navigateToSavedPoint)}
+          />
           <Button
             isFlexible
             icon="check"

@@ -4,9 +4,12 @@ import { createDeviceStore, type DeviceStore } from './deviceStore';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createLocationStore, type LocationStore } from './locationStore';
 import { createMapStore, type MapStore } from './mapStore';
+import { createNavigationStore, type NavigationStore } from './navigationStore';
 import { createNoticeStore, type NoticeStore } from './noticeStore';
 import { createPermissionStore, type PermissionStore } from './permissionStore';
 import { createPointStore, type PointStore } from './pointStore';
+import { createRouteStore, type RouteStore } from './routeStore';
+import { createRulerStore, type RulerStore } from './rulerStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 
 export interface Stores {
@@ -14,9 +17,12 @@ export interface Stores {
   entitlement: EntitlementStore;
   location: LocationStore;
   map: MapStore;
+  navigation: NavigationStore;
   notices: NoticeStore;
   permissions: PermissionStore;
   points: PointStore;
+  routes: RouteStore;
+  ruler: RulerStore;
   settings: SettingsStore;
 }
 
@@ -30,14 +36,20 @@ function createStores(services: Services): Stores {
   const entitlement = createEntitlementStore(services, { device, notices });
   const map = createMapStore(services, { location, notices });
   const points = createPointStore(services, { notices });
+  const routes = createRouteStore(services, { notices });
+  const navigation = createNavigationStore(services, { location, notices, points, routes });
+  const ruler = createRulerStore({ map });
   return {
     device,
     entitlement,
     location,
     map,
+    navigation,
     notices,
     permissions,
     points,
+    routes,
+    ruler,
     settings,
   };
 }

@@ -1,3 +1,5 @@
+import type { Measurement } from './formatDistance';
+
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -11,6 +13,15 @@ export function formatDuration(durationMs: number): string {
   }
   const hours = `${Math.floor(minuteCount / 60)} h`;
   return minuteCount % 60 === 0 ? hours : `${hours} ${minuteCount % 60} min`;
+}
+
+/** `{ value: '14', unit: 'min' }`, `{ value: '1:42', unit: 'h' }` */
+export function measureDuration(durationMs: number): Measurement {
+  const minuteCount = Math.round(durationMs / MINUTE_MS);
+  const minutes = String(minuteCount % 60);
+  return minuteCount < 60
+    ? { value: minutes, unit: 'min' }
+    : { value: `${Math.floor(minuteCount / 60)}:${minutes.padStart(2, '0')}`, unit: 'h' };
 }
 
 /** "12 s", "8 min", "3 h", "2 d" */

@@ -5,6 +5,7 @@ import type { EdgeInsets } from 'react-native-safe-area-context';
 import { useStores } from '../../hooks/useAppStore';
 import { useCameraTarget } from '../../hooks/useCameraTarget';
 import type { EdgePadding, MapHandle } from '../../interfaces/MapRenderer';
+import type { Coordinate } from '../../utils/geodesy';
 import { BaseMap } from './BaseMap';
 import { MainMapCard } from './MainMapCard';
 import { MainMapControls } from './MainMapControls';
@@ -15,18 +16,26 @@ import { MapChrome } from './MapChrome';
 /** Each part subscribes to its own state, so a fix does not render this component. */
 export function MainMap({ insets }: { insets: EdgeInsets }): ReactElement {
   const navigation = useNavigation();
-  const { map } = useStores();
+  const { map, ruler } = useStores();
   const mapRef = useRef<MapHandle>(null);
   const [{ camera, setCamera, setSelection, stopFollowing }] = useState(map.getState);
   const [padding, setPadding] = useState<EdgePadding>(insets);
   useCameraTarget(mapRef, padding);
+
+  function handlePress(coordinate: Coordinate): void {
+    if (map.getState().selection?.kind === 'ruler') {
+      ruler.getState().appendVertex(coordinate);
+    } else {
+      setSelection(null);
+    }
+  }
 
   return (
     <View style={styles.container}>
       <BaseMap
         ref={mapRef}
         initialCamera={camera}
-        onPress={() => setSelection(null)}
+        onPress={handlePress}
         onLongPress={coordinate => navigation.navigate('PointForm', { coordinate })}
         onUserPan={stopFollowing}
         onViewportChange={setCamera}

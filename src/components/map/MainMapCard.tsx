@@ -1,14 +1,21 @@
 import type { ReactElement } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
+import { NavigationPanel } from '../navigation/NavigationPanel';
 import { PointCard } from '../points/PointCard';
+import { RouteCard } from '../routes/RouteCard';
+import { RulerCard } from '../ruler/RulerCard';
 
 /** The map's one bottom card. */
-export function MainMapCard(): ReactElement | null {
+export function MainMapCard(): ReactElement {
   const selection = useAppStore('map', state => state.selection);
   switch (selection?.kind) {
     case 'point':
       return <PointCard key={selection.id} pointId={selection.id} />;
+    case 'route':
+      return <RouteCard key={selection.id} />;
+    case 'ruler':
+      return <RulerCard />;
     case undefined:
-      return null;
+      return <NavigationPanel />;
   }
 }

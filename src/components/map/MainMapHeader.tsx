@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from '../common/Stack';
+import { OffRouteChip } from '../navigation/OffRouteChip';
 import { AccuracyChip } from './AccuracyChip';
 import { LocationBanner } from './LocationBanner';
 import { NightModeControl } from './NightModeControl';
@@ -14,6 +15,7 @@ export function MainMapHeader(): ReactElement {
       <LocationBanner />
       <Row pointerEvents="box-none" style={styles.chips}>
         <AccuracyChip />
+        <OffRouteChip />
       </Row>
     </>
   );

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
+import { NavigationOverlay } from '../navigation/NavigationOverlay';
+import { SelectedRouteOverlay } from '../routes/SelectedRouteOverlay';
+import { RulerOverlay } from '../ruler/RulerOverlay';
 import { PointsOverlay } from './PointsOverlay';
 import { PositionOverlay } from './PositionOverlay';
 
@@ -8,6 +11,9 @@ export function MainMapOverlays(): ReactElement {
   const setSelection = useAppStore('map', state => state.setSelection);
   return (
     <>
+      <NavigationOverlay />
+      <SelectedRouteOverlay />
+      <RulerOverlay />
       <PointsOverlay onPointPress={id => setSelection({ kind: 'point', id })} />
       <PositionOverlay />
     </>

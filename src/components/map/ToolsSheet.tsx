@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../styles/theme';
 import { Sheet } from '../common/Sheet';
 import { AddPointTool } from '../points/AddPointTool';
+import { NewRouteTool } from '../routes/NewRouteTool';
+import { RulerTool } from '../ruler/RulerTool';
 import type { ToolProps } from './ToolTile';
 
 export function ToolsSheet({ onClose }: ToolProps): ReactElement {
@@ -11,7 +13,9 @@ export function ToolsSheet({ onClose }: ToolProps): ReactElement {
   return (
     <Sheet title={t('map.tools')} onClose={onClose}>
       <View style={styles.grid}>
+        <RulerTool onClose={onClose} />
         <AddPointTool onClose={onClose} />
+        <NewRouteTool onClose={onClose} />
       </View>
     </Sheet>
   );

@@ -9,6 +9,7 @@ import { IconBadge } from '../common/IconBadge';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Stack';
 import { MapCard, MapCardHeader } from '../map/MapCard';
+import { NavigateButton } from '../navigation/NavigateButton';
 import { CATEGORY_ICONS } from './categoryIcons';
 import { DeletePointDialog } from './DeletePointDialog';
 
@@ -52,6 +53,7 @@ export function PointCard({ pointId }: { pointId: string }): ReactElement | null
         </AppText>
       )}
       <Row>
+        <NavigateButton target={{ type: 'point', id: pointId }} />
         <IconButton
           isOutlined
           icon="pencil-outline"

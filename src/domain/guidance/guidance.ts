@@ -1,4 +1,4 @@
-import { getBearingDeg, getDistanceM } from '../../utils/geodesy';
+import { type Coordinate, getBearingDeg, getDistanceM } from '../../utils/geodesy';
 import { findVertexIndex, getVertex, type PathVertex } from '../../utils/measuredPath';
 import { findNearestOnPath } from '../../utils/pathSearch';
 import type { Fix } from '../fix';
@@ -19,6 +19,8 @@ export interface Guidance {
   bearingDeg: number;
   /** The direction to walk in now, to follow the path. */
   steeringBearingDeg: number;
+  /** Where that direction meets the path. */
+  steeringTarget: Coordinate;
   destinationDistanceM: number;
   destinationTravelTimeMs: number;
   /** The distance to the path; null while the user is on it. */
@@ -46,8 +48,8 @@ export function getGuidance(
   const nextVertex = getVertexAfter(plan, match.alongM, waypoint);
   const distanceM = getDistanceM(fix, nextVertex) + waypoint.alongM - nextVertex.alongM;
   const destinationDistanceM = distanceM + plan.lengthM - waypoint.alongM;
-  const steeringVertex = getVertexAfter(plan, match.alongM + LOOKAHEAD_M, waypoint);
-  const steeringBearingDeg = getBearingDeg(fix, steeringVertex);
+  const steeringTarget = getVertexAfter(plan, match.alongM + LOOKAHEAD_M, waypoint);
+  const steeringBearingDeg = getBearingDeg(fix, steeringTarget);
   const canBeOffRoute =
     progress.alongM < plan.lengthM && match.offsetM > getCorridorM(fix) && !isNetworkEstimate(fix);
 
@@ -56,6 +58,7 @@ export function getGuidance(
     travelTimeMs: getTravelTimeMs(distanceM, averageSpeedMps),
     bearingDeg: plan.kind === 'track' ? steeringBearingDeg : getBearingDeg(fix, waypoint),
     steeringBearingDeg,
+    steeringTarget,
     destinationDistanceM,
     destinationTravelTimeMs: getTravelTimeMs(destinationDistanceM, averageSpeedMps),
     offRouteDistanceM: canBeOffRoute ? getOffRouteDistanceM(plan, fix) : null,

@@ -79,3 +79,11 @@ export function getWaypoint({ waypoints }: GuidancePlan, index: number): PlanWay
 export function getLegStartM(plan: GuidancePlan, waypointIndex: number): number {
   return plan.waypoints[waypointIndex - 1]?.alongM ?? 0;
 }
+
+/** Whether progress along `previous` is still valid along `current`. */
+export function hasSameShape(previous: GuidancePlan | null, current: GuidancePlan | null): boolean {
+  return (
+    previous?.lengthM === current?.lengthM &&
+    previous?.waypoints.length === current?.waypoints.length
+  );
+}

@@ -20,3 +20,16 @@ export const INITIAL_PROGRESS: GuidanceProgress = {
   rejoinStartM: null,
   hasArrived: false,
 };
+
+/** The most walked distance that a restart can lose. */
+const CHECKPOINT_INTERVAL_M = 10;
+
+/** Whether the change is worth a database write. */
+export function isCheckpoint(previous: GuidanceProgress, current: GuidanceProgress): boolean {
+  return (
+    previous.waypointIndex !== current.waypointIndex ||
+    previous.hasArrived !== current.hasArrived ||
+    Math.floor(previous.alongM / CHECKPOINT_INTERVAL_M) !==
+      Math.floor(current.alongM / CHECKPOINT_INTERVAL_M)
+  );
+}

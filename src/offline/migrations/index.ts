@@ -1,4 +1,5 @@
 import { SETTINGS_AND_POINTS } from './001_settingsAndPoints';
+import { ROUTES } from './002_routes';
 
 /** Append only: migration N takes `user_version` from N - 1 to N. */
-export const MIGRATIONS = [SETTINGS_AND_POINTS];
+export const MIGRATIONS = [SETTINGS_AND_POINTS, ROUTES];

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Guidance } from '../../domain/guidance/guidance';
+import { useFormatters } from '../../hooks/useFormatters';
+import { formatCompassPoint } from '../../utils/formatBearing';
+import { formatMeasurement, measureDistance } from '../../utils/formatDistance';
+import { measureDuration } from '../../utils/formatTime';
+import { Figure, FigureRow } from '../common/Figure';
+
+interface Props {
+  guidance: Guidance;
+  isFinalLeg: boolean;
+  isDimmed: boolean;
+}
+
+export function GuidanceFigures({ guidance, isFinalLeg, isDimmed }: Props): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { distanceM, bearingDeg, travelTimeMs } = guidance;
+  const otherUnits = formatters.units === 'imperial' ? 'metric' : 'imperial';
+  return (
+    <FigureRow>
+      <Figure
+        {...formatters.measureDistance(distanceM)}
+        caption={formatMeasurement(measureDistance(distanceM, otherUnits, 2))}
+        isDimmed={isDimmed}
+      />
+      <Figure
+        {...formatters.measureBearing(bearingDeg)}
+        caption={formatCompassPoint(bearingDeg)}
+        isDimmed={isDimmed}
+      />
+      <Figure
+        {...measureDuration(travelTimeMs)}
+        caption={t(isFinalLeg ? 'navigation.toGo' : 'navigation.toNext')}
+        isDimmed={isDimmed}
+      />
+    </FigureRow>
+  );
+}

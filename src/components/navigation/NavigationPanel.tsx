@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppStore, useStores } from '../../hooks/useAppStore';
+import { useNowMs } from '../../hooks/useNowMs';
+import { SECOND_MS } from '../../utils/formatTime';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { IconBadge } from '../common/IconBadge';
+import { ProgressBar } from '../common/ProgressBar';
+import { Column, Row } from '../common/Stack';
+import { MapCard } from '../map/MapCard';
+import { describeSession } from './describeSession';
+import { DestinationRow } from './DestinationRow';
+import { FixWarning } from './FixWarning';
+import { GuidanceFigures } from './GuidanceFigures';
+import { SteeringArrow } from './SteeringArrow';
+
+export function NavigationPanel(): ReactElement | null {
+  const { t } = useTranslation();
+  const { endNavigation } = useStores().navigation.getState();
+  const session = useAppStore('navigation', state => state.session);
+  const guidance = useAppStore('navigation', state => state.guidance);
+  const isFixStale = useAppStore('location', state => state.isFixStale);
+  const nowMs = useNowMs(SECOND_MS);
+  if (!session) {
+    return null;
+  }
+  const { name, plan, progress } = session;
+  const { status, title } = describeSession(t, session, nowMs);
+
+  return (
+    <MapCard>
+      <Row gap="md">
+        {guidance ? (
+          <SteeringArrow bearingDeg={guidance.steeringBearingDeg} isDimmed={isFixStale} />
+        ) : (
+          <IconBadge
+            icon={plan ? 'crosshairs-question' : 'eye-off-outline'}
+            color="onSurfaceVariant"
+            fill="surfaceVariant"
+          />
+        )}
+        <Column isFlexible>
+          <AppText
+            variant={progress.hasArrived ? 'labelStrong' : 'label'}
+            color={progress.hasArrived ? 'success' : 'onSurfaceVariant'}
+          >
+            {status}
+          </AppText>
+          <AppText role="heading" aria-live="polite" variant="subheading" numberOfLines={2}>
+            {title}
+          </AppText>
+        </Column>
+        <Button variant="outlined" label={t('navigation.end')} onPress={endNavigation} />
+      </Row>
+      {plan && guidance ? (
+        <>
+          <FixWarning nowMs={nowMs} />
+          <GuidanceFigures
+            guidance={guidance}
+            isFinalLeg={progress.waypointIndex === plan.waypoints.length - 1}
+            isDimmed={isFixStale}
+          />
+          {plan.kind === 'route' && (
+            <DestinationRow routeName={name} plan={plan} progress={progress} guidance={guidance} />
+          )}
+          {plan.kind === 'track' && (
+            <ProgressBar
+              label={t('navigation.progress')}
+              progress={progress.alongM / Math.max(plan.lengthM, 1)}
+            />
+          )}
+        </>
+      ) : (
+        <AppText variant="label" color="onSurfaceVariant">
+          {plan ? t('navigation.waitingForGps') : t('navigation.noTargetPosition')}
+        </AppText>
+      )}
+    </MapCard>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../styles/theme';
+import type { Coordinate } from '../../utils/geodesy';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+import { ListRow } from '../common/ListRow';
+import { Row } from '../common/Stack';
+import { SwipeToDelete } from '../common/SwipeToDelete';
+import { PathThumbnail, type PathKind } from './PathThumbnail';
+
+interface Props {
+  kind: PathKind;
+  name: string;
+  /** Length, date and the like, on one line. */
+  details: string;
+  previewPath: Coordinate[];
+  onPress(): void;
+  onRenameRequest(): void;
+  onDeleteRequest(): void;
+  /** The buttons that start navigation. */
+  children: ReactNode;
+}
+
+/** A route or a track in its list. Give it the item's id as its `key`. */
+export function PathCard({
+  kind,
+  name,
+  details,
+  previewPath,
+  onPress,
+  onRenameRequest,
+  onDeleteRequest,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SwipeToDelete name={name} onDeleteRequest={onDeleteRequest}>
+      <Card>
+        <ListRow
+          title={name}
+          subtitle={details}
+          leading={<PathThumbnail kind={kind} previewPath={previewPath} />}
+          trailing={<Icon name="chevron-right" color="onSurfaceVariant" />}
+          onPress={onPress}
+        />
+        <Row gap="xs" style={styles.actions}>
+          <Row isFlexible style={styles.buttons}>
+            {children}
+          </Row>
+          <IconButton
+            icon="form-textbox"
+            color="onSurfaceVariant"
+            label={t('routes.renameNamed', { name })}
+            onPress={onRenameRequest}
+          />
+          <IconButton
+            icon="trash-can-outline"
+            color="onSurfaceVariant"
+            label={t('common.delete')}
+            onPress={onDeleteRequest}
+          />
+        </Row>
+      </Card>
+    </SwipeToDelete>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingBottom: SPACING.md },
+  buttons: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,17 @@
+import { getBoundingBox } from '../utils/geodesy';
+import { useStores } from './useAppStore';
+import { useOpenMap } from './useOpenMap';
+
+/** The returned function selects a saved route and fits the main map to it. */
+export function useShowRoute(): (routeId: string) => void {
+  const { map, routes } = useStores();
+  const openMap = useOpenMap();
+  return id => {
+    const route = routes.getState().loadRoute(id);
+    if (route) {
+      map.getState().setSelection({ kind: 'route', id });
+      map.getState().moveCamera({ bounds: getBoundingBox(route.geometry) });
+      openMap();
+    }
+  };
+}

@@ -1,0 +1,37 @@
+import type { NavigationTarget } from '../domain/navigationSession';
+import { useStores } from './useAppStore';
+import { useHasLocationPermission } from './useLocationStatus';
+import { useOpenMap } from './useOpenMap';
+import { useSubscriberGate } from './useSubscriberGate';
+
+interface NavigationStarter {
+  /** False without the location permission: disable the control. */
+  canNavigate: boolean;
+  /** Opens the paywall first for a free user, except for an SOS. */
+  startNavigation(target: NavigationTarget): void;
+}
+
+export function useStartNavigation(): NavigationStarter {
+  const { map, navigation } = useStores();
+  const canNavigate = useHasLocationPermission();
+  const runAsSubscriber = useSubscriberGate();
+  const openMap = useOpenMap();
+
+  function showNavigation(target: NavigationTarget): void {
+    navigation.getState().startNavigation(target);
+    map.getState().setSelection(null);
+    map.getState().startFollowing();
+    openMap();
+  }
+
+  return {
+    canNavigate,
+    startNavigation(target) {
+      if (target.type === 'sos') {
+        showNavigation(target);
+      } else {
+        runAsSubscriber(() => showNavigation(target));
+      }
+    },
+  };
+}

@@ -1,0 +1,23 @@
+export const navigation = {
+  end: 'End',
+  skip: 'Skip this waypoint',
+  previous: 'Previous waypoint',
+  progress: 'Progress to the destination',
+  status: {
+    direct: 'Navigating to',
+    waypoint: 'Next · waypoint {{number}} of {{total}}',
+    follow: 'Following',
+    backtrack: 'Backtracking',
+    arrived: 'Arrived',
+    lastSeen: 'Position from {{age}} ago',
+  },
+  toNext: 'to next',
+  toGo: 'to go',
+  turnRelative: 'Arrow: {{degrees}}° clockwise from the way you face',
+  turnAbsolute: 'Arrow: {{degrees}}° clockwise from the top of the map',
+  waitingForGps: 'Waiting for GPS. Distance and bearing appear with the first position.',
+  noTargetPosition: 'No position to go to. It returns when your buddy shares one.',
+  staleFix: 'No GPS · last position {{age}} ago',
+  networkFix: 'Weak GPS · position ±{{accuracy}}',
+  offRoute: 'Off route · {{distance}}',
+} as const;
