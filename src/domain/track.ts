@@ -6,6 +6,7 @@ export type TrackState = 'recording' | 'paused' | 'saved';
 export interface Track {
   id: string;
   name: string;
+  notes: string | null;
   state: TrackState;
   startedAt: number;
   endedAt: number | null;
@@ -29,4 +30,9 @@ export interface TrackSample extends Coordinate {
 
 export interface TrackWithSamples extends Track {
   samples: TrackSample[];
+}
+
+export interface TrackSummary extends Track {
+  /** A few vertices for the thumbnail; empty until the track is saved. */
+  previewPath: Coordinate[];
 }

@@ -7,6 +7,7 @@ import {
   type TestPhoneOptions,
 } from './createTestPhone';
 
+const ANIMATION_DURATION_MS = 500;
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
@@ -18,11 +19,16 @@ export async function runAndSettle(action: () => unknown) {
     await action();
     await flushPromises();
   });
+  await act(async () => jest.advanceTimersByTime(ANIMATION_DURATION_MS));
 }
 
 export async function renderApp(phone: TestPhone) {
+  // The UI libraries' animations use global timers; the app's own code uses the injected clock.
+  jest.useFakeTimers({
+    doNotFake: ['Date', 'nextTick', 'performance', 'queueMicrotask', 'setImmediate'],
+  });
   render(<App services={phone.services} initialMetrics={PHONE_METRICS} />);
-  await act(flushPromises);
+  await runAndSettle(flushPromises);
 }
 
 export async function launchApp(options?: TestPhoneOptions) {
