@@ -17,6 +17,8 @@ export function readAppConfig(): AppConfig {
   return {
     apiUrl: (process.env.EXPO_PUBLIC_API_URL || DEBUG_API_URL).replace(/\/+$/, ''),
     version: getVersion(),
+    termsUrl: process.env.EXPO_PUBLIC_TERMS_URL,
+    privacyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL,
     tileSources: {
       topo: getUsgsTemplate('USGSTopo'),
       satellite: getUsgsTemplate('USGSImageryOnly'),

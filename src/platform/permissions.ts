@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { isLocationEnabled } from 'react-native-device-info';
 import type {
   PermissionName,
   PermissionService,
@@ -29,6 +30,7 @@ export function createPermissions(): PermissionService {
         backgroundLocation: await getStatus('backgroundLocation'),
         notifications: await getStatus('notifications'),
         isLocationPrecise: location !== 'granted' || (await system.isLocationPrecise()),
+        areLocationServicesOff: location === 'denied' && !(await isLocationEnabled()),
       };
     },
     async requestPermission(name) {

@@ -1,4 +1,3 @@
-import NetInfo from '@react-native-community/netinfo';
 import { Linking, Platform } from 'react-native';
 import type { Entitlement, Plan, PlanId } from '../../domain/entitlement';
 import type { BillingService, PurchaseResult } from '../../interfaces/BillingService';
@@ -22,14 +21,6 @@ async function getPlans(): Promise<Plan[]> {
   return plans;
 }
 
-async function assertStoreReachable(): Promise<void> {
-  const { isConnected } = await NetInfo.fetch();
-  if (isConnected === false) {
-    throw new Error('The store is unreachable: NetInfo isConnected is false.');
-  }
-  await getPlans();
-}
-
 async function getEntitlement(): Promise<Entitlement> {
   const purchases = await NativeStoreBilling.getPurchases();
   // Play refunds a purchase that is not acknowledged in 3 days. The next query retries a failure.
@@ -40,9 +31,9 @@ async function getEntitlement(): Promise<Entitlement> {
   );
   const entitlement = deriveEntitlement(purchases, Date.now());
   if (!entitlement.active) {
-    // Offline, the store's cache can drop a subscription whose renewal it has not seen. That
-    // answer must not end the offline allowance.
-    await assertStoreReachable();
+    // The store's cache can drop a subscription whose renewal it has not seen. The product query
+    // rejects while the store is unreachable, so that answer cannot end the offline allowance.
+    await getPlans();
   }
   return entitlement;
 }
