@@ -8,7 +8,7 @@ export function useLocationStatus(): LocationStatus {
   const areServicesOff = useAppStore('location', state => state.error === 'servicesOff');
   const hasCurrentFix = useAppStore('location', state => state.fix !== null && !state.isFixStale);
   if (statuses && statuses.location !== 'granted') {
-    return statuses.location;
+    return statuses.areLocationServicesOff ? 'servicesOff' : statuses.location;
   }
   if (areServicesOff) {
     return 'servicesOff';

@@ -13,5 +13,8 @@ export interface AppConfig {
   /** Without a trailing slash. */
   apiUrl: string;
   version: string;
+  /** A release build has both. */
+  termsUrl?: string;
+  privacyUrl?: string;
   tileSources: TileSources;
 }

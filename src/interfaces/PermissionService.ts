@@ -7,6 +7,8 @@ export interface PermissionStatuses {
   notifications: PermissionStatus;
   /** False when the user granted approximate location only. */
   isLocationPrecise: boolean;
+  /** iOS reports location as denied to every app while its location services are off. */
+  areLocationServicesOff?: boolean;
 }
 
 export type PermissionName = 'location' | 'backgroundLocation' | 'notifications';

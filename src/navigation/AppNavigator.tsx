@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { NoticeBar } from '../components/common/NoticeBar';
+import { BackgroundPromptDialog } from '../components/settings/BackgroundPromptDialog';
 import { useKeepAwake } from '../hooks/useKeepAwake';
 import { useTheme } from '../hooks/useTheme';
 import { RootStack } from './RootStack';
@@ -17,6 +18,7 @@ export function AppNavigator(): ReactElement {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <RootStack />
+      <BackgroundPromptDialog />
       <NoticeBar />
     </NavigationContainer>
   );

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BenefitList } from '../components/billing/BenefitList';
+import { LegalLinks } from '../components/billing/LegalLinks';
 import { PlanPicker } from '../components/billing/PlanPicker';
 import { AppText } from '../components/common/AppText';
 import { Banner } from '../components/common/Banner';
@@ -86,6 +87,7 @@ export function PaywallScreen(): ReactElement {
       <AppText variant="caption" color="onSurfaceVariant">
         {t('paywall.terms')}
       </AppText>
+      <LegalLinks />
     </StackScreen>
   );
 }

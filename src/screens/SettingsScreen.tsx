@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { SubscriptionRow } from '../components/billing/SubscriptionRow';
 import { Section } from '../components/common/Section';
 import { TabScreen } from '../components/common/TabScreen';
+import { BackgroundTrackingRow } from '../components/settings/BackgroundTrackingRow';
 import { DisplaySection } from '../components/settings/DisplaySection';
+import { GpsSourceRow } from '../components/settings/GpsSourceRow';
 import { KeepAwakeRow } from '../components/settings/KeepAwakeRow';
 
 export function SettingsScreen(): ReactElement {
@@ -14,6 +16,8 @@ export function SettingsScreen(): ReactElement {
         <SubscriptionRow />
       </Section>
       <Section title={t('settings.sections.field')}>
+        <GpsSourceRow />
+        <BackgroundTrackingRow />
         <KeepAwakeRow />
       </Section>
       <DisplaySection />

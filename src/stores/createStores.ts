@@ -1,5 +1,6 @@
 import type { Services } from '../interfaces/Services';
 import { migrateDatabase } from '../offline/migrateDatabase';
+import { createBackgroundPromptStore, type BackgroundPromptStore } from './backgroundPromptStore';
 import { createDeviceStore, type DeviceStore } from './deviceStore';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createLocationStore, type LocationStore } from './locationStore';
@@ -11,8 +12,10 @@ import { createPointStore, type PointStore } from './pointStore';
 import { createRouteStore, type RouteStore } from './routeStore';
 import { createRulerStore, type RulerStore } from './rulerStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
+import { syncForegroundService } from './syncForegroundService';
 
 export interface Stores {
+  backgroundPrompt: BackgroundPromptStore;
   device: DeviceStore;
   entitlement: EntitlementStore;
   location: LocationStore;
@@ -39,7 +42,14 @@ function createStores(services: Services): Stores {
   const routes = createRouteStore(services, { notices });
   const navigation = createNavigationStore(services, { location, notices, points, routes });
   const ruler = createRulerStore({ map });
+  const backgroundPrompt = createBackgroundPromptStore(services, {
+    location,
+    permissions,
+    settings,
+  });
+  syncForegroundService(services, { device, location, notices });
   return {
+    backgroundPrompt,
     device,
     entitlement,
     location,

@@ -12,14 +12,23 @@ interface Props {
   message?: string;
   children?: ReactNode;
   buttons: ReactNode;
+  /** See ModalFrame. */
+  isInline?: boolean;
   onClose(): void;
 }
 
 /** Open while mounted. */
-export function Dialog({ title, message, children, buttons, onClose }: Props): ReactElement {
+export function Dialog({
+  title,
+  message,
+  children,
+  buttons,
+  isInline,
+  onClose,
+}: Props): ReactElement {
   const styles = useStyles();
   return (
-    <ModalFrame label={title} justifyContent="center" onClose={onClose}>
+    <ModalFrame label={title} justifyContent="center" isInline={isInline} onClose={onClose}>
       <SlideInView style={styles.dialog}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <AppText role="heading" variant="subheading">

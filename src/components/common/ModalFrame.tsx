@@ -1,29 +1,35 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useTheme } from '../../hooks/useTheme';
 import { SPACING } from '../../styles/theme';
 
 interface Props {
   label: string;
   justifyContent: 'center' | 'flex-end';
+  /**
+   * Covers its parent with no native modal, which iOS fails to present while another is open or
+   * closing. For a dialog that the app opens by itself, at the root.
+   */
+  isInline?: boolean;
   onClose(): void;
   children: ReactNode;
 }
 
 /** The scrim under a dialog or sheet. A press on it and Android Back both close. */
-export function ModalFrame({ label, justifyContent, onClose, children }: Props): ReactElement {
+export function ModalFrame({
+  label,
+  justifyContent,
+  isInline,
+  onClose,
+  children,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  return (
-    <Modal
-      aria-label={label}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+  useAndroidBack(isInline ? onClose : undefined);
+  const content = (
+    <>
       <Pressable
         aria-hidden
         focusable={false}
@@ -37,6 +43,25 @@ export function ModalFrame({ label, justifyContent, onClose, children }: Props):
       >
         {children}
       </KeyboardAvoidingView>
+    </>
+  );
+  if (isInline) {
+    return (
+      <View role="dialog" aria-modal aria-label={label} style={StyleSheet.absoluteFill}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      {content}
     </Modal>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { createThemedStyles } from '../../hooks/useTheme';
@@ -29,24 +29,26 @@ export function TabScreen({
     ? { paddingBottom: insets.bottom }
     : { paddingLeft: insets.left, paddingRight: insets.right };
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }, edgePadding]}>
-      <Row style={styles.header}>
-        <Column isFlexible>
-          <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.15}>
-            {title}
-          </AppText>
-          {subtitle}
-        </Column>
-        {action}
-      </Row>
-      {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      ) : (
-        children
-      )}
-    </View>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.screen, { paddingTop: insets.top }, edgePadding]}>
+        <Row style={styles.header}>
+          <Column isFlexible>
+            <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.15}>
+              {title}
+            </AppText>
+            {subtitle}
+          </Column>
+          {action}
+        </Row>
+        {isScrollable ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 

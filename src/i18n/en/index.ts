@@ -1,3 +1,4 @@
+export { background, gpsSource } from './background';
 export { common, validation } from './common';
 export { location } from './location';
 export { map } from './map';

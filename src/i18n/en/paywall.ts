@@ -18,6 +18,7 @@ export const paywall = {
     pending: 'Your purchase is waiting for approval. It unlocks as soon as the store confirms it.',
     nothingToRestore: 'This store account has no active subscription.',
   },
+  links: { termsUrl: 'Terms of use', privacyUrl: 'Privacy policy' },
   terms:
     'Payment is charged to your store account. The subscription renews at the same price each period unless you cancel at least 24 hours before it ends. Manage or cancel it in your store account.',
 } as const;
