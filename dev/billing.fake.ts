@@ -5,8 +5,7 @@ import { DAY_MS } from '../src/utils/formatTime';
 import { createListeners } from './listeners';
 
 /** `cancel` and `pend` apply to purchases; `fail` and `neverAnswer` apply to every call. */
-export const BILLING_BEHAVIORS = ['succeed', 'cancel', 'pend', 'fail', 'neverAnswer'] as const;
-export type BillingBehavior = (typeof BILLING_BEHAVIORS)[number];
+export type BillingBehavior = 'succeed' | 'cancel' | 'pend' | 'fail' | 'neverAnswer';
 
 /** The store's side, which outlives the app. */
 export interface BillingState {
