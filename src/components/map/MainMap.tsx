@@ -7,6 +7,7 @@ import { useCameraTarget } from '../../hooks/useCameraTarget';
 import type { EdgePadding, MapHandle } from '../../interfaces/MapRenderer';
 import type { Coordinate } from '../../utils/geodesy';
 import { BaseMap } from './BaseMap';
+import { CloseCardOnBack } from './CloseCardOnBack';
 import { MainMapCard } from './MainMapCard';
 import { MainMapControls } from './MainMapControls';
 import { MainMapHeader } from './MainMapHeader';
@@ -49,6 +50,7 @@ export function MainMap({ insets }: { insets: EdgeInsets }): ReactElement {
         card={<MainMapCard />}
         onPaddingChange={setPadding}
       />
+      <CloseCardOnBack />
     </View>
   );
 }
