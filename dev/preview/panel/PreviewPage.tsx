@@ -11,8 +11,6 @@ import { PhoneSection } from './PhoneSection';
 import { SystemOutputSection } from './SystemOutputSection';
 
 const POLL_INTERVAL_MS = 200;
-const PANEL_WIDTH_PX = 420;
-const FRAME_MARGIN_PX = 56;
 
 /** The fakes report no changes, so the panel reads them again at each poll. */
 function usePolledPreview(iframe: HTMLIFrameElement | null): Preview | undefined {
@@ -34,16 +32,11 @@ export function PreviewPage(): ReactElement {
   const [colorScheme, setColorScheme] = useState('light');
   const preview = usePolledPreview(iframe);
   const { width, height, insetTopPx, insetBottomPx } = FRAMES[frameName];
-  const scale = Math.min(
-    1,
-    innerHeight / (height + FRAME_MARGIN_PX),
-    (innerWidth - PANEL_WIDTH_PX) / (width + FRAME_MARGIN_PX),
-  );
 
   return (
     <>
       <main>
-        <div className={`frame ${frameName}`} style={{ width, height, scale }}>
+        <div className={`frame ${frameName}`} style={{ width, height }}>
           <iframe
             ref={setIframe}
             title="Ridgetine"
@@ -57,7 +50,7 @@ export function PreviewPage(): ReactElement {
           )}
         </div>
       </main>
-      <aside aria-label="Dev panel" style={{ width: PANEL_WIDTH_PX }}>
+      <aside aria-label="Dev panel">
         <h1>Ridgetine preview</h1>
         {preview && (
           <>

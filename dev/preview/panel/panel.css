@@ -16,16 +16,18 @@ body {
   height: 100vh;
 }
 main {
-  position: relative;
+  display: flex;
   flex: 1;
-  overflow: hidden;
+  align-items: center;
+  justify-content: center;
+  min-width: 0;
+  padding: 24px;
 }
 
 .frame {
-  position: absolute;
-  top: 50%;
-  left: 50%;
-  translate: -50% -50%;
+  position: relative;
+  max-width: 100%;
+  max-height: 100%;
   overflow: hidden;
   border-radius: 24px;
   background: #0e1415;
@@ -69,6 +71,7 @@ iframe {
 }
 
 aside {
+  width: 440px;
   overflow-y: auto;
   padding: 16px 20px;
   background: #fff;

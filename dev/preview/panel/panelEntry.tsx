@@ -3,7 +3,7 @@ import { formatAppPath } from '../launchOptions';
 import './panel.css';
 import { PreviewPage } from './PreviewPage';
 
-const MIN_PANEL_WIDTH_PX = 768;
+const MIN_PANEL_WIDTH_PX = 860;
 
 if (innerWidth < MIN_PANEL_WIDTH_PX) {
   location.replace(formatAppPath({}));
