@@ -74,14 +74,8 @@ test('acceptance 5: within 15 m of waypoint 1, the next target is waypoint 2', a
 });
 
 test('acceptance 11: Navigate is disabled without the location permission', async () => {
-  const { permissions } = createPhoneState();
-  const state = {
-    permissions: {
-      ...permissions,
-      statuses: { ...permissions.statuses, location: 'denied' as const },
-    },
-  };
-  await openPointCard({ isSubscriber: true, state });
+  const permissions = { ...createPhoneState().permissions, location: 'denied' as const };
+  await openPointCard({ isSubscriber: true, state: { permissions } });
   expect(screen.getByText('No GPS – map reader mode')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Navigate' })).toBeDisabled();
 });

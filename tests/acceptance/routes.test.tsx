@@ -27,7 +27,8 @@ function loadOnlyRoute(phone: TestPhone) {
 
 async function buildRoute(offsets: Offset[], { isOnline = true } = {}) {
   const { requests, transport } = createRouterStub();
-  const phone = await launchApp({ isSubscriber: true, transport, state: { isOnline } });
+  const phone = await launchApp({ isSubscriber: true, transport });
+  await runAndSettle(() => phone.services.network.setOnline(isOnline));
   await openTab('Routes & Tracks');
   await pressButton('Build a route');
   for (const offset of offsets) {
@@ -65,7 +66,8 @@ test('a route is listed with its length and can be renamed', async () => {
   await pressButton('Rename Ridge loop');
   await fillField('Name', 'Evening');
   await pressDialogButton('Save');
-  expect(screen.getByRole('button', { name: /^Evening.*0\.6 mi/ })).toBeOnTheScreen();
+  expect(screen.getByText('Evening')).toBeOnTheScreen();
+  expect(screen.getByText(/^0\.6 mi · 14 min · /)).toBeOnTheScreen();
 });
 
 test('the builder opens the paywall for a free user', async () => {

@@ -1,3 +1,4 @@
+import NodeWebSocket from 'ws';
 import type { Transport } from '../../dev/network.fake';
 import type { components } from '../../src/lib/apiSchema';
 
@@ -11,7 +12,7 @@ export function createRouterStub() {
     refuse(status: number, errorCode: string): void;
   }[] = [];
   const transport: Transport = {
-    WebSocket,
+    WebSocket: NodeWebSocket as unknown as Transport['WebSocket'],
     fetch: request =>
       new Promise(resolve => {
         const pts = new URL(request.url).searchParams.get('pts')!;
