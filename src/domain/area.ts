@@ -43,3 +43,9 @@ export function isInsideArea(coordinate: Coordinate, { rings }: Pick<Area, 'ring
 export function getAreaBounds({ rings }: Pick<Area, 'rings'>): BoundingBox {
   return getBoundingBox(rings.flatMap(ring => ring.vertices));
 }
+
+/** The center of the bounding box. */
+export function getAreaCenter(area: Pick<Area, 'rings'>): Coordinate {
+  const [minLon, minLat, maxLon, maxLat] = getAreaBounds(area);
+  return { lat: (minLat + maxLat) / 2, lon: (minLon + maxLon) / 2 };
+}

@@ -1,3 +1,6 @@
 /** What the map's one bottom card shows. */
 export type MapSelection =
-  { kind: 'point'; id: string } | { kind: 'route'; id: string } | { kind: 'ruler' };
+  | { kind: 'point'; id: string }
+  | { kind: 'area'; id: string }
+  | { kind: 'route'; id: string }
+  | { kind: 'ruler' };

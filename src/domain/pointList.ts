@@ -1,23 +1,34 @@
 import { getDistanceM, type Coordinate } from '../utils/geodesy';
 import { normalizeSearchText } from '../utils/normalizeSearchText';
+import { type Area, getAreaCenter } from './area';
 import type { Point, PointCategory } from './point';
+
+export type AreaListEntry = Area & Coordinate & { category: 'area' };
+export type PointListEntry = Point | AreaListEntry;
+
+export function createAreaListEntry(area: Area): AreaListEntry {
+  return { ...area, ...getAreaCenter(area), category: 'area' };
+}
 
 export interface PointFilter {
   query: string;
-  category: PointCategory | null;
+  category: PointCategory | 'area' | null;
 }
 
 // Records are immutable, so each is normalized once and not at each keystroke.
-const searchTexts = new WeakMap<Point, string>();
+const searchTexts = new WeakMap<PointListEntry, string>();
 
-function getSearchText(point: Point): string {
+function getSearchText(point: PointListEntry): string {
   const text = searchTexts.get(point) ?? normalizeSearchText(`${point.name} ${point.notes ?? ''}`);
   searchTexts.set(point, text);
   return text;
 }
 
 /** Keeps the points whose name or notes contain each word of `query`. */
-export function filterPoints(points: readonly Point[], { query, category }: PointFilter): Point[] {
+export function filterPoints<Entry extends PointListEntry>(
+  points: readonly Entry[],
+  { query, category }: PointFilter,
+): Entry[] {
   const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
   return points.filter(
     point =>

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useAppStore } from '../hooks/useAppStore';
 import { useReducedMotion } from '../hooks/useReducedMotion';
+import { AreaEditorScreen } from '../screens/AreaEditorScreen';
 import { GpsSourceScreen } from '../screens/GpsSourceScreen';
 import { IntroductionScreen } from '../screens/IntroductionScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
@@ -24,6 +25,7 @@ export function RootStack(): ReactElement {
       ) : (
         <Stack.Screen name="Introduction" component={IntroductionScreen} />
       )}
+      <Stack.Screen name="AreaEditor" component={AreaEditorScreen} />
       <Stack.Screen name="RouteBuilder" component={RouteBuilderScreen} />
       <Stack.Screen name="GpsSource" component={GpsSourceScreen} />
 

@@ -12,6 +12,7 @@ export type TabParameters = {
 export type RootStackParameters = {
   Introduction: undefined;
   Tabs: NavigatorScreenParams<TabParameters> | undefined;
+  AreaEditor: { areaId?: string };
   GpsSource: undefined;
   Paywall: undefined;
   RouteBuilder: { routeId?: string };

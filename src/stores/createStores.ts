@@ -1,5 +1,6 @@
 import type { Services } from '../interfaces/Services';
 import { migrateDatabase } from '../offline/migrateDatabase';
+import { createAreaStore, type AreaStore } from './areaStore';
 import { createBackgroundPromptStore, type BackgroundPromptStore } from './backgroundPromptStore';
 import { createDeviceStore, type DeviceStore } from './deviceStore';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
@@ -15,6 +16,7 @@ import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { syncForegroundService } from './syncForegroundService';
 
 export interface Stores {
+  areas: AreaStore;
   backgroundPrompt: BackgroundPromptStore;
   device: DeviceStore;
   entitlement: EntitlementStore;
@@ -39,6 +41,7 @@ function createStores(services: Services): Stores {
   const entitlement = createEntitlementStore(services, { device, notices });
   const map = createMapStore(services, { location, notices });
   const points = createPointStore(services, { notices });
+  const areas = createAreaStore(services, { notices });
   const routes = createRouteStore(services, { notices });
   const navigation = createNavigationStore(services, { location, notices, points, routes });
   const ruler = createRulerStore({ map });
@@ -49,6 +52,7 @@ function createStores(services: Services): Stores {
   });
   syncForegroundService(services, { device, location, notices });
   return {
+    areas,
     backgroundPrompt,
     device,
     entitlement,

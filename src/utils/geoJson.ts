@@ -7,6 +7,7 @@ import type {
   Polygon,
 } from 'geojson';
 import type { Coordinate } from './geodesy';
+import { closeRing } from './polygon';
 
 /** This module is the only one that knows GeoJSON's longitude-first order. */
 export function toLonLat({ lat, lon }: Coordinate): [number, number] {
@@ -39,13 +40,14 @@ export function createLineFeature(
   };
 }
 
-/** `boundary` is open: its first vertex is not repeated. */
+/** `boundary` and `holes` are open: the first vertex is not repeated. */
 export function createPolygonFeature(
   boundary: readonly Coordinate[],
   properties: GeoJsonProperties = {},
+  holes: readonly Coordinate[][] = [],
 ): Feature<Polygon> {
-  const ring = [...boundary, ...boundary.slice(0, 1)].map(toLonLat);
-  return { type: 'Feature', properties, geometry: { type: 'Polygon', coordinates: [ring] } };
+  const coordinates = [boundary, ...holes].map(ring => closeRing(ring).map(toLonLat));
+  return { type: 'Feature', properties, geometry: { type: 'Polygon', coordinates } };
 }
 
 export function createFeatureCollection(features: Feature[]): FeatureCollection {

@@ -9,7 +9,7 @@ export function listEdges(ring: Ring): Edge[] {
   return ring.map((vertex, index) => [vertex, ring[(index + 1) % ring.length] ?? vertex]);
 }
 
-export function closeRing(ring: Ring): Coordinate[] {
+export function closeRing(ring: Readonly<Ring>): Coordinate[] {
   return [...ring, ...ring.slice(0, 1)];
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
+import { AreaCard } from '../areas/AreaCard';
 import { NavigationPanel } from '../navigation/NavigationPanel';
 import { PointCard } from '../points/PointCard';
 import { RouteCard } from '../routes/RouteCard';
@@ -11,6 +12,8 @@ export function MainMapCard(): ReactElement {
   switch (selection?.kind) {
     case 'point':
       return <PointCard key={selection.id} pointId={selection.id} />;
+    case 'area':
+      return <AreaCard key={selection.id} areaId={selection.id} />;
     case 'route':
       return <RouteCard key={selection.id} />;
     case 'ruler':

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
+import { AreasOverlay } from '../areas/AreasOverlay';
 import { NavigationOverlay } from '../navigation/NavigationOverlay';
 import { SelectedRouteOverlay } from '../routes/SelectedRouteOverlay';
 import { RulerOverlay } from '../ruler/RulerOverlay';
@@ -11,6 +12,7 @@ export function MainMapOverlays(): ReactElement {
   const setSelection = useAppStore('map', state => state.setSelection);
   return (
     <>
+      <AreasOverlay />
       <NavigationOverlay />
       <SelectedRouteOverlay />
       <RulerOverlay />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../styles/theme';
+import { DrawAreaTool } from '../areas/DrawAreaTool';
 import { Sheet } from '../common/Sheet';
 import { AddPointTool } from '../points/AddPointTool';
 import { NewRouteTool } from '../routes/NewRouteTool';
@@ -16,6 +17,7 @@ export function ToolsSheet({ onClose }: ToolProps): ReactElement {
         <RulerTool onClose={onClose} />
         <AddPointTool onClose={onClose} />
         <NewRouteTool onClose={onClose} />
+        <DrawAreaTool onClose={onClose} />
       </View>
     </Sheet>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { PointFilter } from '../../domain/pointList';
 import { SPACING } from '../../styles/theme';
+import { AREA_ICON } from '../areas/areaIcon';
 import { Chip } from '../common/Chip';
 import { SearchField } from '../common/SearchField';
 import { CategoryChips } from './CategoryChips';
@@ -38,8 +39,14 @@ export function PointFilterBar({ filter, totalCount, onChange }: Props): ReactEl
           onPress={() => onChange({ ...filter, category: null })}
         />
         <CategoryChips
-          value={filter.category}
+          value={filter.category === 'area' ? null : filter.category}
           onChange={category => onChange({ ...filter, category })}
+        />
+        <Chip
+          icon={AREA_ICON}
+          label={t('areas.area')}
+          isSelected={filter.category === 'area'}
+          onPress={() => onChange({ ...filter, category: 'area' })}
         />
       </ScrollView>
     </View>

@@ -1,10 +1,18 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Point } from '../../domain/point';
-import { filterPoints, sortByDistance, type PointFilter } from '../../domain/pointList';
+import {
+  createAreaListEntry,
+  filterPoints,
+  sortByDistance,
+  type PointFilter,
+  type PointListEntry,
+} from '../../domain/pointList';
 import { useAppStore, useStores } from '../../hooks/useAppStore';
 import { useListOrigin } from '../../hooks/useListOrigin';
 import { useOpenMap } from '../../hooks/useOpenMap';
+import { AreaRow } from '../areas/AreaRow';
+import { DeleteAreaDialog } from '../areas/DeleteAreaDialog';
 import { CardList } from '../common/CardList';
 import { EmptyState } from '../common/EmptyState';
 import { DeletePointDialog } from './DeletePointDialog';
@@ -19,10 +27,15 @@ export function PointList(): ReactElement {
   const openMap = useOpenMap();
   const origin = useListOrigin();
   const points = useAppStore('points', state => state.points);
+  const areas = useAppStore('areas', state => state.areas);
+  const entries = useMemo(() => [...points, ...areas.map(createAreaListEntry)], [areas, points]);
   const [filter, setFilter] = useState(NO_FILTER);
-  const [pointToDelete, setPointToDelete] = useState<Point | null>(null);
-  const sortedPoints = useMemo(() => sortByDistance(points, origin), [origin, points]);
-  const visiblePoints = useMemo(() => filterPoints(sortedPoints, filter), [filter, sortedPoints]);
+  const [entryToDelete, setEntryToDelete] = useState<PointListEntry | null>(null);
+  const sortedEntries = useMemo(() => sortByDistance(entries, origin), [entries, origin]);
+  const visibleEntries = useMemo(
+    () => filterPoints(sortedEntries, filter),
+    [filter, sortedEntries],
+  );
 
   function showPoint(point: Point): void {
     map.getState().setSelection({ kind: 'point', id: point.id });
@@ -30,7 +43,7 @@ export function PointList(): ReactElement {
     openMap();
   }
 
-  if (points.length === 0) {
+  if (entries.length === 0) {
     return (
       <EmptyState
         icon="binoculars"
@@ -41,8 +54,8 @@ export function PointList(): ReactElement {
   }
   return (
     <>
-      <PointFilterBar filter={filter} totalCount={points.length} onChange={setFilter} />
-      {visiblePoints.length === 0 ? (
+      <PointFilterBar filter={filter} totalCount={entries.length} onChange={setFilter} />
+      {visibleEntries.length === 0 ? (
         <EmptyState
           icon="magnify"
           message={t('points.noMatches')}
@@ -50,19 +63,26 @@ export function PointList(): ReactElement {
         />
       ) : (
         <CardList
-          data={visiblePoints}
-          renderItem={({ item }) => (
-            <PointRow
-              point={item}
-              origin={origin}
-              onPress={() => showPoint(item)}
-              onDeleteRequest={() => setPointToDelete(item)}
-            />
-          )}
+          data={visibleEntries}
+          renderItem={({ item }) =>
+            item.category === 'area' ? (
+              <AreaRow area={item} origin={origin} onDeleteRequest={() => setEntryToDelete(item)} />
+            ) : (
+              <PointRow
+                point={item}
+                origin={origin}
+                onPress={() => showPoint(item)}
+                onDeleteRequest={() => setEntryToDelete(item)}
+              />
+            )
+          }
         />
       )}
-      {pointToDelete && (
-        <DeletePointDialog point={pointToDelete} onClose={() => setPointToDelete(null)} />
+      {entryToDelete?.category === 'area' && (
+        <DeleteAreaDialog area={entryToDelete} onClose={() => setEntryToDelete(null)} />
+      )}
+      {entryToDelete && entryToDelete.category !== 'area' && (
+        <DeletePointDialog point={entryToDelete} onClose={() => setEntryToDelete(null)} />
       )}
     </>
   );

@@ -1,3 +1,4 @@
+export { areas } from './areas';
 export { background, gpsSource } from './background';
 export { common, validation } from './common';
 export { location } from './location';

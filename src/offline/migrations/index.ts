@@ -1,6 +1,7 @@
 import { SETTINGS_AND_POINTS } from './001_settingsAndPoints';
 import { ROUTES } from './002_routes';
 import { TRACKS } from './003_tracks';
+import { AREAS } from './004_areas';
 
 /** Append only: migration N takes `user_version` from N - 1 to N. */
-export const MIGRATIONS = [SETTINGS_AND_POINTS, ROUTES, TRACKS];
+export const MIGRATIONS = [SETTINGS_AND_POINTS, ROUTES, TRACKS, AREAS];

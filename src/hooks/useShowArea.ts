@@ -1,0 +1,14 @@
+import { type Area, getAreaBounds } from '../domain/area';
+import { useStores } from './useAppStore';
+import { useOpenMap } from './useOpenMap';
+
+/** Returns a function that frames an area on the main map and opens its card. */
+export function useShowArea(): (area: Area) => void {
+  const { map } = useStores();
+  const openMap = useOpenMap();
+  return area => {
+    map.getState().setSelection({ kind: 'area', id: area.id });
+    map.getState().moveCamera({ bounds: getAreaBounds(area) });
+    openMap();
+  };
+}

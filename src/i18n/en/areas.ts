@@ -1,0 +1,28 @@
+export const areas = {
+  area: 'Area',
+  draw: 'Draw an area',
+  size: 'size',
+  perimeter: 'perimeter',
+  downloadCharts: 'Get charts',
+  deleteMessage: 'Points and charts inside it stay. This can’t be undone.',
+  presence: {
+    inside: 'You’re inside · {{distance}} from the line',
+    outside: 'You’re outside · {{distance}} from the line',
+    uncertain: 'Too close to the line for GPS to tell',
+    unknown: 'No GPS, so can’t tell if you’re inside',
+  },
+  editor: {
+    editTitle: 'Edit area',
+    tooFewVertices: 'Tap the map at each corner, in order. An area needs at least three.',
+    edgesCross: 'The line crosses itself. Move or remove a corner.',
+    zoomIn: 'Zoom in to move the corners.',
+    hint: 'Drag a corner to move it. A tap on the map adds one after the marked corner.',
+    corner: 'Corner {{number}}',
+    addAtCenter: 'Add a corner at the map center',
+    addAtPosition: 'Add a corner where I stand',
+    removeCorner: 'Remove the marked corner',
+    undo: 'Undo',
+    next: 'Name and save',
+    saveTitle: 'Save area',
+  },
+} as const;
