@@ -3,4 +3,5 @@ export type MapSelection =
   | { kind: 'point'; id: string }
   | { kind: 'area'; id: string }
   | { kind: 'route'; id: string }
+  | { kind: 'recording' }
   | { kind: 'ruler' };

@@ -14,6 +14,7 @@ export interface Settings {
   /** The red theme. It is apart from `theme`, so that turning it off restores that choice. */
   nightMode: boolean;
   hasSeenIntroduction: boolean;
+  hasSeenBatteryWarning: boolean;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -25,4 +26,5 @@ export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   nightMode: false,
   hasSeenIntroduction: false,
+  hasSeenBatteryWarning: false,
 };

@@ -36,3 +36,10 @@ export interface TrackSummary extends Track {
   /** A few vertices for the thumbnail; empty until the track is saved. */
   previewPath: Coordinate[];
 }
+
+/** A vertex of a track's drawn line. */
+export interface TrackVertex extends Coordinate {
+  elevationM: number | null;
+  /** What joins it to the vertex before: nothing, a line, or a dotted line over a loss of signal. */
+  link: 'none' | 'walked' | 'gap';
+}

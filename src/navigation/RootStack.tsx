@@ -8,6 +8,7 @@ import { IntroductionScreen } from '../screens/IntroductionScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { PointFormScreen } from '../screens/PointFormScreen';
 import { RouteBuilderScreen } from '../screens/RouteBuilderScreen';
+import { TrackDetailScreen } from '../screens/TrackDetailScreen';
 import type { RootStackParameters } from './parameters';
 import { TabNavigator } from './TabNavigator';
 
@@ -25,6 +26,7 @@ export function RootStack(): ReactElement {
       ) : (
         <Stack.Screen name="Introduction" component={IntroductionScreen} />
       )}
+      <Stack.Screen name="TrackDetail" component={TrackDetailScreen} />
       <Stack.Screen name="AreaEditor" component={AreaEditorScreen} />
       <Stack.Screen name="RouteBuilder" component={RouteBuilderScreen} />
       <Stack.Screen name="GpsSource" component={GpsSourceScreen} />

@@ -15,6 +15,7 @@ export type RootStackParameters = {
   AreaEditor: { areaId?: string };
   GpsSource: undefined;
   Paywall: undefined;
+  TrackDetail: { trackId: string };
   RouteBuilder: { routeId?: string };
   PointForm:
     { pointId: string } | { coordinate: Coordinate; name?: string; elevationM?: number | null };

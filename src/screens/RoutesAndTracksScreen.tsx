@@ -5,6 +5,7 @@ import { IconButton } from '../components/common/IconButton';
 import { SegmentedControl } from '../components/common/SegmentedControl';
 import { TabScreen } from '../components/common/TabScreen';
 import { RouteList } from '../components/routes/RouteList';
+import { TrackList } from '../components/tracks/TrackList';
 import { useOpenRouteBuilder } from '../hooks/useOpenRouteBuilder';
 import { SPACING } from '../styles/theme';
 
@@ -38,7 +39,7 @@ export function RoutesAndTracksScreen(): ReactElement {
           onChange={option => setSegment(option)}
         />
       </View>
-      {segment === 'routes' && <RouteList />}
+      {segment === 'routes' ? <RouteList /> : <TrackList />}
     </TabScreen>
   );
 }

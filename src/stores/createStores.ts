@@ -10,10 +10,12 @@ import { createNavigationStore, type NavigationStore } from './navigationStore';
 import { createNoticeStore, type NoticeStore } from './noticeStore';
 import { createPermissionStore, type PermissionStore } from './permissionStore';
 import { createPointStore, type PointStore } from './pointStore';
+import { createRecordingStore, type RecordingStore } from './recordingStore';
 import { createRouteStore, type RouteStore } from './routeStore';
 import { createRulerStore, type RulerStore } from './rulerStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { syncForegroundService } from './syncForegroundService';
+import { createTrackStore, type TrackStore } from './trackStore';
 
 export interface Stores {
   areas: AreaStore;
@@ -28,7 +30,9 @@ export interface Stores {
   points: PointStore;
   routes: RouteStore;
   ruler: RulerStore;
+  recording: RecordingStore;
   settings: SettingsStore;
+  tracks: TrackStore;
 }
 
 function createStores(services: Services): Stores {
@@ -48,9 +52,13 @@ function createStores(services: Services): Stores {
   const backgroundPrompt = createBackgroundPromptStore(services, {
     location,
     permissions,
+    recording,
     settings,
+    tracks,
   });
   syncForegroundService(services, { device, location, notices });
+  const tracks = createTrackStore(services, { navigation, notices });
+  const recording = createRecordingStore(services, { location, notices, tracks });
   return {
     areas,
     backgroundPrompt,

@@ -5,6 +5,7 @@ import { NavigationPanel } from '../navigation/NavigationPanel';
 import { PointCard } from '../points/PointCard';
 import { RouteCard } from '../routes/RouteCard';
 import { RulerCard } from '../ruler/RulerCard';
+import { RecordingCard } from '../tracks/RecordingCard';
 
 /** The map's one bottom card. */
 export function MainMapCard(): ReactElement {
@@ -16,6 +17,8 @@ export function MainMapCard(): ReactElement {
       return <AreaCard key={selection.id} areaId={selection.id} />;
     case 'route':
       return <RouteCard key={selection.id} />;
+    case 'recording':
+      return <RecordingCard />;
     case 'ruler':
       return <RulerCard />;
     case undefined:

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useMarkHere } from '../../hooks/useMarkHere';
+import { RecordControl } from '../tracks/RecordControl';
 import { LayerControl } from './LayerControl';
 import { MapControlButton } from './MapControlButton';
 import { ToolsSheet } from './ToolsSheet';
@@ -27,6 +28,7 @@ export function MainMapControls(): ReactElement {
         isDisabled={!canMarkHere}
         onPress={markHere}
       />
+      <RecordControl />
       <MapControlButton
         icon={isFollowing ? 'crosshairs-gps' : 'crosshairs'}
         label={t('map.centerOnMe')}

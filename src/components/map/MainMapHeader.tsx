@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from '../common/Stack';
 import { OffRouteChip } from '../navigation/OffRouteChip';
+import { RecordingBanner } from '../tracks/RecordingBanner';
+import { RecordingChip } from '../tracks/RecordingChip';
 import { AccuracyChip } from './AccuracyChip';
 import { LocationBanner } from './LocationBanner';
 import { NightModeControl } from './NightModeControl';
@@ -13,8 +15,10 @@ export function MainMapHeader(): ReactElement {
         <NightModeControl />
       </Row>
       <LocationBanner />
+      <RecordingBanner />
       <Row pointerEvents="box-none" style={styles.chips}>
         <AccuracyChip />
+        <RecordingChip />
         <OffRouteChip />
       </Row>
     </>

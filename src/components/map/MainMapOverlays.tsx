@@ -4,6 +4,7 @@ import { AreasOverlay } from '../areas/AreasOverlay';
 import { NavigationOverlay } from '../navigation/NavigationOverlay';
 import { SelectedRouteOverlay } from '../routes/SelectedRouteOverlay';
 import { RulerOverlay } from '../ruler/RulerOverlay';
+import { RecordingOverlay } from '../tracks/RecordingOverlay';
 import { PointsOverlay } from './PointsOverlay';
 import { PositionOverlay } from './PositionOverlay';
 
@@ -13,6 +14,7 @@ export function MainMapOverlays(): ReactElement {
   return (
     <>
       <AreasOverlay />
+      <RecordingOverlay />
       <NavigationOverlay />
       <SelectedRouteOverlay />
       <RulerOverlay />

@@ -10,3 +10,4 @@ export { paywall } from './paywall';
 export { points } from './points';
 export { routes, ruler } from './routes';
 export { settings } from './settings';
+export { tracks } from './tracks';

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStores } from '../../hooks/useAppStore';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { IconBadge } from '../common/IconBadge';
+import { MapCard, MapCardHeader } from '../map/MapCard';
+
+export function BatteryWarningCard(): ReactElement {
+  const { t } = useTranslation();
+  const { map, recording, settings } = useStores();
+
+  function startRecording(): void {
+    settings.getState().updateSettings({ hasSeenBatteryWarning: true });
+    recording.getState().startRecording();
+  }
+
+  return (
+    <MapCard>
+      <MapCardHeader
+        leading={<IconBadge icon="battery-alert-variant-outline" />}
+        title={t('tracks.batteryTitle')}
+        onClose={() => map.getState().setSelection(null)}
+      />
+      <AppText variant="label" color="onSurfaceVariant">
+        {t('tracks.batteryMessage')}
+      </AppText>
+      <Button
+        icon="record-circle-outline"
+        label={t('tracks.batteryConfirm')}
+        onPress={startRecording}
+      />
+    </MapCard>
+  );
+}

@@ -1,0 +1,54 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BaseMap } from '../components/map/BaseMap';
+import { LayerControl } from '../components/map/LayerControl';
+import { MapScreenFrame } from '../components/map/MapScreenFrame';
+import { PointsOverlay } from '../components/map/PointsOverlay';
+import { PositionOverlay } from '../components/map/PositionOverlay';
+import { TrackDetailCard } from '../components/tracks/TrackDetailCard';
+import { TrackLineOverlay } from '../components/tracks/TrackLineOverlay';
+import { FIELD_ZOOM } from '../domain/mapCamera';
+import { useAppStore, useStores } from '../hooks/useAppStore';
+import { useSavedTracks } from '../hooks/useSavedTracks';
+import type { EdgePadding, MapHandle } from '../interfaces/MapRenderer';
+import { getBoundingBox } from '../utils/geodesy';
+
+export function TrackDetailScreen({
+  route,
+}: StaticScreenProps<ReactNavigation.RootParamList['TrackDetail']>): ReactElement {
+  const { t } = useTranslation();
+  const { trackId } = route.params;
+  const { map } = useStores();
+  const mapRef = useRef<MapHandle>(null);
+  const track = useSavedTracks().find(({ id }) => id === trackId);
+  const loadTrackLine = useAppStore('tracks', state => state.loadTrackLine);
+  const line = useMemo(() => loadTrackLine(trackId), [loadTrackLine, trackId]);
+  const [initialCamera] = useState(() =>
+    line[0] ? { center: line[0], zoom: FIELD_ZOOM, bearingDeg: 0 } : map.getState().camera,
+  );
+
+  const fitLine = useCallback(
+    (padding: EdgePadding) => {
+      if (line.length > 1) {
+        mapRef.current?.moveCamera({ bounds: getBoundingBox(line) }, { padding, durationMs: 0 });
+      }
+    },
+    [line],
+  );
+
+  return (
+    <MapScreenFrame
+      title={t('tracks.detailTitle')}
+      controls={<LayerControl />}
+      card={track && <TrackDetailCard track={track} line={line} />}
+      onPaddingChange={fitLine}
+    >
+      <BaseMap ref={mapRef} initialCamera={initialCamera}>
+        <TrackLineOverlay id="track" line={line} />
+        <PointsOverlay />
+        <PositionOverlay />
+      </BaseMap>
+    </MapScreenFrame>
+  );
+}
