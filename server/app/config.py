@@ -43,4 +43,5 @@ class Settings(DatabaseSettings):
     join_limit_per_ip: PositiveInt = 150
     join_limit_per_user: PositiveInt = 15
     write_limit_per_user: PositiveInt = 300
+    channel_limit_per_user: PositiveInt = 1500
     lookup_limit_per_ip: PositiveInt = 6000

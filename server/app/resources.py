@@ -41,7 +41,7 @@ def build_redis(settings: Settings) -> Redis:
         socket_timeout=REDIS_TIMEOUT_S,
         decode_responses=True,
         # One retry replaces a pooled connection that a Redis restart has closed.
-        retry=Retry(NoBackoff(), retries=1),
+        retry=Retry(NoBackoff(), retries=1, supported_errors=(RedisConnectionError,)),
         retry_on_error=[RedisConnectionError],
     )
     return Redis.from_pool(pool)

@@ -48,7 +48,7 @@ RESTART_DELAY_S = 1
 
 
 def build_cron_job(resources: Resources, job: Job) -> CronJob:
-    async def run_job(_context: dict[Any, Any], *_args: Any, **_kwargs: Any) -> None:
+    async def run_job(ctx: dict[Any, Any], *_args: Any, **_kwargs: Any) -> None:
         # Caught here, because arq would log the exception's message.
         try:
             async with resources.open_session() as session:

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth import tokens
@@ -12,6 +13,7 @@ from app.clock import get_now
 from app.groups.access import list_group_ids, lock_group
 from app.groups.departure import delete_membership, publish_departure
 from app.groups.presence import commit_group_change
+from app.plans.models import SharedPlan
 from app.realtime.publishing import (
     Control,
     build_group_channel,
@@ -19,6 +21,7 @@ from app.realtime.publishing import (
     commit_before_publishing,
 )
 from app.resources import Resources
+from app.sos.models import SosAlert
 
 
 async def renew_token(
@@ -55,9 +58,17 @@ async def set_password(
     await tokens.revoke_auth_sessions(resources, session, other_ids)
 
 
+async def list_groups_with_user_data(session: AsyncSession, user_id: UUID) -> list[UUID]:
+    """Includes groups that the user has left, since plans and alerts stay with a group."""
+    group_ids = set(await list_group_ids(session, user_id))
+    for table in (SharedPlan, SosAlert):
+        group_ids.update(await session.exec(select(table.group_id).filter_by(user_id=user_id)))
+    return sorted(group_ids)
+
+
 async def delete_account(resources: Resources, session: AsyncSession, user_id: UUID) -> None:
     user = await lock_user(session, user_id)
-    group_ids = await list_group_ids(session, user_id)
+    group_ids = await list_groups_with_user_data(session, user_id)
     for group_id in group_ids:
         await lock_group(session, group_id)
     for group_id in group_ids:

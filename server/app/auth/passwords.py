@@ -11,7 +11,7 @@ HASHING_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="bcrypt"
 
 async def hash_password(settings: Settings, password: str) -> str:
     # bcrypt alone ignores everything after 72 bytes; bcrypt_sha256 digests the password first.
-    hasher = bcrypt_sha256.using(rounds=settings.bcrypt_rounds)
+    hasher = bcrypt_sha256.using(rounds=settings.bcrypt_rounds)  # type: ignore[no-untyped-call]
     return await asyncio.wrap_future(HASHING_EXECUTOR.submit(hasher.hash, password))
 
 

@@ -5,6 +5,7 @@ from app.auth.models import AuthSession
 from app.error_handlers import convert_error
 from app.errors import InternalError
 from app.groups.errors import GroupNotFoundError
+from app.rate_limit import enforce_rate_limit
 from app.realtime.errors import NotJoinedError
 from app.realtime.frames import GROUP_TOPIC_PREFIX, Frame, encode_reply
 from app.realtime.group_channel import GroupChannel
@@ -24,6 +25,12 @@ def parse_group_id(topic: str) -> UUID:
     if topic != f"{GROUP_TOPIC_PREFIX}{group_id}":
         raise GroupNotFoundError
     return group_id
+
+
+async def limit_channel_requests(resources: Resources, user_id: UUID) -> None:
+    """Count a connection or a join. Each costs several database queries."""
+    limit = resources.settings.channel_limit_per_user
+    await enforce_rate_limit(resources, "channel", user_id, limit)
 
 
 class Dispatcher:
@@ -67,6 +74,7 @@ class Dispatcher:
 
     async def _join_channel(self, frame: Frame) -> None:
         group_id = parse_group_id(frame.topic)
+        await limit_channel_requests(self._resources, self._auth.user_id)
         for topic, channel in list(self._channels.items()):
             if topic == frame.topic or not channel.is_joined:
                 await self._leave_channel(topic)

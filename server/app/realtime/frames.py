@@ -27,7 +27,7 @@ def encode_event(group_id: UUID, event: str, payload_json: str) -> str:
 
 
 def encode_reply(frame: Frame, status: Literal["ok", "error"], response: Schema | None) -> str:
-    payload = {"status": status, "response": response or {}}
+    payload: dict[str, object] = {"status": status, "response": response or {}}
     return to_json([frame.join_ref, frame.ref, frame.topic, "phx_reply", payload]).decode()
 
 

@@ -7,8 +7,7 @@ from app.auth import tokens
 from app.auth.errors import InvalidTokenError
 from app.dependencies import ResourcesDep
 from app.errors import OUTAGE_ERRORS, RateLimitedError
-from app.rate_limit import enforce_rate_limit
-from app.realtime.dispatcher import Dispatcher
+from app.realtime.dispatcher import Dispatcher, limit_channel_requests
 from app.realtime.publishing import build_session_channel
 from app.realtime.subscriber import Subscriber
 from app.realtime.transport import CloseCode, Transport
@@ -45,8 +44,7 @@ async def serve_socket(websocket: WebSocket, resources: ResourcesDep) -> None:
             await cleanup.enter_async_context(subscriber.subscribe(channel, transport))
             async with resources.open_session() as session:
                 auth = await tokens.load_auth_session(session, session_id)
-            limit = resources.settings.write_limit_per_user
-            await enforce_rate_limit(resources, "connect", auth.user_id, limit)
+            await limit_channel_requests(resources, auth.user_id)
         except InvalidTokenError:
             transport.close(CloseCode.INVALID_TOKEN)
         except RateLimitedError:

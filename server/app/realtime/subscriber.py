@@ -72,7 +72,7 @@ class Subscriber:
     async def _send(self, command: tuple[str, ...]) -> asyncio.Future[bool]:
         async with self._send_lock:
             if self._connection is None:
-                connection = self._pool.make_connection()
+                connection = self._pool.make_connection()  # type: ignore[no-untyped-call]
                 await connection.connect()
                 self._connection = connection
                 self._task = asyncio.create_task(self._run_connection(connection))

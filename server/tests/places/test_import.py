@@ -97,7 +97,10 @@ def test_unusable_file_is_refused_with_its_cause(
 def test_bundled_towns_come_largest_first_without_a_position(engine, client):
     run_cli(engine, "import-towns")
 
-    assert [place["state"] for place in search_places(client, "portland")[:2]] == ["Oregon", "Maine"]
+    assert [place["state"] for place in search_places(client, "portland")[:2]] == [
+        "Oregon",
+        "Maine",
+    ]
 
 
 def test_gnis_record_replaces_its_bundled_town(engine, client, tmp_path):

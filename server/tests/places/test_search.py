@@ -101,7 +101,9 @@ def test_state_narrows_the_results(client, text):
     assert [place["state"] for place in search_places(client, text)] == ["New Mexico"]
 
 
-@pytest.mark.parametrize("text", ["", " ", "%", "\x00", "' & !(:*", "'; DROP TABLE place; --", "鹿"])
+@pytest.mark.parametrize(
+    "text", ["", " ", "%", "\x00", "' & !(:*", "'; DROP TABLE place; --", "鹿"]
+)
 def test_text_without_a_match_gives_an_empty_list(client, text):
     assert search_places(client, text) == []
 

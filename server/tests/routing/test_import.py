@@ -64,7 +64,11 @@ def test_separate_imports_connect_in_the_middle_of_a_line(engine, client, tmp_pa
     import_lines(engine, tmp_path / "west.geojson", WEST)
     import_lines(engine, tmp_path / "north.geojson", NORTH)
 
-    assert request_leg(client, WEST[0], NORTH[-1])["geometry"] == [[0.01, 0], [0.01, 0.01], [0.03, 0.01]]
+    assert request_leg(client, WEST[0], NORTH[-1])["geometry"] == [
+        [0.01, 0],
+        [0.01, 0.01],
+        [0.03, 0.01],
+    ]
 
 
 def test_repeated_import_is_skipped(engine, tmp_path):

@@ -71,7 +71,11 @@ def test_detour_far_outside_the_first_corridor_is_found(client, add_trails):
 
 def test_shorter_path_outside_the_first_corridor_beats_switchbacks_inside(client, add_trails):
     switchbacks = [(0.005 + 0.04 * (index % 2), 0.014 + index / 5000) for index in range(11)]
-    outside = [[(0.01, 0.01), (0.06, 0.01)], [(0.06, 0.01), (0.06, 0.02)], [(0.06, 0.02), (0.01, 0.02)]]
+    outside = [
+        [(0.01, 0.01), (0.06, 0.01)],
+        [(0.06, 0.01), (0.06, 0.02)],
+        [(0.06, 0.02), (0.01, 0.02)],
+    ]
     add_trails([(0.01, 0.01), *switchbacks, (0.01, 0.02)], *outside)
 
     assert request_leg(client, (0.01, 0.01), (0.01, 0.02))["distanceM"] == approx_steps(110)

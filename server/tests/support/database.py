@@ -35,3 +35,10 @@ def create_temporary_database():
     finally:
         with engine.connect() as connection:
             connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+
+
+def execute_sql(engine, statement):
+    """Run and commit `statement`, and return its rows if it has any."""
+    with engine.begin() as connection:
+        result = connection.execute(text(statement))
+        return result.all() if result.returns_rows else None
