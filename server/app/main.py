@@ -27,6 +27,19 @@ from app.sos.router import router as sos_router
 
 MAX_BODY_BYTES = 16 * 1024
 
+ROUTERS = [
+    health.router,
+    auth_router,
+    account_router,
+    groups_router,
+    sos_router,
+    plans_router,
+    roll_call_router,
+    realtime_router,
+    places_router,
+    routing_router,
+]
+
 
 def create_app(settings: Settings) -> FastAPI:
     @asynccontextmanager
@@ -41,7 +54,6 @@ def create_app(settings: Settings) -> FastAPI:
         title="Ridgetine",
         version="1.0.0",
         lifespan=run_lifespan,
-        max_body_size=MAX_BODY_BYTES,
         generate_unique_id_function=lambda route: route.name,
         responses=describe_errors(
             PayloadTooLargeError, InvalidRequestError, ServiceUnavailableError
@@ -55,14 +67,7 @@ def create_app(settings: Settings) -> FastAPI:
         allow_headers=["Authorization"],
         expose_headers=["Retry-After"],
     )
-    app.include_router(health.router)
-    app.include_router(auth_router)
-    app.include_router(account_router)
-    app.include_router(groups_router)
-    app.include_router(sos_router)
-    app.include_router(plans_router)
-    app.include_router(roll_call_router)
-    app.include_router(realtime_router)
-    app.include_router(places_router)
-    app.include_router(routing_router)
+    for router in ROUTERS:
+        # A limit on the app itself would answer outside the middleware, without an errorCode.
+        app.include_router(router, max_body_size=MAX_BODY_BYTES)
     return app
