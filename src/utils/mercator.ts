@@ -1,22 +1,10 @@
 import { EARTH_RADIUS_M, toDegrees, toRadians, type BoundingBox, type Coordinate } from './geodesy';
+import type { PixelRectangle, PixelSize } from './pixelRectangle';
 
 /** Web Mercator position: 0 to 1 eastward from 180° W, and southward from 85.05° N. */
-export interface WorldPoint {
+interface WorldPoint {
   x: number;
   y: number;
-}
-
-export interface PixelSize {
-  width: number;
-  height: number;
-}
-
-/** Edges in pixels from a view's top left corner. */
-export interface PixelRectangle {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
 }
 
 interface NorthUpCamera {
@@ -35,7 +23,7 @@ export function toWorldPoint({ lat, lon }: Coordinate): WorldPoint {
   return { x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latitude)) / (2 * Math.PI) };
 }
 
-export function fromWorldPoint({ x, y }: WorldPoint): Coordinate {
+function fromWorldPoint({ x, y }: WorldPoint): Coordinate {
   return { lat: toDegrees(Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI))), lon: (x - 0.5) * 360 };
 }
 
@@ -79,5 +67,22 @@ export function fitCamera(
       y: (topLeft.y + bottomRight.y) / 2,
     }),
     zoom: Math.min(MAX_FIT_ZOOM, Math.log2(worldSizePx / WORLD_SIZE_PX)),
+  };
+}
+
+/** The camera at which a view of `size` shows `camera.center` in the middle of `rectangle`. */
+export function offsetCamera(
+  { center, zoom }: NorthUpCamera,
+  size: PixelSize,
+  rectangle: PixelRectangle,
+): NorthUpCamera {
+  const { x, y } = toWorldPoint(center);
+  const worldSizePx = WORLD_SIZE_PX * 2 ** zoom;
+  return {
+    center: fromWorldPoint({
+      x: x + (size.width - rectangle.left - rectangle.right) / 2 / worldSizePx,
+      y: y + (size.height - rectangle.top - rectangle.bottom) / 2 / worldSizePx,
+    }),
+    zoom,
   };
 }

@@ -1,35 +1,56 @@
-import { useMemo, type ReactElement } from 'react';
+import { use, useEffect, useState, type ReactElement } from 'react';
+import { toTileZoom } from '../../domain/chartCoverage';
+import type { MapViewport } from '../../domain/mapCamera';
 import type { BaseLayer } from '../../domain/settings';
-import { useAppStore } from '../../hooks/useAppStore';
+import { useMapStyle } from '../../hooks/useMapStyle';
 import { useServices } from '../../hooks/useServices';
-import { useTheme } from '../../hooks/useTheme';
 import { useVisibleBaseLayer } from '../../hooks/useVisibleBaseLayer';
 import type { MapViewProps } from '../../interfaces/MapRenderer';
-import { createMapStyle } from '../../styles/map/createMapStyle';
+import { getBoundingBox } from '../../utils/geodesy';
+import { ChartOutlines } from '../charts/ChartOutlines';
+import { ScaleSubjectContext } from './ScaleSubjectContext';
 
 interface Props extends Omit<MapViewProps, 'mapStyle'> {
   /** Replaces the layer that the user chose. */
   baseLayer?: BaseLayer;
+  /** Outlines the downloaded regions at every zoom, not only from afar. */
+  areChartsOutlined?: boolean;
 }
 
 /** Fills its parent. Its children are overlays and markers. */
-export function BaseMap({ baseLayer: layerOverride, ...mapProps }: Props): ReactElement {
-  const { config, mapRenderer } = useServices();
+export function BaseMap({
+  baseLayer: layerOverride,
+  areChartsOutlined,
+  onViewportChange,
+  children,
+  ...mapProps
+}: Props): ReactElement {
+  const { mapRenderer } = useServices();
   const visibleLayer = useVisibleBaseLayer();
   const baseLayer = layerOverride ?? visibleLayer;
-  const themeName = useTheme().name;
-  const isOnline = useAppStore('device', state => state.isOnline);
-  const mapStyle = useMemo(
-    () =>
-      createMapStyle({
-        baseLayer,
-        themeName,
-        isOnline,
-        tileSources: config.tileSources,
-        chartSources: [],
-        isViewDownloaded: false,
-      }),
-    [baseLayer, config, isOnline, themeName],
+  const reportScaleSubject = use(ScaleSubjectContext);
+  // Until the map reports its bounds its center stands in, so a launch inside a region requests no tile.
+  const [viewport, setViewport] = useState<MapViewport>({
+    ...mapProps.initialCamera,
+    bounds: getBoundingBox([mapProps.initialCamera.center]),
+  });
+  const mapStyle = useMapStyle(baseLayer, viewport);
+  useEffect(
+    () => reportScaleSubject?.({ camera: viewport, baseLayer }),
+    [baseLayer, reportScaleSubject, viewport],
   );
-  return <mapRenderer.MapView {...mapProps} mapStyle={mapStyle} />;
+
+  return (
+    <mapRenderer.MapView
+      {...mapProps}
+      mapStyle={mapStyle}
+      onViewportChange={nextViewport => {
+        setViewport(nextViewport);
+        onViewportChange?.(nextViewport);
+      }}
+    >
+      <ChartOutlines tileZoom={areChartsOutlined ? 0 : toTileZoom(viewport.zoom)} />
+      {children}
+    </mapRenderer.MapView>
+  );
 }
