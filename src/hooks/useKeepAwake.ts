@@ -2,9 +2,15 @@ import { useEffect } from 'react';
 import { useAppStore } from './useAppStore';
 import { useServices } from './useServices';
 
-/** Applies the Keep screen awake setting. */
+/** Applies the Keep screen awake setting. A chart download also keeps it awake, as a lock would suspend the download. */
 export function useKeepAwake(): void {
   const { device } = useServices();
   const isEnabled = useAppStore('settings', state => state.settings.keepAwake);
-  useEffect(() => device.setKeepAwake(isEnabled), [device, isEnabled]);
+  const isDownloading = useAppStore('charts', ({ regions }) =>
+    regions.some(region => region.state === 'downloading'),
+  );
+  useEffect(
+    () => device.setKeepAwake(isEnabled || isDownloading),
+    [device, isDownloading, isEnabled],
+  );
 }

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useAppStore } from '../hooks/useAppStore';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { AreaEditorScreen } from '../screens/AreaEditorScreen';
+import { ChartDownloadScreen } from '../screens/ChartDownloadScreen';
+import { ChartsScreen } from '../screens/ChartsScreen';
 import { GpsSourceScreen } from '../screens/GpsSourceScreen';
 import { IntroductionScreen } from '../screens/IntroductionScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
@@ -29,6 +31,13 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="TrackDetail" component={TrackDetailScreen} />
       <Stack.Screen name="AreaEditor" component={AreaEditorScreen} />
       <Stack.Screen name="RouteBuilder" component={RouteBuilderScreen} />
+      <Stack.Screen name="Charts" component={ChartsScreen} />
+      {/* The back swipe would take drags from the left handles. */}
+      <Stack.Screen
+        name="ChartDownload"
+        component={ChartDownloadScreen}
+        options={{ gestureEnabled: false }}
+      />
       <Stack.Screen name="GpsSource" component={GpsSourceScreen} />
 
       {/* Modals are cards that slide up: a native iOS modal would cover the app-wide SOS banner. */}

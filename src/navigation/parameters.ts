@@ -1,5 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { Coordinate } from '../utils/geodesy';
+import type { BoundingBox, Coordinate } from '../utils/geodesy';
 
 export type TabParameters = {
   Map: undefined;
@@ -13,6 +13,8 @@ export type RootStackParameters = {
   Introduction: undefined;
   Tabs: NavigatorScreenParams<TabParameters> | undefined;
   AreaEditor: { areaId?: string };
+  ChartDownload: { bbox: BoundingBox; name?: string } | undefined;
+  Charts: undefined;
   GpsSource: undefined;
   Paywall: undefined;
   TrackDetail: { trackId: string };

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SubscriptionRow } from '../components/billing/SubscriptionRow';
+import { ChartsRow } from '../components/charts/ChartsRow';
 import { Section } from '../components/common/Section';
 import { TabScreen } from '../components/common/TabScreen';
 import { BackgroundTrackingRow } from '../components/settings/BackgroundTrackingRow';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactElement {
         <SubscriptionRow />
       </Section>
       <Section title={t('settings.sections.field')}>
+        <ChartsRow />
         <GpsSourceRow />
         <BackgroundTrackingRow />
         <KeepAwakeRow />

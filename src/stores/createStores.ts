@@ -2,6 +2,7 @@ import type { Services } from '../interfaces/Services';
 import { migrateDatabase } from '../offline/migrateDatabase';
 import { createAreaStore, type AreaStore } from './areaStore';
 import { createBackgroundPromptStore, type BackgroundPromptStore } from './backgroundPromptStore';
+import { createChartStore, type ChartStore } from './chartStore';
 import { createDeviceStore, type DeviceStore } from './deviceStore';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createLocationStore, type LocationStore } from './locationStore';
@@ -20,6 +21,7 @@ import { createTrackStore, type TrackStore } from './trackStore';
 export interface Stores {
   areas: AreaStore;
   backgroundPrompt: BackgroundPromptStore;
+  charts: ChartStore;
   device: DeviceStore;
   entitlement: EntitlementStore;
   location: LocationStore;
@@ -44,6 +46,7 @@ function createStores(services: Services): Stores {
   const location = createLocationStore(services, { device, permissions, settings });
   const entitlement = createEntitlementStore(services, { device, notices });
   const map = createMapStore(services, { location, notices });
+  const charts = createChartStore(services, { device, notices });
   const points = createPointStore(services, { notices });
   const areas = createAreaStore(services, { notices });
   const routes = createRouteStore(services, { notices });
@@ -62,6 +65,7 @@ function createStores(services: Services): Stores {
   return {
     areas,
     backgroundPrompt,
+    charts,
     device,
     entitlement,
     location,

@@ -4,6 +4,7 @@ import { BASE_LAYERS, type BaseLayer } from '../../domain/settings';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useSubscriberGate } from '../../hooks/useSubscriberGate';
 import { useVisibleBaseLayer } from '../../hooks/useVisibleBaseLayer';
+import { ChartsRow } from '../charts/ChartsRow';
 import { Icon, type IconName } from '../common/Icon';
 import { IconBadge } from '../common/IconBadge';
 import { ListRow } from '../common/ListRow';
@@ -56,6 +57,7 @@ export function LayerSheet({ onClose }: { onClose(): void }): ReactElement {
           />
         );
       })}
+      <ChartsRow onOpen={onClose} />
     </Sheet>
   );
 }

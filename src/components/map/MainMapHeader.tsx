@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { ChartChip } from '../charts/ChartChip';
+import { ChartOfferBanner } from '../charts/ChartOfferBanner';
 import { Row } from '../common/Stack';
 import { OffRouteChip } from '../navigation/OffRouteChip';
 import { RecordingBanner } from '../tracks/RecordingBanner';
@@ -15,11 +17,13 @@ export function MainMapHeader(): ReactElement {
         <NightModeControl />
       </Row>
       <LocationBanner />
+      <ChartOfferBanner />
       <RecordingBanner />
       <Row pointerEvents="box-none" style={styles.chips}>
         <AccuracyChip />
         <RecordingChip />
         <OffRouteChip />
+        <ChartChip />
       </Row>
     </>
   );

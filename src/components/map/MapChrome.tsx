@@ -5,6 +5,7 @@ import type { EdgePadding } from '../../interfaces/MapRenderer';
 import { SIDE_PANEL_WIDTH, SPACING } from '../../styles/theme';
 import { MAP_CONTROL_SIZE } from './MapControlButton';
 import { MapScale } from './MapScale';
+import type { ScaleSubject } from './ScaleSubjectContext';
 
 const MARGIN = SPACING.md;
 /** From this width of the map on, the card is a side panel. */
@@ -16,6 +17,8 @@ interface Props {
   header: ReactNode;
   controls?: ReactNode;
   card?: ReactNode;
+  /** By default the scale is the main map's. */
+  scaleSubject?: ScaleSubject;
   /** Reports the edges of the map that the header and the card cover. */
   onPaddingChange?(padding: EdgePadding): void;
 }
@@ -26,6 +29,7 @@ export function MapChrome({
   header,
   controls,
   card,
+  scaleSubject,
   onPaddingChange,
 }: Props): ReactElement {
   const [width, setWidth] = useState(0);
@@ -55,7 +59,7 @@ export function MapChrome({
   const controlsView = (
     <View pointerEvents="box-none" style={styles.middle}>
       <View pointerEvents="box-none" style={styles.scale}>
-        <MapScale />
+        <MapScale {...scaleSubject} />
       </View>
       <View pointerEvents="box-none" style={styles.controls}>
         {controls}

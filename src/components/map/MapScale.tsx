@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { MapCamera } from '../../domain/mapCamera';
-import type { BaseLayer } from '../../domain/settings';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
@@ -15,16 +13,12 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 import { Touchable } from '../common/Touchable';
+import type { ScaleSubject } from './ScaleSubjectContext';
 
 const MAX_BAR_WIDTH_PX = 84;
 
-/** Both default to the main map's. */
-interface Props {
-  camera?: MapCamera;
-  baseLayer?: BaseLayer;
-}
-
-export function MapScale({ camera, baseLayer }: Props): ReactElement {
+/** Without props it describes the main map. */
+export function MapScale({ camera, baseLayer }: Partial<ScaleSubject>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { units } = useFormatters();

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Stack';
 import { MapChrome } from './MapChrome';
+import { ScaleSubjectContext, type ScaleSubject } from './ScaleSubjectContext';
 
 interface Props {
   title: string;
@@ -27,11 +28,13 @@ export function MapScreenFrame({ title, banner, children, ...chromeProps }: Prop
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  const [scaleSubject, setScaleSubject] = useState<ScaleSubject>();
   return (
     <View style={styles.screen}>
-      {children}
+      <ScaleSubjectContext value={setScaleSubject}>{children}</ScaleSubjectContext>
       <MapChrome
         {...chromeProps}
+        scaleSubject={scaleSubject}
         insets={useSafeAreaInsets()}
         header={
           <>

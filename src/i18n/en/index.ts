@@ -1,5 +1,6 @@
 export { areas } from './areas';
 export { background, gpsSource } from './background';
+export { charts } from './charts';
 export { common, validation } from './common';
 export { location } from './location';
 export { map } from './map';

@@ -2,6 +2,7 @@ import { SETTINGS_AND_POINTS } from './001_settingsAndPoints';
 import { ROUTES } from './002_routes';
 import { TRACKS } from './003_tracks';
 import { AREAS } from './004_areas';
+import { CHART_REGIONS } from './005_chartRegions';
 
 /** Append only: migration N takes `user_version` from N - 1 to N. */
-export const MIGRATIONS = [SETTINGS_AND_POINTS, ROUTES, TRACKS, AREAS];
+export const MIGRATIONS = [SETTINGS_AND_POINTS, ROUTES, TRACKS, AREAS, CHART_REGIONS];
