@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { type Offset, toCoordinate } from '../support/guidanceFixtures';
-import { launchApp, pressButton } from '../support/renderApp';
+import { addPoint } from '../support/records';
+import { launchApp, pressButton, runAndSettle } from '../support/renderApp';
 
 const CORNERS: Offset[] = [
   [0, 0],
@@ -9,7 +10,9 @@ const CORNERS: Offset[] = [
 ];
 
 async function measureAsFreeUser() {
-  const map = (await launchApp()).mapRenderer.getMap();
+  const phone = await launchApp();
+  await runAndSettle(() => addPoint(phone));
+  const map = phone.mapRenderer.getMap();
   await pressButton('Tools');
   await pressButton(/Ruler/);
   CORNERS.forEach(corner => map.press(toCoordinate(corner)));
@@ -33,4 +36,10 @@ test.each(['Clear', 'Close'])('%s removes the line from the map', async label =>
   const map = await measureAsFreeUser();
   await pressButton(label);
   expect(map.getFeatures('ruler')).toEqual([]);
+});
+
+test('a press on a pin does not end the measurement', async () => {
+  const map = await measureAsFreeUser();
+  map.pressFeature('points');
+  expect(screen.getByText('1.00 mi')).toBeOnTheScreen();
 });

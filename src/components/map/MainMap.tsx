@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
-import { useStores } from '../../hooks/useAppStore';
+import { useAppStore, useStores } from '../../hooks/useAppStore';
 import { useCameraTarget } from '../../hooks/useCameraTarget';
 import type { EdgePadding, MapHandle } from '../../interfaces/MapRenderer';
 import type { Coordinate } from '../../utils/geodesy';
@@ -13,18 +13,20 @@ import { MainMapControls } from './MainMapControls';
 import { MainMapHeader } from './MainMapHeader';
 import { MainMapOverlays } from './MainMapOverlays';
 import { MapChrome } from './MapChrome';
+import { FeaturesPressableContext } from './MapOverlay';
 
 /** Each part subscribes to its own state, so a fix does not render this component. */
 export function MainMap({ insets }: { insets: EdgeInsets }): ReactElement {
   const navigation = useNavigation();
   const { map, ruler } = useStores();
+  const isRulerOpen = useAppStore('map', state => state.selection?.kind === 'ruler');
   const mapRef = useRef<MapHandle>(null);
   const [{ camera, setCamera, setSelection, stopFollowing }] = useState(map.getState);
   const [padding, setPadding] = useState<EdgePadding>(insets);
   useCameraTarget(mapRef, padding);
 
   function handlePress(coordinate: Coordinate): void {
-    if (map.getState().selection?.kind === 'ruler') {
+    if (isRulerOpen) {
       ruler.getState().appendVertex(coordinate);
     } else {
       setSelection(null);
@@ -41,7 +43,9 @@ export function MainMap({ insets }: { insets: EdgeInsets }): ReactElement {
         onUserPan={stopFollowing}
         onViewportChange={setCamera}
       >
-        <MainMapOverlays />
+        <FeaturesPressableContext value={!isRulerOpen}>
+          <MainMapOverlays />
+        </FeaturesPressableContext>
       </BaseMap>
       <MapChrome
         insets={insets}
