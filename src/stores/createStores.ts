@@ -55,9 +55,7 @@ function createStores(services: Services): Stores {
   const backgroundPrompt = createBackgroundPromptStore(services, {
     location,
     permissions,
-    recording,
     settings,
-    tracks,
   });
   syncForegroundService(services, { device, location, notices });
   const tracks = createTrackStore(services, { navigation, notices });
@@ -76,7 +74,9 @@ function createStores(services: Services): Stores {
     points,
     routes,
     ruler,
+    recording,
     settings,
+    tracks,
   };
 }
 
