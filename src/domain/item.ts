@@ -1,3 +1,4 @@
+import type { Coordinate } from '../utils/geodesy';
 import type { Area } from './area';
 import type { Point } from './point';
 import type { Route } from './route';
@@ -16,4 +17,22 @@ export type Item =
 export interface ItemReference {
   kind: ItemKind;
   id: string;
+}
+
+export interface ItemRevision extends ItemReference {
+  /** Null for a track, whose samples never change. */
+  updatedAt: number | null;
+}
+
+export function getItemCoordinates({ kind, record }: Item): Coordinate[] {
+  switch (kind) {
+    case 'point':
+      return [record];
+    case 'area':
+      return record.rings.flatMap(ring => ring.vertices);
+    case 'route':
+      return record.geometry;
+    case 'track':
+      return record.samples;
+  }
 }

@@ -5,7 +5,9 @@ import { useReducedMotion } from '../hooks/useReducedMotion';
 import { AreaEditorScreen } from '../screens/AreaEditorScreen';
 import { ChartDownloadScreen } from '../screens/ChartDownloadScreen';
 import { ChartsScreen } from '../screens/ChartsScreen';
+import { ExportScreen } from '../screens/ExportScreen';
 import { GpsSourceScreen } from '../screens/GpsSourceScreen';
+import { ImportScreen } from '../screens/ImportScreen';
 import { IntroductionScreen } from '../screens/IntroductionScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { PointFormScreen } from '../screens/PointFormScreen';
@@ -44,6 +46,8 @@ export function RootStack(): ReactElement {
       <Stack.Group screenOptions={{ animation: isMotionReduced ? 'none' : 'slide_from_bottom' }}>
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="PointForm" component={PointFormScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

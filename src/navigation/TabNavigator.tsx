@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MainMap } from '../components/map/MainMap';
+import { useImportPresentation } from '../hooks/useImportPresentation';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { MapScreen } from '../screens/MapScreen';
 import { PointsScreen } from '../screens/PointsScreen';
@@ -34,6 +35,7 @@ function TabLayout({
 }
 
 export function TabNavigator(): ReactElement {
+  useImportPresentation();
   const isWideLayout = useIsWideLayout();
   return (
     <Tabs.Navigator

@@ -15,6 +15,8 @@ export type RootStackParameters = {
   AreaEditor: { areaId?: string };
   ChartDownload: { bbox: BoundingBox; name?: string } | undefined;
   Charts: undefined;
+  Export: undefined;
+  Import: undefined;
   GpsSource: undefined;
   Paywall: undefined;
   TrackDetail: { trackId: string };

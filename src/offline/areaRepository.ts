@@ -3,10 +3,18 @@ import type { Database } from '../interfaces/Database';
 
 type AreaRow = Omit<Area, 'rings'> & { rings: string };
 
+function toArea(row: AreaRow): Area {
+  return { ...row, rings: JSON.parse(row.rings) as AreaRing[] };
+}
+
 export function listAreas(database: Database): Area[] {
-  return database
-    .selectRows<AreaRow>('SELECT * FROM areas')
-    .map(row => ({ ...row, rings: JSON.parse(row.rings) as AreaRing[] }));
+  return database.selectRows<AreaRow>('SELECT * FROM areas').map(toArea);
+}
+
+export function findArea(database: Database, id: string): Area | null {
+  return (
+    database.selectRows<AreaRow>('SELECT * FROM areas WHERE id = ?', [id]).map(toArea)[0] ?? null
+  );
 }
 
 /** Inserts the area, or replaces the one with its `id`. */

@@ -3,11 +3,21 @@ import type { Database } from '../interfaces/Database';
 
 type PointRow = Omit<Point, 'preferredWindDirections'> & { preferredWindDirections: string };
 
-export function listPoints(database: Database): Point[] {
-  return database.selectRows<PointRow>('SELECT * FROM points').map(row => ({
+function toPoint(row: PointRow): Point {
+  return {
     ...row,
     preferredWindDirections: JSON.parse(row.preferredWindDirections) as WindDirection[],
-  }));
+  };
+}
+
+export function listPoints(database: Database): Point[] {
+  return database.selectRows<PointRow>('SELECT * FROM points').map(toPoint);
+}
+
+export function findPoint(database: Database, id: string): Point | null {
+  return (
+    database.selectRows<PointRow>('SELECT * FROM points WHERE id = ?', [id]).map(toPoint)[0] ?? null
+  );
 }
 
 /** Inserts the point, or updates the one with its `id`. */

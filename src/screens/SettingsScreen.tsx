@@ -4,6 +4,7 @@ import { SubscriptionRow } from '../components/billing/SubscriptionRow';
 import { ChartsRow } from '../components/charts/ChartsRow';
 import { Section } from '../components/common/Section';
 import { TabScreen } from '../components/common/TabScreen';
+import { DataSection } from '../components/files/DataSection';
 import { BackgroundTrackingRow } from '../components/settings/BackgroundTrackingRow';
 import { DisplaySection } from '../components/settings/DisplaySection';
 import { GpsSourceRow } from '../components/settings/GpsSourceRow';
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactElement {
         <KeepAwakeRow />
       </Section>
       <DisplaySection />
+      <DataSection />
     </TabScreen>
   );
 }

@@ -5,6 +5,8 @@ import { createBackgroundPromptStore, type BackgroundPromptStore } from './backg
 import { createChartStore, type ChartStore } from './chartStore';
 import { createDeviceStore, type DeviceStore } from './deviceStore';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
+import { createExportStore, type ExportStore } from './exportStore';
+import { createImportStore, type ImportStore } from './importStore';
 import { createLocationStore, type LocationStore } from './locationStore';
 import { createMapStore, type MapStore } from './mapStore';
 import { createNavigationStore, type NavigationStore } from './navigationStore';
@@ -24,6 +26,8 @@ export interface Stores {
   charts: ChartStore;
   device: DeviceStore;
   entitlement: EntitlementStore;
+  fileExport: ExportStore;
+  fileImport: ImportStore;
   location: LocationStore;
   map: MapStore;
   navigation: NavigationStore;
@@ -60,18 +64,23 @@ function createStores(services: Services): Stores {
   syncForegroundService(services, { device, location, notices });
   const tracks = createTrackStore(services, { navigation, notices });
   const recording = createRecordingStore(services, { location, notices, tracks });
+  const fileExport = createExportStore(services, { notices });
+  const fileImport = createImportStore(services, { areas, points, routes, tracks });
   return {
     areas,
     backgroundPrompt,
     charts,
     device,
     entitlement,
+    fileExport,
+    fileImport,
     location,
     map,
     navigation,
     notices,
     permissions,
     points,
+    recording,
     routes,
     ruler,
     recording,

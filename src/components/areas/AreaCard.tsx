@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getAreaBounds } from '../../domain/area';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useOpenChartDownload } from '../../hooks/useOpenChartDownload';
 import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
 import { IconBadge } from '../common/IconBadge';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Stack';
+import { ExportButton } from '../files/ExportButton';
 import { MapCard, MapCardHeader } from '../map/MapCard';
 import { AreaFigures } from './AreaFigures';
 import { AREA_ICON } from './areaIcon';
@@ -15,6 +19,7 @@ import { DeleteAreaDialog } from './DeleteAreaDialog';
 export function AreaCard({ areaId }: { areaId: string }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openChartDownload = useOpenChartDownload();
   const area = useAppStore('areas', state => state.areas.find(({ id }) => id === areaId));
   const setSelection = useAppStore('map', state => state.setSelection);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -44,12 +49,19 @@ export function AreaCard({ areaId }: { areaId: string }): ReactElement | null {
         </AppText>
       )}
       <Row>
+        <Button
+          isFlexible
+          icon="download-outline"
+          label={t('areas.downloadCharts')}
+          onPress={() => openChartDownload({ bbox: getAreaBounds(area), name: area.name })}
+        />
         <IconButton
           isOutlined
           icon="pencil-outline"
           label={t('common.edit')}
           onPress={() => navigation.navigate('AreaEditor', { areaId })}
         />
+        <ExportButton kind="area" id={areaId} name={area.name} />
         <IconButton
           isOutlined
           icon="trash-can-outline"

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../styles/theme';
 import { DrawAreaTool } from '../areas/DrawAreaTool';
 import { Sheet } from '../common/Sheet';
+import { FileTools } from '../files/FileTools';
 import { AddPointTool } from '../points/AddPointTool';
 import { NewRouteTool } from '../routes/NewRouteTool';
 import { RulerTool } from '../ruler/RulerTool';
@@ -18,6 +19,7 @@ export function ToolsSheet({ onClose }: ToolProps): ReactElement {
         <AddPointTool onClose={onClose} />
         <NewRouteTool onClose={onClose} />
         <DrawAreaTool onClose={onClose} />
+        <FileTools onClose={onClose} />
       </View>
     </Sheet>
   );

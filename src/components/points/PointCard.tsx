@@ -8,6 +8,7 @@ import { AppText } from '../common/AppText';
 import { IconBadge } from '../common/IconBadge';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Stack';
+import { ExportButton } from '../files/ExportButton';
 import { MapCard, MapCardHeader } from '../map/MapCard';
 import { NavigateButton } from '../navigation/NavigateButton';
 import { CATEGORY_ICONS } from './categoryIcons';
@@ -60,6 +61,7 @@ export function PointCard({ pointId }: { pointId: string }): ReactElement | null
           label={t('common.edit')}
           onPress={() => navigation.navigate('PointForm', { pointId })}
         />
+        <ExportButton kind="point" id={pointId} name={point.name} />
         <IconButton
           isOutlined
           icon="trash-can-outline"

@@ -1,5 +1,5 @@
 export const MAX_FILE_SIZE_MB = 50;
-const MAX_FILE_BYTES = MAX_FILE_SIZE_MB * 1024 * 1024;
+export const MAX_FILE_BYTES = MAX_FILE_SIZE_MB * 1024 * 1024;
 
 export type GpsFileErrorCode =
   | 'empty'

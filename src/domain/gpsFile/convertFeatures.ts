@@ -1,9 +1,10 @@
 import type { Item, ItemKind } from '../item';
 import type { Checkpoint } from './checkpoint';
 import { createItem } from './createItem';
-import type { FileFeatures, SkippedFeature } from './fileFeature';
+import { type FileFeatures, parseTimeMs, type SkippedFeature } from './fileFeature';
 import { createIdAssigner } from './itemId';
 import { repairName } from './repairName';
+import { getAttribute } from './xmlElement';
 
 export interface ConversionOptions {
   /** The creation time of items that carry none. */
@@ -12,8 +13,13 @@ export interface ConversionOptions {
   formatDefaultName(kind: ItemKind, ordinal: number): string;
 }
 
+export type FileItem = Item & {
+  /** The `updatedAt` that the file states. Null in other apps' files. */
+  revisedAt: number | null;
+};
+
 export interface GpsFileContent {
-  items: Item[];
+  items: FileItem[];
   skippedFeatures: SkippedFeature[];
 }
 
@@ -55,7 +61,8 @@ export async function convertFeatures(
       defaultTimeMs: vertices[0].timeMs ?? options.nowMs,
     });
     if (item) {
-      content.items.push(item);
+      const revisedAt = parseTimeMs(getAttribute(feature.extension, 'updatedAt'));
+      content.items.push({ ...item, revisedAt });
       itemCounts[kind] += 1;
     }
     if (!item || hasInvalidVertex) {

@@ -28,6 +28,8 @@ export interface FileFeature {
 }
 
 export type SkipReason =
+  | 'alreadySaved'
+  | 'savedCopyIsNewer'
   | 'noCoordinates'
   | 'invalidCoordinates'
   | 'invalidVertices'

@@ -3,7 +3,7 @@ export const areas = {
   draw: 'Draw an area',
   size: 'size',
   perimeter: 'perimeter',
-  downloadCharts: 'Get charts',
+  downloadCharts: 'Charts',
   deleteMessage: 'Points and charts inside it stay. This can’t be undone.',
   presence: {
     inside: 'You’re inside · {{distance}} from the line',

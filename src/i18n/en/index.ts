@@ -2,6 +2,7 @@ export { areas } from './areas';
 export { background, gpsSource } from './background';
 export { charts } from './charts';
 export { common, validation } from './common';
+export { files } from './files';
 export { location } from './location';
 export { map } from './map';
 export { mapCredits } from './mapCredits';
