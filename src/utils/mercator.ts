@@ -2,7 +2,7 @@ import { EARTH_RADIUS_M, toDegrees, toRadians, type BoundingBox, type Coordinate
 import type { PixelRectangle, PixelSize } from './pixelRectangle';
 
 /** Web Mercator position: 0 to 1 eastward from 180° W, and southward from 85.05° N. */
-interface WorldPoint {
+export interface WorldPoint {
   x: number;
   y: number;
 }
@@ -23,7 +23,7 @@ export function toWorldPoint({ lat, lon }: Coordinate): WorldPoint {
   return { x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latitude)) / (2 * Math.PI) };
 }
 
-function fromWorldPoint({ x, y }: WorldPoint): Coordinate {
+export function fromWorldPoint({ x, y }: WorldPoint): Coordinate {
   return { lat: toDegrees(Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI))), lon: (x - 0.5) * 360 };
 }
 
