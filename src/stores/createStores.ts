@@ -83,7 +83,6 @@ function createStores(services: Services): Stores {
     recording,
     routes,
     ruler,
-    recording,
     settings,
     tracks,
   };
