@@ -1,21 +1,24 @@
 import { useMemo, type ReactElement } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
+import type { NavigationState } from '../../stores/navigationStore';
 import { createFeatureCollection, createLineFeature } from '../../utils/geoJson';
 import { MapOverlay } from '../map/MapOverlay';
 import { createCasedLineLayers } from '../map/overlayLayers';
 
-/** The dashed line from the user to a direct target, or to a path that he is not on. */
+function isOnPath({ guidance, session }: NavigationState): boolean {
+  if (!session?.plan) {
+    return false;
+  }
+  const { alongM, hasJoined } = session.progress;
+  return hasJoined && alongM < session.plan.lengthM && guidance?.offRouteDistanceM === null;
+}
+
+/** The dashed line from the user to the target, while there is no path underfoot to follow. */
 export function SteeringLineOverlay(): ReactElement {
   const colors = useTheme().mapColors;
   const fix = useAppStore('location', state => state.fix);
-  const target = useAppStore('navigation', ({ guidance, session }) => {
-    const isOnPath =
-      session?.plan?.kind !== 'direct' &&
-      session?.progress.hasJoined &&
-      guidance?.offRouteDistanceM === null;
-    return isOnPath ? undefined : guidance?.steeringTarget;
-  });
+  const target = useAppStore('navigation', state => (isOnPath(state) ? undefined : state.guidance?.steeringTarget));
   const start = target && fix;
   const data = useMemo(
     () => createFeatureCollection(start && target ? [createLineFeature([start, target])] : []),
