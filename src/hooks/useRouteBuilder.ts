@@ -6,7 +6,6 @@ import { MAX_WAYPOINT_COUNT } from '../domain/routeDraft';
 import { joinLegs } from '../domain/routeLegs';
 import { createRouteBuilderStore, type RouteBuilderState } from '../stores/routeBuilderStore';
 import { watchStore } from '../stores/watchStore';
-import { formatDate } from '../utils/formatTime';
 import { useStores } from './useAppStore';
 import { useServices } from './useServices';
 
@@ -33,7 +32,7 @@ export function useRouteBuilder(route: Route | null): RouteBuilder {
   const [initialName] = useState(
     () =>
       route?.name ??
-      t('routes.builder.defaultName', { date: formatDate(services.clock.getTimeMs()) }),
+      t('routes.builder.defaultName', { number: routes.getState().routes.length + 1 }),
   );
   const [name, setName] = useState(initialName);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);

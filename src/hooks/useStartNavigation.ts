@@ -1,3 +1,4 @@
+import { FIELD_ZOOM } from '../domain/mapCamera';
 import type { NavigationTarget } from '../domain/navigationSession';
 import { useStores } from './useAppStore';
 import { useHasLocationPermission } from './useLocationStatus';
@@ -20,7 +21,7 @@ export function useStartNavigation(): NavigationStarter {
   function showNavigation(target: NavigationTarget): void {
     navigation.getState().startNavigation(target);
     map.getState().setSelection(null);
-    map.getState().startFollowing();
+    map.getState().startFollowing(FIELD_ZOOM);
     openMap();
   }
 

@@ -31,7 +31,8 @@ export interface MapState {
   /** Centers on `coordinate` only when it is out of view. */
   revealCoordinate(coordinate: Coordinate): void;
   moveCamera(target: CameraTarget): void;
-  startFollowing(): void;
+  /** From further out than `minZoom`, it also zooms in. */
+  startFollowing(minZoom?: number): void;
   stopFollowing(): void;
   setSelection(selection: MapSelection | null): void;
 }
@@ -73,9 +74,9 @@ export function createMapStore(
     moveCamera(cameraTarget) {
       set({ cameraTarget, isFollowing: false });
     },
-    startFollowing() {
+    startFollowing(minZoom) {
       const { fix } = location.getState();
-      set({ isFollowing: true, cameraTarget: fix && createCenteredTarget(fix) });
+      set({ isFollowing: true, cameraTarget: fix && createCenteredTarget(fix, minZoom) });
     },
     stopFollowing() {
       set({ isFollowing: false });
@@ -99,11 +100,9 @@ export function createMapStore(
     );
   }
 
-  function createCenteredTarget({ lat, lon }: Coordinate): CameraTarget {
+  function createCenteredTarget({ lat, lon }: Coordinate, minZoom = MIN_USEFUL_ZOOM): CameraTarget {
     const center = { lat, lon };
-    return store.getState().camera.zoom < MIN_USEFUL_ZOOM
-      ? { center, zoom: FIELD_ZOOM }
-      : { center };
+    return store.getState().camera.zoom < minZoom ? { center, zoom: FIELD_ZOOM } : { center };
   }
 
   let isFirstFix = true;

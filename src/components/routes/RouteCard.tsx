@@ -9,6 +9,7 @@ import { Figure } from '../common/Figure';
 import { IconBadge } from '../common/IconBadge';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Stack';
+import { ExportButton } from '../files/ExportButton';
 import { MapCard, MapCardHeader } from '../map/MapCard';
 import { NavigateButton } from '../navigation/NavigateButton';
 import { DeleteRouteDialog } from './DeleteRouteDialog';
@@ -62,6 +63,7 @@ export function RouteCard(): ReactElement | null {
           label={t('routes.editRoute')}
           onPress={() => openRouteBuilder(route.id)}
         />
+        <ExportButton kind="route" id={route.id} name={route.name} />
         <IconButton
           isOutlined
           icon="trash-can-outline"

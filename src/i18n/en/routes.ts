@@ -15,7 +15,7 @@ export const routes = {
   fallbackLegs: 'Dashed legs are straight lines, not trails.',
   trailCredit: 'Trails © OpenStreetMap contributors',
   builder: {
-    defaultName: 'Route {{date}}',
+    defaultName: 'Route {{number}}',
     firstHint: 'Tap the map where the route starts.',
     secondHint: 'Tap the map to add the next waypoint. Drag one to move it.',
     snapToTrail: 'Snap to trail',
