@@ -1,16 +1,11 @@
 import email
 import email.policy
 import re
-import socket
 
 from aiosmtpd.controller import Controller
 
+from tests.support.processes import find_free_port
 from tests.support.waiting import TIMEOUT_S, wait_until
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
 
 
 class SmtpSink:
