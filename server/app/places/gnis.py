@@ -57,21 +57,24 @@ def parse_row(values: list[str]) -> PlaceRow | None:
         raise ValueError(f"feature_id is {feature_id!r}, expected a positive integer")
     if len(name) > MAX_NAME_LENGTH:
         raise ValueError(f"feature_name is longer than {MAX_NAME_LENGTH} characters")
-    search_name = build_search_name(name)
-    if not search_name or (lat, lon) == (0, 0):
+    if not name or lat == 0 or lon == 0:
         return None
+    search_name = build_search_name(name)
     return PlaceRow(
         int(feature_id), name, search_name, feature_class, county or None, state, lat, lon, 0
     )
 
 
 def parse_lines(lines: Iterable[str], file_name: str) -> Iterator[PlaceRow]:
-    reader = csv.reader(lines, delimiter="|")
-    rows = ([value.strip() for value in row] for row in reader if "".join(row).strip())
+    reader = csv.reader((line.replace("\0", "") for line in lines), delimiter="|")
+    rows = ([" ".join(value.split()) for value in row] for row in reader if "".join(row).strip())
     try:
         header = [name.lower() for name in next(rows, [])]
         if missing_names := [name for name in COLUMN_NAMES if name not in header]:
-            raise ValueError(f"the pipe-delimited GNIS header lacks {', '.join(missing_names)}")
+            raise ValueError(
+                f"the header lacks {', '.join(missing_names)}. "
+                "Expected the file as USGS publishes it, with columns separated by '|'"
+            )
         indexes = [header.index(name) for name in COLUMN_NAMES]
         for row in rows:
             if len(row) < len(header):

@@ -15,8 +15,10 @@ from app.places.words import build_search_name
 
 MIN_TOWN_POPULATION = 500
 
+# Storing neighbors on the same pages speeds up the nearest-first queries.
 UPSERT_PLACES = """
-    INSERT INTO place SELECT DISTINCT ON (id) * FROM imported_place
+    INSERT INTO place SELECT * FROM (SELECT DISTINCT ON (id) * FROM imported_place) AS imported
+    ORDER BY floor(lat * 4), lon
     ON CONFLICT (id) DO UPDATE
     SET (name, search_name, feature_class, county, state, lat, lon) = (
         excluded.name, excluded.search_name, excluded.feature_class,

@@ -11,7 +11,7 @@ from app.geodesy import EARTH_RADIUS_M, Bounds, Position
 from app.places.models import POINT_SQL, TERMS_SQL
 
 RESULT_LIMIT = 20
-CANDIDATE_LIMIT = 2_000
+CANDIDATE_LIMIT = 1_000
 
 PlaceRows = Sequence[Row[Any]]
 
@@ -23,8 +23,10 @@ BASE_COST_SQL = f"""
         sind(lat) * sind(:lat) + cosd(lat) * cosd(:lat) * cosd(lon - :lon)
     ))) END
 """
+# :names is one comma-separated string: psycopg takes milliseconds to adapt a list of 1,000.
 NAME_FILTER_SQL = """
-    search_name = ANY(:names) AND (cardinality(CAST(:states AS text[])) = 0 OR state = ANY(:states))
+    search_name = ANY(string_to_array(:names, ','))
+    AND (cardinality(CAST(:states AS text[])) = 0 OR state = ANY(:states))
 """
 PARTIAL_COST_SQL = f"{BASE_COST_SQL} * (10 + abs(length(search_name) - :query_length))"
 # The function form of @@ keeps the planner from using the index for this condition.
@@ -87,10 +89,10 @@ class PlaceRepository:
         return result.all()
 
     async def fetch_exact(self, names: list[str], states: list[str]) -> PlaceRows:
-        return await self.fetch_ranked(SELECT_EXACT, names=names, states=states)
+        return await self.fetch_ranked(SELECT_EXACT, names=",".join(names), states=states)
 
     async def fetch_corrected(self, names: Iterable[str], states: list[str]) -> PlaceRows:
-        return await self.fetch_ranked(SELECT_CORRECTED, names=sorted(names), states=states)
+        return await self.fetch_ranked(SELECT_CORRECTED, names=",".join(names), states=states)
 
     async def fetch_partial(self, all_terms: str, index_terms: str, query_length: int) -> PlaceRows:
         """Rank the matches of the tsquery `all_terms`; `index_terms` is its selective part.

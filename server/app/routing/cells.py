@@ -68,7 +68,7 @@ def build_edges(cell_id: int, lines: list[VertexIds]) -> tuple[Edges, VertexIds]
     junction_indexes = np.flatnonzero(is_junction)
     starts_edge = ~is_line_end[junction_indexes[:-1]]
     first, last = junction_indexes[:-1][starts_edge], junction_indexes[1:][starts_edge]
-    along_m = np.cumsum([0, *compute_segment_lengths_m(decode_vertices(vertex_ids))])
+    along_m = np.append(0, compute_segment_lengths_m(decode_vertices(vertex_ids)).cumsum())
 
     edges = np.empty(len(first), dtype=EDGE_DTYPE)
     edges["start_id"], edges["end_id"] = vertex_ids[first], vertex_ids[last]

@@ -64,11 +64,8 @@ def import_trails(engine: Engine, path: Path, progress: Progress) -> int | None:
         lines = read_walkable_lines(path)
         progress.update(read_task, total=1, completed=1)
 
-        import_id = (
-            connection.execute(insert(TrailImport).values(file_name=path.name, digest=digest))
-            .inserted_primary_key_rows[0]
-            .id
-        )
+        statement = insert(TrailImport).values(file_name=path.name, digest=digest)
+        import_id: int = connection.scalar(statement.returning(text("id")))
         store_lines(connection, import_id, progress.track(lines, description="Storing lines"))
 
         superseded_ids = connection.scalars(

@@ -40,9 +40,11 @@ async def fetch_line_between_snaps(connection: AsyncConnection, path: TrailPath)
         return get_line_within_edge(start, end)
     vertices = await fetch_vertices(connection, set(junction_path.edges["cell_id"].tolist()))
     parts = [junction_path.vertex_ids[:1]]
-    for edge, entry_id in zip(junction_path.edges, junction_path.vertex_ids, strict=False):
-        part = vertices[edge["cell_id"]][edge["first_index"] : edge["last_index"] + 1]
-        parts.append(part if edge["start_id"] == entry_id else part[::-1])
+    for cell_id, first, last in junction_path.edges[
+        ["cell_id", "first_index", "last_index"]
+    ].tolist():
+        part = vertices[cell_id][first : last + 1]
+        parts.append(part[1:] if part[0] == parts[-1][-1] else part[-2::-1])
     middle = decode_vertices(np.concatenate(parts))
     return np.vstack([junction_path.start_exit.line, middle, junction_path.end_exit.line[::-1]])
 

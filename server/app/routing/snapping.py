@@ -1,5 +1,6 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
+from functools import cached_property
 
 import numpy as np
 
@@ -35,7 +36,11 @@ class Snap:
     segment_index: int
     position: FloatArray
     offset_m: float
-    along_m: float
+
+    @cached_property
+    def along_m(self) -> float:
+        line = np.vstack([self.edge_line[: self.segment_index + 1], self.position])
+        return float(compute_segment_lengths_m(line).sum())
 
     def list_exits(self) -> list[Exit]:
         before = self.edge_line[self.segment_index :: -1]
@@ -61,9 +66,7 @@ def find_cell_snaps(waypoint: Position, edges: Edges, vertex_ids: VertexIds) -> 
         first, last = edge["first_index"], edge["last_index"]
         index = first + int(np.argmin(offsets_m[first:last]))
         position = vertices[index] + (vertices[index + 1] - vertices[index]) * fractions[index]
-        along_m = compute_segment_lengths_m(np.vstack([vertices[first : index + 1], position]))
-        line = vertices[first : last + 1]
-        yield Snap(edge, line, index - first, position, offsets_m[index], along_m.sum())
+        yield Snap(edge, vertices[first : last + 1], index - first, position, offsets_m[index])
 
 
 def find_snaps(waypoint: Position, cells: list[tuple[Edges, VertexIds]]) -> list[Snap]:

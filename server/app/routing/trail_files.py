@@ -1,5 +1,6 @@
 """Reads the walkable lines of an OpenStreetMap PBF or a GeoJSON file."""
 
+import logging
 import re
 from collections.abc import Iterator
 from pathlib import Path
@@ -11,6 +12,8 @@ from pyogrio.errors import DataLayerError, DataSourceError
 
 from app.data_import import ImportFileError
 from app.geodesy import FloatArray
+
+logger = logging.getLogger(__name__)
 
 EXCLUDED_HIGHWAYS = {
     "abandoned",
@@ -63,12 +66,15 @@ def read_features(path: Path) -> Iterator[tuple[bytes | None, dict[str, str]]]:
 def read_walkable_lines(path: Path) -> list[FloatArray]:
     """Return each line as rows of [lat, lon]."""
     wkb = [geometry for geometry, tags in read_features(path) if is_walkable(tags)]
-    geometries = shapely.get_parts(shapely.from_wkb(np.array(wkb, object), on_invalid="ignore"))
-    lines = shapely.get_parts(geometries[np.isin(shapely.get_type_id(geometries), LINE_TYPES)])
-    lines = lines[~shapely.is_empty(lines)]
+    features = shapely.from_wkb(np.array(wkb, object), on_invalid="ignore")
+    is_line = np.isin(shapely.get_type_id(features), LINE_TYPES) & ~shapely.is_empty(features)
+    if skipped_count := np.count_nonzero(~is_line):
+        logger.warning("Skipped %d features that have no valid line geometry.", skipped_count)
+    lines = [line for line in shapely.get_parts(features[is_line]) if not line.is_empty]
     if len(lines) == 0:
         raise ImportFileError(f"{path.name} has no LineString of a walkable trail or road.")
-    west, south, east, north = shapely.total_bounds(lines)
+    coordinates = shapely.get_coordinates(lines)
+    (west, south), (east, north) = coordinates.min(axis=0), coordinates.max(axis=0)
     if not (-180 <= west <= east <= 180 and -90 <= south <= north <= 90):
         raise ImportFileError(
             f"{path.name} has coordinates from ({west}, {south}) to ({east}, {north}). "

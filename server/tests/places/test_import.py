@@ -32,8 +32,15 @@ def test_columns_are_read_by_header_name(engine, client, tmp_path):
     assert [place["lat"] for place in search_places(client, "elk")] == [43.5]
 
 
-def test_feature_with_unknown_coordinates_is_skipped(engine, client, tmp_path):
-    import_rows(engine, tmp_path, ELK_GAP, "2|Elk Flat|Flat|Idaho|Ada|0.0|0.0")
+def test_stray_whitespace_and_nul_characters_are_dropped(engine, client, tmp_path):
+    import_rows(engine, tmp_path, "", " 1 | Elk\u00a0 Gap\0|Gap|Idaho|Ada|43.5|-116.2", "||||||")
+
+    assert search_names(client, "elk") == ["Elk Gap"]
+
+
+@pytest.mark.parametrize("coordinates", ["0.0|0.0", "|-116"])
+def test_feature_with_unknown_coordinates_is_skipped(engine, client, tmp_path, coordinates):
+    import_rows(engine, tmp_path, ELK_GAP, f"2|Elk Flat|Flat|Idaho|Ada|{coordinates}")
 
     assert search_names(client, "elk") == ["Elk Gap"]
 

@@ -52,12 +52,13 @@ def test_osm_file_gives_only_its_walkable_highways(tmp_path):
     ]
 
 
-def test_features_that_are_not_lines_are_skipped(tmp_path):
+def test_features_that_are_not_lines_are_skipped_and_counted(tmp_path, caplog):
     point = build_feature(WEST) | {"geometry": {"type": "Point", "coordinates": [0, 0]}}
     no_geometry = build_feature(WEST) | {"geometry": None}
     path = write_geojson(tmp_path / "a.json", point, no_geometry, build_feature(WEST))
 
     assert len(read_walkable_lines(path)) == 1
+    assert "Skipped 2 features" in caplog.text
 
 
 def test_separate_imports_connect_in_the_middle_of_a_line(engine, client, tmp_path):
@@ -115,6 +116,7 @@ def test_interrupted_import_leaves_the_earlier_trails(engine, client, tmp_path):
         ("a.osm.pbf", "<html>Not found</html>", "is not a complete"),
         ("a.geojson", '{"type": "FeatureCollection", "features": []}', "has no LineString"),
         ("a.geojson", '{"type": "LineString", "coordinates": [[45, -110], [46, -110]]}', "WGS 84"),
+        ("a.geojson", '{"type": "LineString", "coordinates": [[1, 1], [1, NaN]]}', "WGS 84"),
     ],
 )
 def test_unusable_file_is_refused_with_its_cause(
