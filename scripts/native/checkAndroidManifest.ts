@@ -10,7 +10,7 @@ const PERMISSIONS_BY_USAGE = {
   'Vibration.': ['android.permission.VIBRATE'],
   displayNotification: ['android.permission.POST_NOTIFICATIONS'],
   SET_EXACT: ['android.permission.SCHEDULE_EXACT_ALARM'],
-  asForegroundService: ['android.permission.FOREGROUND_SERVICE', 'android.permission.WAKE_LOCK'],
+  asForegroundService: ['android.permission.FOREGROUND_SERVICE'],
   FOREGROUND_SERVICE_TYPE_LOCATION: ['android.permission.FOREGROUND_SERVICE_LOCATION'],
   NativeStoreBilling: ['com.android.vending.BILLING'],
 };

@@ -1,17 +1,12 @@
 import { getVersion } from 'react-native-device-info';
 import type { AppConfig } from '../interfaces/AppConfig';
+import { createTileSources } from './tileSources';
 
 // babel-preset-expo replaces each `process.env.EXPO_PUBLIC_*` when it bundles.
 declare const process: { env: Record<string, string | undefined> };
 
-const USGS_SERVICES_URL = 'https://basemap.nationalmap.gov/arcgis/rest/services';
-
 /** Debug builds only: metro.config.js fails a release build that has no API address. */
 const DEBUG_API_URL = 'http://localhost:8000';
-
-function getUsgsTemplate(serviceName: string): string {
-  return `${USGS_SERVICES_URL}/${serviceName}/MapServer/tile/{z}/{y}/{x}`;
-}
 
 export function readAppConfig(): AppConfig {
   return {
@@ -19,12 +14,7 @@ export function readAppConfig(): AppConfig {
     version: getVersion(),
     termsUrl: process.env.EXPO_PUBLIC_TERMS_URL,
     privacyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL,
-    tileSources: {
-      topo: getUsgsTemplate('USGSTopo'),
-      satellite: getUsgsTemplate('USGSImageryOnly'),
-      hybrid: getUsgsTemplate('USGSImageryTopo'),
-      road: process.env.EXPO_PUBLIC_ROAD_TILES_URL || 'https://tiles.openfreemap.org/planet',
-    },
+    tileSources: createTileSources(undefined, process.env.EXPO_PUBLIC_ROAD_TILES_URL || undefined),
   };
 }
 
