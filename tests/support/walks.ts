@@ -1,0 +1,41 @@
+import type { Fix } from '../../src/domain/fix';
+import { projectCoordinate, type Coordinate } from '../../src/utils/geodesy';
+import type { TestPhone } from './createTestPhone';
+
+/** A seeded generator of numbers in 0 ≤ n < 1. */
+export function createRandom(seed: number) {
+  let state = seed;
+  return () => (state = (state * 48_271 + 1) % 2_147_483_647) / 2_147_483_647;
+}
+
+/** One position a second along a straight line, `start` included. */
+export function createWalk(
+  start: Coordinate,
+  bearingDeg: number,
+  distanceM: number,
+  speedMps = 1.25,
+) {
+  return Array.from({ length: Math.round(distanceM / speedMps) + 1 }, (_, index) =>
+    projectCoordinate(start, bearingDeg, index * speedMps),
+  );
+}
+
+export function createFixes(
+  path: Coordinate[],
+  values: Partial<Fix> = {},
+  intervalMs = 1000,
+): Fix[] {
+  return path.map((coordinate, index) => ({
+    timeMs: index * intervalMs,
+    accuracyM: 5,
+    elevationM: null,
+    speedMps: null,
+    courseDeg: null,
+    ...coordinate,
+    ...values,
+  }));
+}
+
+export function emitPath(phone: TestPhone, path: Coordinate[]) {
+  path.forEach(coordinate => phone.emitFix(coordinate));
+}
