@@ -10,8 +10,9 @@ const MIN_STEP_M = 30;
 const STEP_ACCURACY_RATIO = 3;
 /** Steps this close in time are a walk, down to 0.17 m/s. */
 const MAX_STEP_DURATION_MS = 180_000;
-const MIN_TOLERANCE_M = 5;
-const TOLERANCE_ACCURACY_RATIO = 1.5;
+const MIN_TOLERANCE_M = 2;
+/** The error wanders by about one accuracy radius in this time, so a slower step is simplified more. */
+const DRIFT_PERIOD_MS = 60_000;
 /** Samples come every 10 s, so this long a silence is a loss of signal. */
 const GAP_DURATION_MS = 120_000;
 
@@ -73,11 +74,12 @@ export function createDriftFilter(): DriftFilter {
     return Math.max(MIN_STEP_M, STEP_ACCURACY_RATIO * getAccuracyM());
   }
 
-  function traceSamples(start: TrackVertex): TrackVertex[] {
+  function traceSamples({ vertex: start, timeMs }: Anchor): TrackVertex[] {
+    const durationMs = (samplesSinceAnchor.at(-1)?.timeMs ?? timeMs) - timeMs;
     const path = [start, ...samplesSinceAnchor]
       .filter((sample, index, samples) => !isSpike(sample, samples[index - 1], samples[index + 1]))
       .map(sample => ({ ...projectToPlane(sample, start), sample }));
-    const toleranceM = Math.max(MIN_TOLERANCE_M, TOLERANCE_ACCURACY_RATIO * getAccuracyM());
+    const toleranceM = Math.max(MIN_TOLERANCE_M, (getAccuracyM() * durationMs) / DRIFT_PERIOD_MS);
     // simplify-js returns a subset of the objects that it is given.
     return (simplify(path, toleranceM, true) as typeof path)
       .slice(1)
@@ -92,7 +94,7 @@ export function createDriftFilter(): DriftFilter {
   }
 
   function endSegment(): TrackVertex[] {
-    const remainder = anchor?.arrival === 'walk' ? traceSamples(anchor.vertex) : [];
+    const remainder = anchor?.arrival === 'walk' ? traceSamples(anchor) : [];
     anchor = null;
     samplesSinceAnchor = [];
     return remainder;
@@ -121,7 +123,7 @@ export function createDriftFilter(): DriftFilter {
     }
     const vertices =
       isPrompt && from.arrival !== 'afterRest'
-        ? traceSamples(from.vertex)
+        ? traceSamples(from)
         : [createVertex(position, sample.elevationM, 'walked')];
     anchor = {
       position,

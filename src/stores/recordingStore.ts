@@ -5,7 +5,7 @@ import { i18n } from '../i18n/i18n';
 import type { Services } from '../interfaces/Services';
 import { TrackRecorder } from '../offline/TrackRecorder';
 import { deleteTrack, findTrack, findUnsavedTrackId } from '../offline/trackRepository';
-import { formatClockTime, formatDate } from '../utils/formatTime';
+import { formatClockTime } from '../utils/formatTime';
 import { watchFixes, type LocationStore } from './locationStore';
 import type { NoticeStore } from './noticeStore';
 import type { TrackStore } from './trackStore';
@@ -55,7 +55,6 @@ export function createRecordingStore(
       recorder ??= new TrackRecorder({
         id: generateId(),
         name: i18n.t('tracks.defaultName', {
-          date: formatDate(startedAt),
           time: formatClockTime(startedAt),
         }),
         notes: null,

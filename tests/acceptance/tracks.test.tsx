@@ -42,7 +42,7 @@ function getRecordedFeatures(phone: TestPhone) {
 test('acceptance 8: a 500 m walk is listed with its length, and Backtrack leads in reverse', async () => {
   await recordNorthwardWalk(500);
   await saveAndListTrack();
-  expect(screen.getByRole('button', { name: /Morning walk.*(49\d|50\d) m/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Morning walk' })).toHaveTextContent(/(49\d|50\d) m/);
   await pressButton('Backtrack');
   expect(screen.getByText(/^180°/)).toBeOnTheScreen();
 });
@@ -80,7 +80,7 @@ test('ten minutes without a fix are drawn as a gap, and the hunter is told', asy
 test('the detail view shows the elevation profile', async () => {
   await recordNorthwardWalk(500);
   await saveAndListTrack();
-  await pressButton(/Morning walk.* m /);
+  await pressButton('Morning walk');
   expect(
     screen.getByRole('img', { name: /^Elevation from 2,000 m to 2,(099|100) m$/ }),
   ).toBeOnTheScreen();

@@ -8,6 +8,7 @@ import { formatDate, formatDuration } from '../../utils/formatTime';
 import { AppText } from '../common/AppText';
 import { Figure, FigureRow } from '../common/Figure';
 import { Row } from '../common/Stack';
+import { ExportButton } from '../files/ExportButton';
 import { MapCard, MapCardHeader } from '../map/MapCard';
 import { ElevationChart } from './ElevationChart';
 import { TrackGuidanceButtons } from './TrackGuidanceButtons';
@@ -38,6 +39,7 @@ export function TrackDetailCard({
       {track.notes && <AppText variant="label">{track.notes}</AppText>}
       <Row>
         <TrackGuidanceButtons track={track} />
+        <ExportButton kind="track" id={track.id} name={track.name} />
       </Row>
     </MapCard>
   );

@@ -1,5 +1,5 @@
 export const tracks = {
-  defaultName: '{{date}}, {{time}}',
+  defaultName: 'Track {{time}}',
   record: 'Record track',
   openRecording: 'Open the recording',
   recordingStatus: 'Recording, {{status}}',
