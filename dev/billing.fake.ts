@@ -5,7 +5,8 @@ import { DAY_MS } from '../src/utils/formatTime';
 import { createListeners } from './listeners';
 
 /** `cancel` and `pend` apply to purchases; `fail` and `neverAnswer` apply to every call. */
-export type BillingBehavior = 'succeed' | 'cancel' | 'pend' | 'fail' | 'neverAnswer';
+export const BILLING_BEHAVIORS = ['succeed', 'cancel', 'pend', 'fail', 'neverAnswer'] as const;
+export type BillingBehavior = (typeof BILLING_BEHAVIORS)[number];
 
 /** The store's side, which outlives the app. */
 export interface BillingState {

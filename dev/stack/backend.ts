@@ -1,7 +1,12 @@
-import { setTimeout } from 'node:timers/promises';
 import { checkRedis, createDatabaseIfMissing, DEV_REDIS_URL } from './dataStores';
 import { HOST } from './listen';
-import { createProcessGroup, type LogWriter, type ProcessGroup } from './processGroup';
+import {
+  createProcessGroup,
+  type Environment,
+  type LogWriter,
+  type ProcessGroup,
+} from './processGroup';
+import { waitFor } from './waitFor';
 
 export interface BackendOptions {
   databaseUrl: string;
@@ -11,7 +16,7 @@ export interface BackendOptions {
   smtpPort: number;
   previewPort: number;
   /** Further settings of the server. */
-  env?: NodeJS.ProcessEnv;
+  env?: Environment;
   writeLog: LogWriter;
 }
 
@@ -21,17 +26,12 @@ export interface Backend extends ProcessGroup {
 }
 
 const DEV_SIGNING_SECRET = 'ridgetine-development-signing-secret';
-const HEALTH_POLL_INTERVAL_MS = 250;
-const START_TIMEOUT_MS = 180_000;
 
-async function waitUntilHealthy(port: number, signal: AbortSignal): Promise<void> {
-  const url = `http://${HOST}:${port}/health`;
-  while (!(await fetch(url, { signal }).catch(() => null))?.ok) {
-    if (signal.aborted) {
-      throw new Error(`${url} did not answer within ${START_TIMEOUT_MS} ms`);
-    }
-    await setTimeout(HEALTH_POLL_INTERVAL_MS);
-  }
+async function isHealthy(port: number): Promise<boolean> {
+  return fetch(`http://${HOST}:${port}/health`).then(
+    ({ ok }) => ok,
+    () => false,
+  );
 }
 
 export function createBackend(options: BackendOptions): Backend {
@@ -71,11 +71,19 @@ export function createBackend(options: BackendOptions): Backend {
         processes.runPython(`api:${port}`, ['-m', 'app.serve'], { API_PORT: String(port) }),
       ),
     ];
-    exits.forEach(exit => exit.catch(error => writeLog(error.message)));
-    const startup = new AbortController();
-    const signal = AbortSignal.any([startup.signal, AbortSignal.timeout(START_TIMEOUT_MS)]);
-    const health = Promise.all(apiPorts.map(port => waitUntilHealthy(port, signal)));
-    await Promise.race([health, ...exits]).finally(() => startup.abort());
+    let hasFailed = false;
+    for (const exit of exits) {
+      exit.catch(error => {
+        hasFailed = true;
+        writeLog(error.message);
+      });
+    }
+    for (const port of apiPorts) {
+      await waitFor(`/health on port ${port}`, () => hasFailed || isHealthy(port));
+    }
+    if (hasFailed) {
+      throw new Error('A server process exited during the start.');
+    }
   }
 
   return { ...processes, start };

@@ -9,6 +9,10 @@ export interface Mail {
   text: string;
 }
 
+export function selectMail(mails: Mail[], recipient: string): Mail[] {
+  return mails.filter(mail => mail.recipients.includes(recipient));
+}
+
 /** An SMTP server that delivers nothing, and hands each message to `onMail`. */
 export async function startMailSink(
   onMail: (mail: Mail) => void,

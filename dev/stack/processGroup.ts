@@ -6,21 +6,19 @@ import { createInterface } from 'node:readline';
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 
+export type Environment = Record<string, string>;
 export type LogWriter = (line: string) => void;
 
 /** Child processes that run in the server's directory, with one environment and one log. */
 export interface ProcessGroup {
   /** Resolves when the command has exited with status 0. */
-  runCommand(name: string, command: string, args: string[], env?: NodeJS.ProcessEnv): Promise<void>;
-  runPython(name: string, args: string[], env?: NodeJS.ProcessEnv): Promise<void>;
+  runCommand(name: string, command: string, args: string[], env?: Environment): Promise<void>;
+  runPython(name: string, args: string[], env?: Environment): Promise<void>;
   /** Ends each process. The promises of those that were still running never settle. */
   stop(): Promise<void>;
 }
 
-export function createProcessGroup(
-  sharedEnv: NodeJS.ProcessEnv,
-  writeLog: LogWriter,
-): ProcessGroup {
+export function createProcessGroup(sharedEnv: Environment, writeLog: LogWriter): ProcessGroup {
   const children = new Set<ChildProcess>();
   let isStopped = false;
 

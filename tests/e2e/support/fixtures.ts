@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { test as baseTest, expect } from '@playwright/test';
-import type { Mail } from '../../../dev/stack/mailSink';
+import { type ApiUser, registerUser } from '../../../dev/demo/apiUsers';
+import { type Mail, selectMail } from '../../../dev/stack/mailSink';
 import type { TileRequest } from '../../../dev/tiles/tileServer';
 import { readJsonLines } from './jsonLines';
 import { Phone, type PhoneOptions } from './Phone';
@@ -9,6 +11,8 @@ interface Fixtures {
   stack: StackAddresses;
   /** The scenario defaults to `subscriber`. A test's phones alternate between the two API processes. */
   openPhone(options?: PhoneOptions): Promise<Phone>;
+  /** Registers and confirms an account. `openPhone({ email })` signs in to it. */
+  createAccount(displayName: string): Promise<ApiUser>;
   getMail(recipient: string): Mail[];
   /** The tile server's requests since the test began. */
   getTileRequests(): TileRequest[];
@@ -35,8 +39,15 @@ export const test = baseTest.extend<Fixtures>({
   },
 
   getMail: ({ stack }, provide) =>
-    provide(recipient =>
-      readJsonLines<Mail>(stack.mailLogPath).filter(mail => mail.recipients.includes(recipient)),
+    provide(recipient => selectMail(readJsonLines(stack.mailLogPath), recipient)),
+
+  createAccount: ({ stack, getMail }, provide) =>
+    provide(displayName =>
+      registerUser(
+        stack.apiUrls[0],
+        { email: `${randomUUID()}@example.com`, displayName },
+        getMail,
+      ),
     ),
 
   getTileRequests({ stack }, provide) {

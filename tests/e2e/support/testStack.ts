@@ -3,6 +3,7 @@ import { appendFileSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'n
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { build, preview } from 'vite';
+import { importGeneratedNames, importTrailsAndTowns } from '../../../dev/demo/importDemoData';
 import { createViteConfig } from '../../../dev/preview/viteConfig';
 import { createBackend } from '../../../dev/stack/backend';
 import { DEV_DATABASE_URL, dropDatabase, replaceDatabaseName } from '../../../dev/stack/dataStores';
@@ -58,6 +59,11 @@ export async function startTestStack(): Promise<StackAddresses & { stop(): Promi
     writeLog: line => appendFileSync(SERVER_LOG_PATH, `${line}\n`),
   });
 
+  async function importData(): Promise<void> {
+    await importTrailsAndTowns(backend);
+    await importGeneratedNames(backend);
+  }
+
   async function stopServices(): Promise<void> {
     await backend.stop();
     tileServer.stop();
@@ -67,7 +73,7 @@ export async function startTestStack(): Promise<StackAddresses & { stop(): Promi
   }
 
   try {
-    await Promise.all([backend.start(), build(viteConfig)]);
+    await Promise.all([backend.start().then(importData), build(viteConfig)]);
   } catch (error) {
     await stopServices();
     throw new Error(`The stack did not start; the server's log is ${SERVER_LOG_PATH}`, {
