@@ -3,6 +3,7 @@ import { migrateDatabase } from '../offline/migrateDatabase';
 import { createAreaStore, type AreaStore } from './areaStore';
 import { createBackgroundPromptStore, type BackgroundPromptStore } from './backgroundPromptStore';
 import { createChartStore, type ChartStore } from './chartStore';
+import { createBuddyStores, type BuddyStores } from './buddies/createBuddyStores';
 import { createDeviceStore, type DeviceStore } from './deviceStore';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createExportStore, type ExportStore } from './exportStore';
@@ -20,7 +21,7 @@ import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { syncForegroundService } from './syncForegroundService';
 import { createTrackStore, type TrackStore } from './trackStore';
 
-export interface Stores {
+export interface Stores extends BuddyStores {
   areas: AreaStore;
   backgroundPrompt: BackgroundPromptStore;
   charts: ChartStore;
@@ -66,7 +67,9 @@ function createStores(services: Services): Stores {
   const recording = createRecordingStore(services, { location, notices, tracks });
   const fileExport = createExportStore(services, { notices });
   const fileImport = createImportStore(services, { areas, points, routes, tracks });
+  const buddyStores = createBuddyStores(services, { device, location, map, navigation, notices });
   return {
+    ...buddyStores,
     areas,
     backgroundPrompt,
     charts,

@@ -1,5 +1,7 @@
+export { account, serverErrors } from './account';
 export { areas } from './areas';
 export { background, gpsSource } from './background';
+export { buddies, groups, sharing } from './buddies';
 export { charts } from './charts';
 export { common, validation } from './common';
 export { files } from './files';
@@ -12,4 +14,5 @@ export { paywall } from './paywall';
 export { points } from './points';
 export { routes, ruler } from './routes';
 export { settings } from './settings';
+export { sos } from './sos';
 export { tracks } from './tracks';

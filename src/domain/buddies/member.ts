@@ -1,0 +1,54 @@
+import { DAY_MS, MINUTE_MS } from '../../utils/formatTime';
+import type { Coordinate } from '../../utils/geodesy';
+
+const STALE_AFTER_MS = 5 * MINUTE_MS;
+/** The same as on the server. */
+const RETENTION_MS = DAY_MS;
+
+export interface SharedPosition extends Coordinate {
+  accuracyM: number | null;
+  /** The time of the fix, on this device's clock. */
+  timeMs: number;
+}
+
+export interface Member {
+  userId: string;
+  displayName: string;
+  isHidden: boolean;
+  isOnline: boolean;
+  /** Always null while the member is hidden. */
+  position: SharedPosition | null;
+}
+
+export function isPositionStale({ timeMs }: SharedPosition, nowMs: number): boolean {
+  return nowMs - timeMs > STALE_AFTER_MS;
+}
+
+export function getVisiblePosition({ position }: Member, nowMs: number): SharedPosition | null {
+  return position && nowMs - position.timeMs < RETENTION_MS ? position : null;
+}
+
+/** Returns the same object when the position is refused: the member is hidden, or has a later one. */
+export function applyPosition(member: Member, position: SharedPosition): Member {
+  const isOutdated = member.position !== null && position.timeMs < member.position.timeMs;
+  return member.isHidden || isOutdated ? member : { ...member, position };
+}
+
+export function applyHidden(member: Member, isHidden: boolean): Member {
+  return { ...member, isHidden, position: isHidden ? null : member.position };
+}
+
+/** A roster has no positions, so each member who is still visible keeps the known one. */
+export function mergeRoster(known: readonly Member[], roster: readonly Member[]): Member[] {
+  return roster.map(member => {
+    const position = known.find(({ userId }) => userId === member.userId)?.position ?? null;
+    return applyHidden({ ...member, position }, member.isHidden);
+  });
+}
+
+/** "JR" for "Jo Ruiz", "JO" for "Jo". */
+export function getInitials(displayName: string): string {
+  const words = displayName.match(/[\p{L}\p{N}][\p{L}\p{N}'’]*/gu) ?? [];
+  const letters = words.length > 1 ? words.map(word => [...word][0]) : [...(words[0] ?? '?')];
+  return letters.slice(0, 2).join('').toUpperCase();
+}

@@ -1,0 +1,42 @@
+import { HOUR_MS } from '../../utils/formatTime';
+import type { Fix } from '../fix';
+import type { SharedPosition } from './member';
+
+/** After this, an alert that was left open no longer discloses where a hidden hunter is. */
+const POSITION_WAIT_MS = HOUR_MS;
+
+export interface SosReceipt {
+  userId: string;
+  displayName: string;
+  isOnTheWay: boolean;
+}
+
+export interface SosAlert {
+  id: string;
+  groupId: string;
+  userId: string;
+  displayName: string;
+  /** When the SOS was pressed, on this device's clock. */
+  timeMs: number;
+  position: SharedPosition | null;
+  /** The members who have seen it. */
+  receipts: SosReceipt[];
+}
+
+export function toSharedPosition({ lat, lon, accuracyM, timeMs }: Fix): SharedPosition {
+  return { lat, lon, accuracyM, timeMs };
+}
+
+export function isAwaitingPosition(alert: SosAlert, nowMs: number): boolean {
+  return alert.position === null && nowMs - alert.timeMs < POSITION_WAIT_MS;
+}
+
+export function findReceipt(alert: SosAlert, userId: string | undefined): SosReceipt | undefined {
+  return alert.receipts.find(receipt => receipt.userId === userId);
+}
+
+/** Newest first. A hunter's later SOS supersedes the earlier ones. */
+export function listLatestAlerts(alerts: readonly SosAlert[]): SosAlert[] {
+  const sorted = [...alerts].sort((a, b) => b.timeMs - a.timeMs);
+  return sorted.filter(alert => alert === sorted.find(({ userId }) => userId === alert.userId));
+}

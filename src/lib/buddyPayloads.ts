@@ -1,0 +1,71 @@
+import type { Member, SharedPosition } from '../domain/buddies/member';
+import type { SosAlert } from '../domain/buddies/sosAlert';
+import type { Fix } from '../domain/fix';
+import type { Schemas } from './channelMessages';
+
+/** The protocol requires an accuracy, and a small one would promise too much. */
+const UNKNOWN_ACCURACY_M = 100;
+
+/** Converts an ISO time on the server's clock to milliseconds on this device's clock. */
+export type ParseServerTime = (isoTime: string) => number;
+
+export function parsePosition(
+  { lat, lon, accuracyM, at }: Schemas['PositionEvent'],
+  parseTime: ParseServerTime,
+): SharedPosition {
+  return { lat, lon, accuracyM, timeMs: parseTime(at) };
+}
+
+export function parseMember(
+  member: Schemas['Member'] & Partial<Schemas['MemberSnapshot']>,
+  parseTime: ParseServerTime,
+): Member {
+  const { userId, displayName, hidden, online, position } = member;
+  return {
+    userId,
+    displayName,
+    isHidden: hidden,
+    isOnline: online,
+    position: position && !hidden ? parsePosition(position, parseTime) : null,
+  };
+}
+
+export function parseAlert(alert: Schemas['Alert'], parseTime: ParseServerTime): SosAlert {
+  const { id, groupId, userId, displayName, lat, lon, accuracyM, at, fixAt, receipts } = alert;
+  return {
+    id,
+    groupId,
+    userId,
+    displayName,
+    timeMs: parseTime(at),
+    position:
+      lat === null || lon === null ? null : { lat, lon, accuracyM, timeMs: parseTime(fixAt ?? at) },
+    receipts: receipts.map(({ onTheWay, ...receipt }) => ({ ...receipt, isOnTheWay: onTheWay })),
+  };
+}
+
+export function createPositionPush(fix: Fix, nowMs: number): Schemas['PositionPush'] {
+  return {
+    lat: fix.lat,
+    lon: fix.lon,
+    accuracyM: fix.accuracyM ?? UNKNOWN_ACCURACY_M,
+    headingDeg: fix.courseDeg,
+    at: new Date(fix.timeMs).toISOString(),
+    fixAgeMs: Math.max(0, nowMs - fix.timeMs),
+  };
+}
+
+export function createSosRequest(
+  { id, timeMs, position }: SosAlert,
+  nowMs: number,
+): Schemas['SosRequest'] {
+  return {
+    id,
+    lat: position?.lat ?? null,
+    lon: position?.lon ?? null,
+    accuracyM: position?.accuracyM ?? null,
+    at: new Date(timeMs).toISOString(),
+    ageMs: Math.max(0, nowMs - timeMs),
+    fixAgeMs: position && Math.max(0, nowMs - position.timeMs),
+  };
+}
