@@ -14,6 +14,7 @@ const MAX_FIT_ZOOM = 13;
 const MAX_VERTICAL_INSET_PX = 60;
 const HORIZONTAL_INSET_PX = 20;
 const NO_PADDING: EdgePadding = { top: 0, right: 0, bottom: 0, left: 0 };
+const JUMP_OPTIONS = { padding: NO_PADDING, durationMs: 0 };
 
 interface ChartFraming {
   mapRef: RefObject<MapHandle | null>;
@@ -23,6 +24,7 @@ interface ChartFraming {
   limits: PixelRectangle;
   /** The ground inside `rectangle`. */
   bbox: BoundingBox;
+  markAdjusted(): void;
   setCamera(camera: MapCamera): void;
   setMapSize(size: PixelSize): void;
   setPadding(padding: EdgePadding): void;
@@ -67,16 +69,18 @@ export function useChartFraming(initialBox?: BoundingBox): ChartFraming {
   // A rectangle dragged in another layout, such as before a rotation, no longer applies.
   const [dragged, setDragged] = useState<{ limits: PixelRectangle; rectangle: PixelRectangle }>();
   const rectangle = dragged?.limits === limits ? dragged.rectangle : getDefaultRectangle(limits);
-  const bbox = clampBox(getVisibleBounds(camera, { width, height }, rectangle));
+  const getBox = (forCamera: MapCamera, forRectangle: PixelRectangle): BoundingBox =>
+    clampBox(getVisibleBounds(forCamera, { width, height }, forRectangle));
+  const bbox = getBox(camera, rectangle);
+  // Set once the user adjusts the area, so that a change of layout frames their choice again.
+  const chosenBox = useRef<BoundingBox>(null);
 
   useEffect(() => {
     const target = getDefaultRectangle(limits);
-    const fitted = initialBox ? fitCamera(initialBox, getRectangleSize(target)) : initialCamera;
+    const box = chosenBox.current ?? initialBox;
+    const fitted = box ? fitCamera(box, getRectangleSize(target)) : initialCamera;
     const limited = { center: fitted.center, zoom: Math.min(fitted.zoom, MAX_FIT_ZOOM) };
-    mapRef.current?.moveCamera(offsetCamera(limited, { width, height }, target), {
-      padding: NO_PADDING,
-      durationMs: 0,
-    });
+    mapRef.current?.moveCamera(offsetCamera(limited, { width, height }, target), JUMP_OPTIONS);
   }, [height, initialBox, initialCamera, limits, width]);
 
   return {
@@ -85,18 +89,26 @@ export function useChartFraming(initialBox?: BoundingBox): ChartFraming {
     rectangle,
     limits,
     bbox,
-    setCamera,
     setMapSize,
     setPadding,
-    setRectangle: nextRectangle => setDragged({ limits, rectangle: nextRectangle }),
+    markAdjusted() {
+      chosenBox.current = bbox;
+    },
+    setCamera(nextCamera) {
+      chosenBox.current &&= getBox(nextCamera, rectangle);
+      setCamera(nextCamera);
+    },
+    setRectangle(nextRectangle) {
+      chosenBox.current = getBox(camera, nextRectangle);
+      setDragged({ limits, rectangle: nextRectangle });
+    },
     zoomBy(zoomDelta) {
-      const { center } = fitCamera(bbox, { width, height });
-      const target = offsetCamera(
-        { center, zoom: camera.zoom + zoomDelta },
-        { width, height },
-        rectangle,
-      );
-      mapRef.current?.moveCamera(target, { padding: NO_PADDING, durationMs: 0 });
+      chosenBox.current = bbox;
+      const zoomed = {
+        center: fitCamera(bbox, { width, height }).center,
+        zoom: camera.zoom + zoomDelta,
+      };
+      mapRef.current?.moveCamera(offsetCamera(zoomed, { width, height }, rectangle), JUMP_OPTIONS);
     },
   };
 }

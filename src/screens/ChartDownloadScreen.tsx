@@ -60,6 +60,7 @@ export function ChartDownloadScreen({ route }: Props): ReactElement {
           baseLayer={plan.layer}
           initialCamera={framing.initialCamera}
           isRotationEnabled={false}
+          onUserPan={framing.markAdjusted}
           onViewportChange={framing.setCamera}
         >
           <PointsOverlay />

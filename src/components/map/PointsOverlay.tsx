@@ -7,16 +7,15 @@ import { createFeatureCollection, createPointFeature } from '../../utils/geoJson
 import { MapOverlay } from './MapOverlay';
 import { createLabelLayer } from './overlayLayers';
 
-const MIN_LABEL_ZOOM = 11;
-/** Below this zoom, a pin that would overlap another is drawn as its dot alone. */
-const ALL_PINS_ZOOM = 13;
+/** Below this zoom there are no labels, and a pin that would overlap another is drawn as its dot alone. */
+const DETAIL_ZOOM = 12;
 
 function createPinLayers(colors: MapColors): OverlayLayer[] {
   return [
     {
       id: 'points-dot',
       type: 'circle',
-      maxzoom: ALL_PINS_ZOOM,
+      maxzoom: DETAIL_ZOOM,
       paint: {
         'circle-radius': 2.5,
         'circle-color': colors.point,
@@ -31,7 +30,7 @@ function createPinLayers(colors: MapColors): OverlayLayer[] {
         'icon-image': ['get', 'icon'],
         'icon-anchor': 'bottom',
         'icon-padding': 0,
-        'icon-allow-overlap': ['step', ['zoom'], false, ALL_PINS_ZOOM, true],
+        'icon-allow-overlap': ['step', ['zoom'], false, DETAIL_ZOOM, true],
       },
     },
   ];
@@ -43,7 +42,7 @@ export function PointsOverlay({ onPointPress }: { onPointPress?(id: string): voi
   const colors = useTheme().mapColors;
   const pinLayers = useMemo(() => createPinLayers(colors), [colors]);
   const labelLayers = useMemo(
-    () => [{ ...createLabelLayer({ id: 'point-labels', colors }), minzoom: MIN_LABEL_ZOOM }],
+    () => [{ ...createLabelLayer({ id: 'point-labels', colors }), minzoom: DETAIL_ZOOM }],
     [colors],
   );
   const data = useMemo(

@@ -1,0 +1,22 @@
+import { measureBox } from './boundingBox';
+import type { BoundingBox } from './geodesy';
+import { fitCamera, getMetersPerPixel, getVisibleBounds, offsetCamera } from './mercator';
+import { getRectangleSize } from './pixelRectangle';
+
+const VIEW_SIZE = { width: 390, height: 844 };
+
+test('the scale agrees with the haversine width of the view', () => {
+  const camera = { center: { lat: 45, lon: -110 }, zoom: 13.5 };
+  const { widthM } = measureBox(getVisibleBounds(camera, VIEW_SIZE));
+  expect(getMetersPerPixel(camera) * VIEW_SIZE.width).toBeCloseTo(widthM, 0);
+});
+
+test('a box fitted into an off-center rectangle fills its width and lies within its height', () => {
+  const bbox: BoundingBox = [-110.2, 44.98, -110, 45.02];
+  const rectangle = { left: 20, top: 150, right: 300, bottom: 450 };
+  const camera = offsetCamera(fitCamera(bbox, getRectangleSize(rectangle)), VIEW_SIZE, rectangle);
+  const [minLon, minLat, maxLon, maxLat] = getVisibleBounds(camera, VIEW_SIZE, rectangle);
+  expect([minLon, maxLon]).toEqual([expect.closeTo(-110.2, 6), expect.closeTo(-110, 6)]);
+  expect(minLat).toBeLessThan(44.98);
+  expect((minLat + maxLat) / 2).toBeCloseTo(45, 3);
+});
