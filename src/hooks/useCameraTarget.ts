@@ -1,39 +1,38 @@
-import { useEffect, useRef, type RefObject } from 'react';
-import type { CameraTarget } from '../domain/mapCamera';
+import { useEffect, type RefObject } from 'react';
 import type { EdgePadding, MapHandle } from '../interfaces/MapRenderer';
 import { useStores } from './useAppStore';
 import { useReducedMotion } from './useReducedMotion';
-import { useServices } from './useServices';
 
 const CAMERA_MOVE_DURATION_MS = 500;
-/** A card that opens together with a move is measured within this time. */
-const LAYOUT_DELAY_MS = 1000;
 
 /** Makes the moves that the map store asks for, without rendering. */
 export function useCameraTarget(mapRef: RefObject<MapHandle | null>, padding: EdgePadding): void {
   const { device, map } = useStores();
   const durationMs = useReducedMotion() ? 0 : CAMERA_MOVE_DURATION_MS;
-  const { clock } = useServices();
-  const lastMove = useRef<{ target: CameraTarget; timeMs: number }>(null);
 
+  // A card that opens together with a move is measured only after it.
   useEffect(() => {
-    const move = lastMove.current;
-    if (move && 'bounds' in move.target && clock.getTimeMs() - move.timeMs < LAYOUT_DELAY_MS) {
-      mapRef.current?.moveCamera(move.target, { padding, durationMs });
+    const { fittedBounds } = map.getState();
+    if (fittedBounds) {
+      mapRef.current?.moveCamera({ bounds: fittedBounds }, { padding, durationMs });
     }
-  }, [clock, durationMs, mapRef, padding]);
+  }, [durationMs, map, mapRef, padding]);
 
   useEffect(() => {
     function applyCameraTarget(): void {
-      const { cameraTarget, clearCameraTarget } = map.getState();
+      const { cameraTarget, clearCameraTarget, isFollowing } = map.getState();
       if (cameraTarget && device.getState().isForeground) {
         clearCameraTarget();
-        lastMove.current = { target: cameraTarget, timeMs: clock.getTimeMs() };
-        mapRef.current?.moveCamera(cameraTarget, { padding, durationMs });
+        // The next fix would interrupt an animated zoom and leave the camera far out.
+        const isImmediate = isFollowing && 'zoom' in cameraTarget;
+        mapRef.current?.moveCamera(cameraTarget, {
+          padding,
+          durationMs: isImmediate ? 0 : durationMs,
+        });
       }
     }
     applyCameraTarget();
     const subscriptions = [map.subscribe(applyCameraTarget), device.subscribe(applyCameraTarget)];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
-  }, [clock, device, durationMs, map, mapRef, padding]);
+  }, [device, durationMs, map, mapRef, padding]);
 }

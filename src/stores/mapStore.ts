@@ -23,6 +23,8 @@ export interface MapState {
   camera: MapCamera;
   /** A move that the map has yet to make. */
   cameraTarget: CameraTarget | null;
+  /** What the last move fitted into view, until the user pans or the selection changes. */
+  fittedBounds: BoundingBox | null;
   isFollowing: boolean;
   selection: MapSelection | null;
   setCamera(viewport: MapViewport): void;
@@ -50,6 +52,7 @@ export function createMapStore(
   const store = createStore<MapState>((set, get) => ({
     camera: savedCamera ?? DEFAULT_CAMERA,
     cameraTarget: null,
+    fittedBounds: null,
     isFollowing: savedCamera === null,
     selection: null,
     setCamera({ bounds, ...camera }) {
@@ -72,17 +75,22 @@ export function createMapStore(
       }
     },
     moveCamera(cameraTarget) {
-      set({ cameraTarget, isFollowing: false });
+      const fittedBounds = 'bounds' in cameraTarget ? cameraTarget.bounds : null;
+      set({ cameraTarget, fittedBounds, isFollowing: false });
     },
     startFollowing(minZoom) {
       const { fix } = location.getState();
-      set({ isFollowing: true, cameraTarget: fix && createCenteredTarget(fix, minZoom) });
+      set({
+        isFollowing: true,
+        fittedBounds: null,
+        cameraTarget: fix && createCenteredTarget(fix, minZoom),
+      });
     },
     stopFollowing() {
-      set({ isFollowing: false });
+      set({ isFollowing: false, fittedBounds: null });
     },
     setSelection(selection) {
-      set({ selection });
+      set({ selection, fittedBounds: null });
     },
   }));
 

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getTravelTimeMs } from '../../domain/guidance/speed';
 import type { RouteSummary } from '../../domain/route';
 import { useAppStore, useStores } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenRouteBuilder } from '../../hooks/useOpenRouteBuilder';
 import { useShowRoute } from '../../hooks/useShowRoute';
-import { formatDate, formatDuration } from '../../utils/formatTime';
+import { formatDate } from '../../utils/formatTime';
 import { CardList } from '../common/CardList';
 import { EmptyState } from '../common/EmptyState';
 import { NameDialog } from '../common/NameDialog';
@@ -44,11 +43,7 @@ export function RouteList(): ReactElement {
             key={route.id}
             kind="route"
             name={route.name}
-            details={[
-              formatDistance(route.distanceM),
-              formatDuration(getTravelTimeMs(route.distanceM)),
-              formatDate(route.createdAt),
-            ].join(' · ')}
+            details={`${formatDistance(route.distanceM)} · ${formatDate(route.createdAt)}`}
             previewPath={route.previewPath}
             onPress={() => showRoute(route.id)}
             onRenameRequest={() => setRouteToRename(route)}
