@@ -62,12 +62,12 @@ function createStores(services: Services): Stores {
     permissions,
     settings,
   });
-  syncForegroundService(services, { device, location, notices });
   const tracks = createTrackStore(services, { navigation, notices });
   const recording = createRecordingStore(services, { location, notices, tracks });
   const fileExport = createExportStore(services, { notices });
   const fileImport = createImportStore(services, { areas, points, routes, tracks });
   const buddyStores = createBuddyStores(services, { device, location, map, navigation, notices });
+  syncForegroundService(services, { device, location, notices, sharing: buddyStores.sharing });
   return {
     ...buddyStores,
     areas,

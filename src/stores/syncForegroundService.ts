@@ -1,5 +1,6 @@
 import { i18n } from '../i18n/i18n';
 import type { Services } from '../interfaces/Services';
+import { selectVisibleGroupId, type SharingStore } from './buddies/sharingStore';
 import type { DeviceStore } from './deviceStore';
 import type { LocationStore } from './locationStore';
 import type { NoticeStore } from './noticeStore';
@@ -9,12 +10,13 @@ interface Dependencies {
   device: DeviceStore;
   location: LocationStore;
   notices: NoticeStore;
+  sharing: SharingStore;
 }
 
 /** Runs the one foreground service for as long as an activity needs fixes in the background. */
 export function syncForegroundService(
   { crashReporter, foregroundService }: Services,
-  { device, location, notices }: Dependencies,
+  { device, location, notices, sharing }: Dependencies,
 ): void {
   /** The running service's notification text; empty while it is stopped. */
   let currentBody = '';
@@ -22,7 +24,10 @@ export function syncForegroundService(
 
   async function updateService(): Promise<void> {
     const { isBackgroundAllowed, uses } = location.getState();
-    const activities = uses.map(use => i18n.t(`background.activities.${use}`));
+    const isSharing = selectVisibleGroupId(sharing.getState()) !== null;
+    const activities = uses.map(use =>
+      i18n.t(`background.activities.${use === 'group' && isSharing ? 'sharing' : use}`),
+    );
     const body = isBackgroundAllowed ? activities.join(' · ') : '';
     // Android refuses a start from the background. The return to the foreground retries it.
     const canStart = currentBody !== '' || device.getState().isForeground;
@@ -48,5 +53,6 @@ export function syncForegroundService(
   watchStore(location, state => state.uses, enqueueUpdate);
   watchStore(location, state => state.isBackgroundAllowed, enqueueUpdate);
   watchStore(device, state => state.isForeground, enqueueUpdate);
+  watchStore(sharing, selectVisibleGroupId, enqueueUpdate);
   enqueueUpdate();
 }

@@ -5,6 +5,7 @@ export const background = {
     recording: 'Recording a track',
     navigation: 'Navigating',
     group: 'Connected to your group',
+    sharing: 'Sharing your position',
   },
   serviceFailed: 'Background tracking didn’t start. Keep Ridgetine open.',
   stoppedActivities: {
