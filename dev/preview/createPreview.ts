@@ -8,7 +8,7 @@ import { fromLonLat } from '../../src/utils/geoJson';
 import { createBrowserDocuments } from '../browserDocuments';
 import { createFakeServices, type FakeServices } from '../createFakeServices';
 import { createBrowserMapRenderer } from '../map/createBrowserMapRenderer';
-import { applyScenario } from './applyScenario';
+import { applyScenario, signInTestAccount } from './applyScenario';
 import { startBrowserClock } from './browserClock';
 import { type GpsSimulator, startGpsSimulator } from './gpsSimulator';
 import type { LaunchOptions, Scenario } from './launchOptions';
@@ -60,7 +60,7 @@ export async function createPreview(options: LaunchOptions): Promise<Preview> {
   });
   Object.assign(services.documents, createBrowserDocuments());
   if (state.pendingScenario) {
-    await applyScenario(services, state.pendingScenario);
+    await applyScenario(services, state.pendingScenario, options.email);
     state.pendingScenario = null;
   }
   const stopSaving = startSaving(state, services);
@@ -87,7 +87,7 @@ export async function createPreview(options: LaunchOptions): Promise<Preview> {
       services.permissions.setStatuses(statuses);
       services.appState.setForeground(true);
     },
-    signIn: async () => {},
+    signIn: email => signInTestAccount(getStores(services), email),
     killApp: () => killApp(state),
     erasePhone: scenario => killApp(createInitialState(scenario)),
   };

@@ -56,7 +56,7 @@ function drawContourLabel(
       const elevationFt =
         Math.round((sample.elevationM * FEET_PER_METER) / intervalFt) * intervalFt;
       const angleDeg = toDegrees(Math.atan(-sample.gradient[0] / sample.gradient[1]));
-      return drawText(`${elevationFt}`, [column, row], angleDeg, `fill="${color}" font-size="9"`);
+      return drawText(`${elevationFt}`, [column, row], angleDeg, `fill="${color}" font-size="11"`);
     }
   }
   return '';

@@ -24,7 +24,7 @@ export function renderTerrainTile(
     pixels.set(COLOR_FUNCTIONS[layer](sample), index * 3);
   }
   const overlay = `<svg xmlns="http://www.w3.org/2000/svg" width="${TILE_SIZE_PX}" height="${TILE_SIZE_PX}"
-    fill="none" stroke-linejoin="round" font-family="sans-serif" font-size="11" text-anchor="middle">
+    fill="none" stroke-linejoin="round" font-family="sans-serif" font-size="14" text-anchor="middle">
     <style>text { paint-order: stroke; stroke-width: 2.5px }</style>
     ${drawChartOverlay(layer, address.z, vectors, getSample)}${isStamped ? CREDIT_STAMP : ''}</svg>`;
   return sharp(pixels, { raw: { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 3 } })

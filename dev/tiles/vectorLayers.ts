@@ -1,5 +1,6 @@
 import { GeoJSONVT, type GeoJSONVTTile } from '@maplibre/geojson-vt';
 import type { Feature } from 'geojson';
+import { projectCoordinate } from '../../src/utils/geodesy';
 import { createFeatureCollection, createPointFeature } from '../../src/utils/geoJson';
 import { DEMO_CENTER, DEMO_CENTER_NAME } from '../demo/demoArea';
 import type { TileAddress } from './tileAddress';
@@ -18,6 +19,8 @@ export const VECTOR_EXTENT = 4096;
 /** Wide enough for a label that starts in the next tile. */
 const BUFFER = VECTOR_EXTENT / 4;
 const MIN_LOCAL_ZOOM = 10;
+/** Clear of the demo hunter's marker. */
+const CENTER_LABEL_POSITION = projectCoordinate(DEMO_CENTER, 130, 220);
 
 function classifyTrail(trail: Feature): Feature {
   const name = trail.properties?.name;
@@ -52,7 +55,7 @@ export function createVectorTiler({
     transportation_name: transportation,
     waterway: streams,
     mountain_peak: peaks,
-    place: [createPointFeature(DEMO_CENTER, { name: DEMO_CENTER_NAME })],
+    place: [createPointFeature(CENTER_LABEL_POSITION, { name: DEMO_CENTER_NAME })],
   });
   return address => ({
     ...getWorldTile(address),
