@@ -1,6 +1,7 @@
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlalchemy import bindparam, inspect, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.models import User
@@ -16,7 +17,14 @@ from app.realtime.publishing import (
 )
 from app.resources import Resources
 
-MEMBERSHIP_FIELDS = Member.model_fields.keys() & Membership.model_fields.keys()
+# Columns, not entities: every join and leave runs this.
+PRESENCE_QUERY = (
+    select(*inspect(Group).columns, *inspect(Membership).columns, col(User.display_name))
+    .join_from(Group, Membership)
+    .join(User, col(User.id) == Membership.user_id)
+    .where(col(Group.id) == bindparam("group_id"))
+    .order_by(col(Membership.joined_at))
+)
 
 
 async def publish_presence(
@@ -27,29 +35,22 @@ async def publish_presence(
     The group lock makes the order of these broadcasts the order of the states that they read.
     """
     await lock_group(session, group_id)
-    query = (
-        select(Group, Membership, User.display_name)
-        .join(Membership, col(Membership.group_id) == Group.id)
-        .join(User, col(User.id) == Membership.user_id)
-        .where(Group.id == group_id)
-        .order_by(col(Membership.joined_at))
-        .execution_options(populate_existing=True)
-    )
-    rows = (await session.exec(query)).all()
-    await write_visibility(resources, group_id, {row.user_id: row.hidden for _, row, _ in rows})
+    connection = await session.connection()
+    rows = (await connection.execute(PRESENCE_QUERY, {"group_id": group_id})).all()
+    await write_visibility(resources, group_id, {row.user_id: row.hidden for row in rows})
     if not rows:
         return None
 
     # A member is online while any worker subscribes to the member's channel, which ends by
     # itself when that worker dies.
     subscriber_counts = await resources.redis.pubsub_numsub(
-        *(build_member_channel(resources, group_id, row.user_id) for _, row, _ in rows)
+        *(build_member_channel(resources, group_id, row.user_id) for row in rows)
     )
     members = [
-        Member(display_name=name, online=count > 0, **row.model_dump(include=MEMBERSHIP_FIELDS))
-        for (_, row, name), (_, count) in zip(rows, subscriber_counts, strict=True)
+        Member(online=count > 0, **row._asdict())
+        for row, (_, count) in zip(rows, subscriber_counts, strict=True)
     ]
-    presence = PresenceEvent(group=GroupInfo.model_validate(rows[0][0]), members=members)
+    presence = PresenceEvent(group=GroupInfo.model_validate(rows[0]), members=members)
     await publish_event(resources, group_id, "presence", presence)
     return presence
 

@@ -74,7 +74,8 @@ class GroupChannel:
     async def leave(self) -> None:
         was_joined, self.is_joined = self.is_joined, False
         await self._subscriptions.aclose()
-        if was_joined:
+        # When all of a worker's sockets close at once, their rejoins publish the presence.
+        if was_joined and not self._transport.is_reconnect_expected:
             with suppress(*OUTAGE_ERRORS):
                 await self._publish_presence()
 

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.clock import get_now
-from app.groups.access import lock_membership
+from app.groups.access import require_membership
 from app.groups.errors import GroupNotFoundError
 from app.groups.models import Membership
 from app.groups.presence import publish_presence
@@ -19,9 +19,10 @@ from app.sos.queries import list_open_alerts
 async def build_join_reply(
     resources: Resources, session: AsyncSession, group_id: UUID, user_id: UUID
 ) -> JoinReply:
-    await lock_membership(session, group_id, user_id)
+    await require_membership(session, group_id, user_id)
     presence = await publish_presence(resources, session, group_id)
-    if presence is None:
+    # Checked again, because only the presence is read under the group lock.
+    if presence is None or all(member.user_id != user_id for member in presence.members):
         raise GroupNotFoundError
     visible_ids = [member.user_id for member in presence.members if not member.hidden]
     positions = await read_positions(resources, group_id, visible_ids)

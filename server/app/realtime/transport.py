@@ -29,6 +29,7 @@ class Transport:
     """An accepted WebSocket with a bounded send queue and a limit on its frame rate."""
 
     def __init__(self, websocket: WebSocket) -> None:
+        self.is_reconnect_expected = False
         self._websocket = websocket
         self._send_queue: asyncio.Queue[str] = asyncio.Queue(SEND_QUEUE_SIZE)
         self._close_code: CloseCode | None = None
@@ -55,6 +56,7 @@ class Transport:
     def close(self, code: CloseCode) -> None:
         if self._close_code is None and self._cancel_scope:
             self._close_code = code
+            self.is_reconnect_expected = code is CloseCode.RECONNECT
             self._cancel_scope.reschedule(0)
 
     def send_frame(self, frame: str) -> None:
@@ -77,6 +79,8 @@ class Transport:
                 self.close(CloseCode.MALFORMED_FRAME)
                 return
             yield frame
+        # uvicorn reports its own shutdown with this code.
+        self.is_reconnect_expected |= message["code"] == CloseCode.RECONNECT
 
     def receive_frame(self, _excluded_user_id: str, frame: str) -> None:
         self.send_frame(frame)
