@@ -5,6 +5,7 @@ import type { MapRenderer } from '../src/interfaces/MapRenderer';
 import type { Services } from '../src/interfaces/Services';
 import { createFakeAppState, type FakeAppState } from './appState.fake';
 import { createFakeBilling, type FakeBilling } from './billing.fake';
+import { createFakeCompass, type FakeCompass } from './compass.fake';
 import { createFakeCrashReporter, type FakeCrashReporter } from './crashReporter.fake';
 import { createFakeDatabase, type FakeDatabase } from './database.fake';
 import { createFakeDevice, type FakeDevice } from './device.fake';
@@ -35,6 +36,7 @@ export interface FakeServicesOptions {
 export interface FakeServices extends Services {
   appState: FakeAppState;
   billing: FakeBilling;
+  compass: FakeCompass;
   crashReporter: FakeCrashReporter;
   database: FakeDatabase;
   device: FakeDevice;
@@ -69,6 +71,7 @@ export function createFakeServices(options: FakeServicesOptions): FakeServices {
     appState,
     billing: createFakeBilling(clock, state.billing, () => state.isOnline),
     clock,
+    compass: createFakeCompass(),
     config,
     crashReporter: createFakeCrashReporter(),
     database,

@@ -4,4 +4,5 @@ export type MapSelection =
   | { kind: 'area'; id: string }
   | { kind: 'route'; id: string }
   | { kind: 'recording' }
-  | { kind: 'ruler' };
+  | { kind: 'ruler' }
+  | { kind: 'wind' };

@@ -1,7 +1,7 @@
-import { mixed, object, string, type InferType } from 'yup';
+import { array, mixed, object, string, type InferType } from 'yup';
 import type { Coordinate } from '../utils/geodesy';
 import { nameSchema } from './name';
-import { POINT_CATEGORIES, type PointCategory } from './point';
+import { POINT_CATEGORIES, type PointCategory, type WindDirection } from './point';
 
 export function parseDecimalCoordinates(text: string): Coordinate {
   const [lat = NaN, lon = NaN] = text.split(',').map(parseFloat);
@@ -24,6 +24,7 @@ export const pointFormSchema = object({
       'validation.longitudeOutOfRange',
       text => Math.abs(parseDecimalCoordinates(text).lon) <= 180,
     ),
+  preferredWindDirections: array(mixed<WindDirection>().required()).required(),
   notes: string().trim().defined(),
 });
 

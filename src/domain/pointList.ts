@@ -47,3 +47,7 @@ export function sortByDistance<Item extends Coordinate & { createdAt: number }>(
     .sort((first, second) => first.sortKey - second.sortKey)
     .map(({ item }) => item);
 }
+
+export function findLastParkingPoint(points: readonly Point[]): Point | undefined {
+  return sortByDistance(filterPoints(points, { query: '', category: 'parking' }), null)[0];
+}

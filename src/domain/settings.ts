@@ -1,5 +1,6 @@
 import type { CoordinateFormat } from '../utils/formatCoordinates';
 import type { UnitSystem } from '../utils/formatDistance';
+import type { ShootingLightOffsets } from './daylight';
 
 export const BASE_LAYERS = ['topo', 'satellite', 'hybrid', 'road'] as const;
 export type BaseLayer = (typeof BASE_LAYERS)[number];
@@ -13,6 +14,9 @@ export interface Settings {
   theme: 'system' | 'light' | 'dark';
   /** The red theme. It is apart from `theme`, so that turning it off restores that choice. */
   nightMode: boolean;
+  northReference: 'true' | 'magnetic';
+  showRangeRings: boolean;
+  shootingLightOffsets: ShootingLightOffsets;
   hasSeenIntroduction: boolean;
   hasSeenBatteryWarning: boolean;
 }
@@ -25,6 +29,9 @@ export const DEFAULT_SETTINGS: Settings = {
   baseLayer: 'hybrid',
   theme: 'system',
   nightMode: false,
+  northReference: 'true',
+  showRangeRings: false,
+  shootingLightOffsets: { beforeSunriseMin: 0, afterSunsetMin: 0 },
   hasSeenIntroduction: false,
   hasSeenBatteryWarning: false,
 };

@@ -10,6 +10,7 @@ import {
 } from '../utils/formatDistance';
 import type { Coordinate } from '../utils/geodesy';
 import { useAppStore } from './useAppStore';
+import { useNorthOffsetDeg } from './useNorthOffsetDeg';
 
 export interface Formatters {
   units: UnitSystem;
@@ -28,10 +29,15 @@ export interface Formatters {
 export function useFormatters(): Formatters {
   const units = useAppStore('settings', state => state.settings.units);
   const coordFormat = useAppStore('settings', state => state.settings.coordFormat);
+  const northReference = useAppStore('settings', state => state.settings.northReference);
+  const northOffsetDeg = useNorthOffsetDeg();
 
   return useMemo(() => {
     function measureBearing(trueBearingDeg: number): Measurement {
-      return { value: `${roundBearing(trueBearingDeg)}°`, unit: 'T' };
+      return {
+        value: `${roundBearing(trueBearingDeg - northOffsetDeg)}°`,
+        unit: northReference === 'true' ? 'T' : 'M',
+      };
     }
     return {
       units,
@@ -42,5 +48,5 @@ export function useFormatters(): Formatters {
       formatBearing: trueBearingDeg => formatMeasurement(measureBearing(trueBearingDeg)),
       formatCoordinates: coordinate => formatCoordinates(coordinate, coordFormat),
     };
-  }, [coordFormat, units]);
+  }, [coordFormat, northOffsetDeg, northReference, units]);
 }

@@ -53,6 +53,7 @@ export function usePointForm(parameters: PointFormParameters): PointForm {
       name: initialDraft.name,
       category: initialDraft.category,
       coordinates: initialCoordinates,
+      preferredWindDirections: initialDraft.preferredWindDirections,
       notes: initialDraft.notes ?? '',
     },
   });

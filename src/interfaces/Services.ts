@@ -2,6 +2,7 @@ import type { AppConfig } from './AppConfig';
 import type { AppStateService } from './AppStateService';
 import type { BillingService } from './BillingService';
 import type { Clock } from './Clock';
+import type { CompassService } from './CompassService';
 import type { CrashReporter } from './CrashReporter';
 import type { Database } from './Database';
 import type { DeviceService } from './DeviceService';
@@ -21,6 +22,7 @@ export interface Services {
   appState: AppStateService;
   billing: BillingService;
   clock: Clock;
+  compass: CompassService;
   config: AppConfig;
   crashReporter: CrashReporter;
   database: Database;

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useAppStore } from '../hooks/useAppStore';
 import { useReducedMotion } from '../hooks/useReducedMotion';
+import { AboutScreen } from '../screens/AboutScreen';
 import { AreaEditorScreen } from '../screens/AreaEditorScreen';
 import { ChartDownloadScreen } from '../screens/ChartDownloadScreen';
 import { ChartsScreen } from '../screens/ChartsScreen';
@@ -9,9 +10,12 @@ import { ExportScreen } from '../screens/ExportScreen';
 import { GpsSourceScreen } from '../screens/GpsSourceScreen';
 import { ImportScreen } from '../screens/ImportScreen';
 import { IntroductionScreen } from '../screens/IntroductionScreen';
+import { LicensesScreen } from '../screens/LicensesScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { PointFormScreen } from '../screens/PointFormScreen';
+import { ProjectPointScreen } from '../screens/ProjectPointScreen';
 import { RouteBuilderScreen } from '../screens/RouteBuilderScreen';
+import { SunAndMoonScreen } from '../screens/SunAndMoonScreen';
 import { TrackDetailScreen } from '../screens/TrackDetailScreen';
 import type { RootStackParameters } from './parameters';
 import { TabNavigator } from './TabNavigator';
@@ -30,6 +34,10 @@ export function RootStack(): ReactElement {
       ) : (
         <Stack.Screen name="Introduction" component={IntroductionScreen} />
       )}
+      <Stack.Screen name="SunAndMoon" component={SunAndMoonScreen} />
+      <Stack.Screen name="ProjectPoint" component={ProjectPointScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="TrackDetail" component={TrackDetailScreen} />
       <Stack.Screen name="AreaEditor" component={AreaEditorScreen} />
       <Stack.Screen name="RouteBuilder" component={RouteBuilderScreen} />

@@ -18,7 +18,11 @@ export type RootStackParameters = {
   Export: undefined;
   Import: undefined;
   GpsSource: undefined;
+  About: undefined;
+  Licenses: undefined;
   Paywall: undefined;
+  ProjectPoint: undefined;
+  SunAndMoon: undefined;
   TrackDetail: { trackId: string };
   RouteBuilder: { routeId?: string };
   PointForm:

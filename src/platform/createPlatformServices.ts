@@ -4,6 +4,7 @@ import { appState } from './appState';
 import { storeBilling } from './billing/storeBilling';
 import { readAppConfig, readSentryDsn } from './buildSettings';
 import { clock } from './clock';
+import { compass } from './compass';
 import { createCrashReporter } from './crashReporter';
 import { openDatabase } from './database';
 import { device } from './device';
@@ -26,6 +27,7 @@ export function createPlatformServices(): Services {
     appState,
     billing: storeBilling,
     clock,
+    compass,
     config,
     crashReporter,
     database: openDatabase(),

@@ -5,6 +5,7 @@ import { ChartsRow } from '../components/charts/ChartsRow';
 import { Section } from '../components/common/Section';
 import { TabScreen } from '../components/common/TabScreen';
 import { DataSection } from '../components/files/DataSection';
+import { AboutRow } from '../components/settings/AboutRow';
 import { BackgroundTrackingRow } from '../components/settings/BackgroundTrackingRow';
 import { DisplaySection } from '../components/settings/DisplaySection';
 import { GpsSourceRow } from '../components/settings/GpsSourceRow';
@@ -25,6 +26,9 @@ export function SettingsScreen(): ReactElement {
       </Section>
       <DisplaySection />
       <DataSection />
+      <Section>
+        <AboutRow />
+      </Section>
     </TabScreen>
   );
 }

@@ -4,6 +4,7 @@ import { createAreaStore, type AreaStore } from './areaStore';
 import { createBackgroundPromptStore, type BackgroundPromptStore } from './backgroundPromptStore';
 import { createChartStore, type ChartStore } from './chartStore';
 import { createBuddyStores, type BuddyStores } from './buddies/createBuddyStores';
+import { createCompassStore, type CompassStore } from './compassStore';
 import { createDeviceStore, type DeviceStore } from './deviceStore';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createExportStore, type ExportStore } from './exportStore';
@@ -20,11 +21,13 @@ import { createRulerStore, type RulerStore } from './rulerStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { syncForegroundService } from './syncForegroundService';
 import { createTrackStore, type TrackStore } from './trackStore';
+import { createWindStore, type WindStore } from './windStore';
 
 export interface Stores extends BuddyStores {
   areas: AreaStore;
   backgroundPrompt: BackgroundPromptStore;
   charts: ChartStore;
+  compass: CompassStore;
   device: DeviceStore;
   entitlement: EntitlementStore;
   fileExport: ExportStore;
@@ -40,6 +43,7 @@ export interface Stores extends BuddyStores {
   recording: RecordingStore;
   settings: SettingsStore;
   tracks: TrackStore;
+  wind: WindStore;
 }
 
 function createStores(services: Services): Stores {
@@ -68,11 +72,14 @@ function createStores(services: Services): Stores {
   const fileImport = createImportStore(services, { areas, points, routes, tracks });
   const buddyStores = createBuddyStores(services, { device, location, map, navigation, notices });
   syncForegroundService(services, { device, location, notices, sharing: buddyStores.sharing });
+  const compass = createCompassStore(services, { device, location, map, permissions });
+  const wind = createWindStore(services, { notices });
   return {
     ...buddyStores,
     areas,
     backgroundPrompt,
     charts,
+    compass,
     device,
     entitlement,
     fileExport,
@@ -88,6 +95,7 @@ function createStores(services: Services): Stores {
     ruler,
     settings,
     tracks,
+    wind,
   };
 }
 

@@ -26,6 +26,7 @@ export interface MapState {
   /** What the last move fitted into view, until the user pans or the selection changes. */
   fittedBounds: BoundingBox | null;
   isFollowing: boolean;
+  isHeadingUp: boolean;
   selection: MapSelection | null;
   setCamera(viewport: MapViewport): void;
   clearCameraTarget(): void;
@@ -36,6 +37,10 @@ export interface MapState {
   /** From further out than `minZoom`, it also zooms in. */
   startFollowing(minZoom?: number): void;
   stopFollowing(): void;
+  /** Turning it off also turns the map to north. */
+  setHeadingUp(isHeadingUp: boolean): void;
+  /** Has an effect only while the map follows the user heading up. */
+  rotateToHeading(headingDeg: number | null): void;
   setSelection(selection: MapSelection | null): void;
 }
 
@@ -54,6 +59,7 @@ export function createMapStore(
     cameraTarget: null,
     fittedBounds: null,
     isFollowing: savedCamera === null,
+    isHeadingUp: false,
     selection: null,
     setCamera({ bounds, ...camera }) {
       visibleBounds = bounds;
@@ -88,6 +94,19 @@ export function createMapStore(
     },
     stopFollowing() {
       set({ isFollowing: false, fittedBounds: null });
+    },
+    setHeadingUp(isHeadingUp) {
+      set({ isHeadingUp, cameraTarget: isHeadingUp ? null : { bearingDeg: 0 } });
+    },
+    rotateToHeading(bearingDeg) {
+      const { cameraTarget, isFollowing, isHeadingUp } = get();
+      const { fix } = location.getState();
+      if (isFollowing && isHeadingUp && fix && bearingDeg !== null) {
+        // A new move cancels the one under way, so it names the center too.
+        set({
+          cameraTarget: { ...cameraTarget, center: { lat: fix.lat, lon: fix.lon }, bearingDeg },
+        });
+      }
     },
     setSelection(selection) {
       set({ selection, fittedBounds: null });

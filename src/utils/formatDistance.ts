@@ -51,3 +51,8 @@ export function measureHeight(heightM: number, units: UnitSystem): Measurement {
     ? { value: formatInteger(heightM / METERS_PER_FOOT), unit: 'ft' }
     : { value: formatInteger(heightM), unit: 'm' };
 }
+
+/** `distance` is in yards or meters. */
+export function toMeters(distance: number, units: UnitSystem): number {
+  return distance * DISTANCE_SCALES[units].shortUnitM;
+}

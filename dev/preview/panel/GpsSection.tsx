@@ -51,6 +51,16 @@ export function GpsSection({ preview }: { preview: Preview }): ReactElement {
           Stop
         </button>
       </Row>
+      <Row label="Compass">
+        <input
+          type="range"
+          aria-label="Magnetic heading"
+          min={0}
+          max={359}
+          defaultValue={0}
+          onChange={({ target }) => preview.services.compass.emitHeading(target.valueAsNumber)}
+        />
+      </Row>
       <Choice
         label="Speed"
         options={{ Stalk: 0.4, Walk: WALKING_SPEED_MPS, Drive: 12 }}

@@ -6,6 +6,7 @@ import { PointCard } from '../points/PointCard';
 import { RouteCard } from '../routes/RouteCard';
 import { RulerCard } from '../ruler/RulerCard';
 import { RecordingCard } from '../tracks/RecordingCard';
+import { WindCard } from '../wind/WindCard';
 
 /** The map's one bottom card. */
 export function MainMapCard(): ReactElement {
@@ -21,6 +22,8 @@ export function MainMapCard(): ReactElement {
       return <RecordingCard />;
     case 'ruler':
       return <RulerCard />;
+    case 'wind':
+      return <WindCard />;
     case undefined:
       return <NavigationPanel />;
   }

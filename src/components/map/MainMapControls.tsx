@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppStore } from '../../hooks/useAppStore';
 import { useMarkHere } from '../../hooks/useMarkHere';
 import { RecordControl } from '../tracks/RecordControl';
+import { CenterControl } from './CenterControl';
 import { LayerControl } from './LayerControl';
 import { MapControlButton } from './MapControlButton';
 import { ToolsSheet } from './ToolsSheet';
@@ -11,9 +11,6 @@ export function MainMapControls(): ReactElement {
   const { t } = useTranslation();
   const [isToolsSheetOpen, setIsToolsSheetOpen] = useState(false);
   const { canMarkHere, markHere } = useMarkHere();
-  const hasFix = useAppStore('location', state => state.fix !== null);
-  const isFollowing = useAppStore('map', state => state.isFollowing) && hasFix;
-  const startFollowing = useAppStore('map', state => state.startFollowing);
   return (
     <>
       <LayerControl />
@@ -29,13 +26,7 @@ export function MainMapControls(): ReactElement {
         onPress={markHere}
       />
       <RecordControl />
-      <MapControlButton
-        icon={isFollowing ? 'crosshairs-gps' : 'crosshairs'}
-        label={t('map.centerOnMe')}
-        isActive={isFollowing}
-        isDisabled={!hasFix}
-        onPress={startFollowing}
-      />
+      <CenterControl />
       {isToolsSheetOpen && <ToolsSheet onClose={() => setIsToolsSheetOpen(false)} />}
     </>
   );

@@ -3,9 +3,12 @@ import { StyleSheet } from 'react-native';
 import { ChartChip } from '../charts/ChartChip';
 import { ChartOfferBanner } from '../charts/ChartOfferBanner';
 import { Row } from '../common/Stack';
+import { NorthChip } from '../compass/NorthChip';
+import { LightChip } from '../light/LightChip';
 import { OffRouteChip } from '../navigation/OffRouteChip';
 import { RecordingBanner } from '../tracks/RecordingBanner';
 import { RecordingChip } from '../tracks/RecordingChip';
+import { WindChip } from '../wind/WindChip';
 import { AccuracyChip } from './AccuracyChip';
 import { LocationBanner } from './LocationBanner';
 import { NightModeControl } from './NightModeControl';
@@ -24,6 +27,9 @@ export function MainMapHeader(): ReactElement {
         <RecordingChip />
         <OffRouteChip />
         <ChartChip />
+        <LightChip />
+        <WindChip />
+        <NorthChip />
       </Row>
     </>
   );

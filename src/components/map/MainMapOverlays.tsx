@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
 import { AreasOverlay } from '../areas/AreasOverlay';
+import { RangeRingsOverlay } from '../compass/RangeRingsOverlay';
 import { NavigationOverlay } from '../navigation/NavigationOverlay';
 import { SelectedRouteOverlay } from '../routes/SelectedRouteOverlay';
 import { RulerOverlay } from '../ruler/RulerOverlay';
 import { RecordingOverlay } from '../tracks/RecordingOverlay';
+import { ScentConeOverlay } from '../wind/ScentConeOverlay';
 import { PointsOverlay } from './PointsOverlay';
 import { PositionOverlay } from './PositionOverlay';
 
@@ -14,6 +16,8 @@ export function MainMapOverlays(): ReactElement {
   return (
     <>
       <AreasOverlay />
+      <ScentConeOverlay />
+      <RangeRingsOverlay />
       <RecordingOverlay />
       <NavigationOverlay />
       <SelectedRouteOverlay />

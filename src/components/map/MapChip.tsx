@@ -10,6 +10,7 @@ import { Touchable } from '../common/Touchable';
 interface Props {
   icon: IconName;
   iconColor?: ColorToken;
+  iconRotationDeg?: number;
   text: string;
   /** For a screen reader, when `text` is too terse. */
   label?: string;
@@ -20,6 +21,7 @@ interface Props {
 export function MapChip({
   icon,
   iconColor = 'primaryStrong',
+  iconRotationDeg,
   text,
   label,
   onPress,
@@ -27,7 +29,7 @@ export function MapChip({
   const styles = useStyles();
   const chip = (
     <View style={styles.chip}>
-      <Icon name={icon} size={18} color={iconColor} />
+      <Icon name={icon} size={18} color={iconColor} rotationDeg={iconRotationDeg} />
       <AppText
         variant="labelStrong"
         maxFontSizeMultiplier={1.3}

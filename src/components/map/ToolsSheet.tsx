@@ -4,10 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../styles/theme';
 import { DrawAreaTool } from '../areas/DrawAreaTool';
 import { Sheet } from '../common/Sheet';
+import { CompassTools } from '../compass/CompassTools';
 import { FileTools } from '../files/FileTools';
+import { SunAndMoonTool } from '../light/SunAndMoonTool';
 import { AddPointTool } from '../points/AddPointTool';
+import { ParkingTool } from '../points/ParkingTool';
 import { NewRouteTool } from '../routes/NewRouteTool';
 import { RulerTool } from '../ruler/RulerTool';
+import { WindTool } from '../wind/WindTool';
 import type { ToolProps } from './ToolTile';
 
 export function ToolsSheet({ onClose }: ToolProps): ReactElement {
@@ -15,7 +19,11 @@ export function ToolsSheet({ onClose }: ToolProps): ReactElement {
   return (
     <Sheet title={t('map.tools')} onClose={onClose}>
       <View style={styles.grid}>
+        <ParkingTool onClose={onClose} />
         <RulerTool onClose={onClose} />
+        <WindTool onClose={onClose} />
+        <SunAndMoonTool onClose={onClose} />
+        <CompassTools onClose={onClose} />
         <AddPointTool onClose={onClose} />
         <NewRouteTool onClose={onClose} />
         <DrawAreaTool onClose={onClose} />

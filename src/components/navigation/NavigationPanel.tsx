@@ -8,6 +8,7 @@ import { Button } from '../common/Button';
 import { IconBadge } from '../common/IconBadge';
 import { ProgressBar } from '../common/ProgressBar';
 import { Column, Row } from '../common/Stack';
+import { AfterDarkNote } from '../light/AfterDarkNote';
 import { MapCard } from '../map/MapCard';
 import { describeSession } from './describeSession';
 import { DestinationRow } from './DestinationRow';
@@ -61,6 +62,7 @@ export function NavigationPanel(): ReactElement | null {
             isFinalLeg={progress.waypointIndex === plan.waypoints.length - 1}
             isDimmed={isFixStale}
           />
+          <AfterDarkNote nowMs={nowMs} travelTimeMs={guidance.destinationTravelTimeMs} />
           {plan.kind === 'route' && (
             <DestinationRow routeName={name} plan={plan} progress={progress} guidance={guidance} />
           )}

@@ -48,6 +48,11 @@ export function PointCard({ pointId }: { pointId: string }): ReactElement | null
       <AppText variant="label" color="onSurfaceVariant" selectable>
         {[formatCoordinates(point), ...elevation].join(' · ')}
       </AppText>
+      {point.category === 'stand' && point.preferredWindDirections.length > 0 && (
+        <AppText variant="label">
+          {t('wind.goodWindList', { directions: point.preferredWindDirections.join(', ') })}
+        </AppText>
+      )}
       {point.notes && (
         <AppText variant="label" numberOfLines={3}>
           {point.notes}

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { PointFormValues } from '../../domain/pointForm';
-import { AppText } from '../common/AppText';
+import { ChipField } from '../common/ChipField';
 import { FormTextField } from '../common/FormTextField';
-import { Column, Row } from '../common/Stack';
+import { GoodWindsField } from '../wind/GoodWindsField';
 import { CategoryChips } from './CategoryChips';
 
 export function PointFields({ control }: { control: Control<PointFormValues> }): ReactElement {
@@ -14,14 +13,10 @@ export function PointFields({ control }: { control: Control<PointFormValues> }):
   return (
     <>
       <FormTextField control={control} name="name" label={t('common.name')} selectTextOnFocus />
-      <Column gap="xs">
-        <AppText variant="labelStrong" color="onSurfaceVariant">
-          {t('points.form.category')}
-        </AppText>
-        <Row role="radiogroup" aria-label={t('points.form.category')} style={styles.categories}>
-          <CategoryChips value={category.value} onChange={category.onChange} />
-        </Row>
-      </Column>
+      <ChipField role="radiogroup" label={t('points.form.category')}>
+        <CategoryChips value={category.value} onChange={category.onChange} />
+      </ChipField>
+      {category.value === 'stand' && <GoodWindsField control={control} />}
       <FormTextField
         control={control}
         name="coordinates"
@@ -33,5 +28,3 @@ export function PointFields({ control }: { control: Control<PointFormValues> }):
     </>
   );
 }
-
-const styles = StyleSheet.create({ categories: { flexWrap: 'wrap', rowGap: 0 } });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Point } from '../../domain/point';
+import { useAppStore } from '../../hooks/useAppStore';
 import type { Coordinate } from '../../utils/geodesy';
 import { Card } from '../common/Card';
 import { DirectionLabel } from '../common/DirectionLabel';
@@ -18,16 +19,33 @@ interface Props {
 
 export function PointRow({ point, origin, onPress, onDeleteRequest }: Props): ReactElement {
   const { t } = useTranslation();
+  const suitsWind = useAppStore(
+    'wind',
+    ({ wind }) =>
+      wind !== null &&
+      point.category === 'stand' &&
+      point.preferredWindDirections.includes(wind.direction),
+  );
   return (
     <SwipeToDelete key={point.id} name={point.name} onDeleteRequest={onDeleteRequest}>
       <Card>
         <ListRow
           title={point.name}
-          subtitle={[t(`points.categories.${point.category}`), point.notes]
+          subtitle={[
+            t(`points.categories.${point.category}`),
+            suitsWind && t('wind.suitsWind'),
+            point.notes,
+          ]
             .filter(Boolean)
             .join(' · ')}
           subtitleLineCount={1}
-          leading={<IconBadge icon={CATEGORY_ICONS[point.category]} />}
+          leading={
+            suitsWind ? (
+              <IconBadge icon="weather-windy" color="onPrimary" fill="primary" />
+            ) : (
+              <IconBadge icon={CATEGORY_ICONS[point.category]} />
+            )
+          }
           trailing={origin && <DirectionLabel from={origin} to={point} />}
           onPress={onPress}
         />

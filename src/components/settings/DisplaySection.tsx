@@ -4,6 +4,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { COORDINATE_FORMATS, formatCoordinates } from '../../utils/formatCoordinates';
 import { ChoiceRow } from '../common/ChoiceRow';
 import { Section } from '../common/Section';
+import { NorthReferenceRow } from '../compass/NorthReferenceRow';
 
 const EXAMPLE_COORDINATE = { lat: 44.96, lon: -89.63 };
 
@@ -47,6 +48,7 @@ export function DisplaySection(): ReactElement {
         getOptionLabel={option => t(`settings.coordFormat.options.${option}`)}
         onChange={option => updateSettings({ coordFormat: option })}
       />
+      <NorthReferenceRow />
     </Section>
   );
 }

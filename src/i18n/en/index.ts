@@ -1,10 +1,13 @@
+export { about } from './about';
 export { account, serverErrors } from './account';
 export { areas } from './areas';
 export { background, gpsSource } from './background';
 export { buddies, groups, sharing } from './buddies';
 export { charts } from './charts';
 export { common, validation } from './common';
+export { compass } from './compass';
 export { files } from './files';
+export { light } from './light';
 export { location } from './location';
 export { map } from './map';
 export { mapCredits } from './mapCredits';
@@ -16,3 +19,4 @@ export { routes, ruler } from './routes';
 export { settings } from './settings';
 export { sos } from './sos';
 export { tracks } from './tracks';
+export { wind } from './wind';

@@ -3,6 +3,7 @@ export const points = {
   markHere: 'Mark here',
   markedName: 'Mark {{time}}',
   addAtCenter: 'Point at map center',
+  backTo: 'Back to {{name}}',
   search: 'Search points',
   categoryFilter: 'Filter by category',
   all: 'All {{count}}',

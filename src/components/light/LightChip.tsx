@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShootingLight } from '../../hooks/useShootingLight';
+import { formatClockTime, formatDuration } from '../../utils/formatTime';
+import { MapChip } from '../map/MapChip';
+
+export function LightChip(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const change = useShootingLight();
+  if (!change) {
+    return null;
+  }
+  const values = {
+    duration: formatDuration(change.remainingMs),
+    time: formatClockTime(change.timeMs),
+  };
+  return (
+    <MapChip
+      icon={change.kind === 'start' ? 'weather-sunset-up' : 'weather-sunset-down'}
+      iconColor="onSurface"
+      text={t(`light.chip.${change.kind}`, values)}
+      label={t(`light.countdown.${change.kind}`, values)}
+      onPress={() => navigation.navigate('SunAndMoon')}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+export const wind = {
+  title: 'Wind',
+  prompt: 'Tap where it blows from.',
+  status: 'Wind from the {{direction}}, set {{age}} ago',
+  chip: '{{direction}} · {{age}}',
+  dial: 'Wind direction',
+  clear: 'Clear wind',
+  goodWinds: 'Good winds for this stand',
+  goodWindList: 'Good winds: {{directions}}',
+  suitsWind: 'Good wind now',
+  directions: {
+    N: 'north',
+    NE: 'northeast',
+    E: 'east',
+    SE: 'southeast',
+    S: 'south',
+    SW: 'southwest',
+    W: 'west',
+    NW: 'northwest',
+  },
+} as const;
