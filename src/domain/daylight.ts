@@ -32,7 +32,9 @@ export function getAlmanac(
   utcOffsetMin: number,
 ): Almanac {
   const date = new Date(timeMs);
-  const sun = getTimes(date, lat, lon, 0, utcOffsetMin);
+  const timeOfDayMs = (timeMs + utcOffsetMin * MINUTE_MS) % DAY_MS;
+  // Asking at noon gives this day's sunset even in Alaska, where it can fall after midnight.
+  const sun = getTimes(new Date(timeMs - timeOfDayMs + DAY_MS / 2), lat, lon);
   const moon = getMoonTimes(date, lat, lon, utcOffsetMin);
   return {
     dawnMs: sun.dawn?.getTime() ?? null,

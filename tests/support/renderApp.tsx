@@ -56,7 +56,7 @@ export function openTab(name: string) {
   return pressByRole('tab', name);
 }
 
-export async function fillField(label: string, text: string) {
+export async function fillField(label: string | RegExp, text: string) {
   const field = await screen.findByLabelText(label);
   await runAndSettle(() => fireEvent.changeText(field, text));
 }
