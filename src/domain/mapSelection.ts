@@ -4,5 +4,7 @@ export type MapSelection =
   | { kind: 'area'; id: string }
   | { kind: 'route'; id: string }
   | { kind: 'recording' }
+  /** `id` is the hunter's user id. */
+  | { kind: 'buddy' | 'sos'; id: string }
   | { kind: 'ruler' }
   | { kind: 'wind' };

@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { MagicLinkDialog } from '../components/account/MagicLinkDialog';
 import { NoticeBar } from '../components/common/NoticeBar';
 import { BackgroundPromptDialog } from '../components/settings/BackgroundPromptDialog';
 import { useKeepAwake } from '../hooks/useKeepAwake';
@@ -19,6 +20,7 @@ export function AppNavigator(): ReactElement {
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <RootStack />
       <BackgroundPromptDialog />
+      <MagicLinkDialog />
       <NoticeBar />
     </NavigationContainer>
   );

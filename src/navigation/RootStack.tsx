@@ -1,22 +1,30 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { SosBannerLayout } from '../components/sos/SosBannerLayout';
 import { useAppStore } from '../hooks/useAppStore';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { AboutScreen } from '../screens/AboutScreen';
+import { AccountScreen } from '../screens/AccountScreen';
 import { AreaEditorScreen } from '../screens/AreaEditorScreen';
 import { ChartDownloadScreen } from '../screens/ChartDownloadScreen';
 import { ChartsScreen } from '../screens/ChartsScreen';
 import { ExportScreen } from '../screens/ExportScreen';
 import { GpsSourceScreen } from '../screens/GpsSourceScreen';
+import { GroupsScreen } from '../screens/GroupsScreen';
 import { ImportScreen } from '../screens/ImportScreen';
 import { IntroductionScreen } from '../screens/IntroductionScreen';
 import { LicensesScreen } from '../screens/LicensesScreen';
+import { NewPasswordScreen } from '../screens/NewPasswordScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { PointFormScreen } from '../screens/PointFormScreen';
 import { ProjectPointScreen } from '../screens/ProjectPointScreen';
+import { RegisterScreen } from '../screens/RegisterScreen';
 import { RouteBuilderScreen } from '../screens/RouteBuilderScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { SosScreen } from '../screens/SosScreen';
 import { SunAndMoonScreen } from '../screens/SunAndMoonScreen';
 import { TrackDetailScreen } from '../screens/TrackDetailScreen';
+import { VerificationScreen } from '../screens/VerificationScreen';
 import type { RootStackParameters } from './parameters';
 import { TabNavigator } from './TabNavigator';
 
@@ -27,6 +35,11 @@ export function RootStack(): ReactElement {
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
+      layout={({ state, children }) => (
+        <SosBannerLayout isSosScreen={state.routes[state.index]?.name === 'Sos'}>
+          {children}
+        </SosBannerLayout>
+      )}
       screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
     >
       {hasSeenIntroduction ? (
@@ -40,6 +53,10 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="TrackDetail" component={TrackDetailScreen} />
       <Stack.Screen name="AreaEditor" component={AreaEditorScreen} />
+      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="Groups" component={GroupsScreen} />
+      <Stack.Screen name="Register" component={RegisterScreen} />
+      <Stack.Screen name="Verification" component={VerificationScreen} />
       <Stack.Screen name="RouteBuilder" component={RouteBuilderScreen} />
       <Stack.Screen name="Charts" component={ChartsScreen} />
       {/* The back swipe would take drags from the left handles. */}
@@ -53,6 +70,9 @@ export function RootStack(): ReactElement {
       {/* Modals are cards that slide up: a native iOS modal would cover the app-wide SOS banner. */}
       <Stack.Group screenOptions={{ animation: isMotionReduced ? 'none' : 'slide_from_bottom' }}>
         <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
+        <Stack.Screen name="Sos" component={SosScreen} />
         <Stack.Screen name="PointForm" component={PointFormScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SharingIndicator } from '../components/buddies/SharingIndicator';
 import { AppText } from '../components/common/AppText';
 import { Icon, type IconName } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
@@ -48,6 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
               <Icon name={TAB_ICONS[name]} color={color} />
+              {name === 'Buddies' && <SharingIndicator />}
             </View>
             <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={1.15} isCentered>
               {t(`common.tabs.${name}`)}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MainMap } from '../components/map/MainMap';
 import { useImportPresentation } from '../hooks/useImportPresentation';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
+import { BuddiesScreen } from '../screens/BuddiesScreen';
 import { MapScreen } from '../screens/MapScreen';
 import { PointsScreen } from '../screens/PointsScreen';
 import { RoutesAndTracksScreen } from '../screens/RoutesAndTracksScreen';
@@ -48,6 +49,7 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen name="Map" component={MapScreen} />
       <Tabs.Screen name="Points" component={PointsScreen} />
       <Tabs.Screen name="RoutesAndTracks" component={RoutesAndTracksScreen} />
+      <Tabs.Screen name="Buddies" component={BuddiesScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { VerificationPurpose } from '../hooks/useRequestCode';
 import type { BoundingBox, Coordinate } from '../utils/geodesy';
 
 export type TabParameters = {
@@ -21,6 +22,13 @@ export type RootStackParameters = {
   About: undefined;
   Licenses: undefined;
   Paywall: undefined;
+  SignIn: undefined;
+  Register: undefined;
+  Verification: { email: string; purpose: VerificationPurpose };
+  NewPassword: undefined;
+  Account: undefined;
+  Groups: undefined;
+  Sos: undefined;
   ProjectPoint: undefined;
   SunAndMoon: undefined;
   TrackDetail: { trackId: string };

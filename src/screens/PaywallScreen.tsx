@@ -13,6 +13,7 @@ import type { PlanId } from '../domain/entitlement';
 import { useAppStore } from '../hooks/useAppStore';
 import { usePaywallExit } from '../hooks/usePaywallExit';
 import { usePlans } from '../hooks/usePlans';
+import { useSignInGate } from '../hooks/useSignInGate';
 import type { BillingOutcome } from '../stores/entitlementStore';
 
 export function PaywallScreen(): ReactElement {
@@ -22,6 +23,7 @@ export function PaywallScreen(): ReactElement {
   const restorePurchase = useAppStore('entitlement', state => state.restorePurchase);
   const [preferredPlanId, setPreferredPlanId] = useState<PlanId>('yearly');
   const [status, setStatus] = useState<BillingOutcome | 'purchasing' | 'restoring' | null>(null);
+  const runSignedIn = useSignInGate();
   usePaywallExit();
 
   const plan = Array.isArray(plans)
@@ -62,7 +64,7 @@ export function PaywallScreen(): ReactElement {
             label={t('paywall.restore')}
             isDisabled={status === 'purchasing'}
             isLoading={status === 'restoring'}
-            onPress={restore}
+            onPress={() => runSignedIn(restore)}
           />
         </>
       }

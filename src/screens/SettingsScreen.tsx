@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountRow } from '../components/account/AccountRow';
 import { SubscriptionRow } from '../components/billing/SubscriptionRow';
 import { ChartsRow } from '../components/charts/ChartsRow';
 import { Section } from '../components/common/Section';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <TabScreen isScrollable title={t('settings.title')}>
       <Section title={t('settings.sections.account')}>
+        <AccountRow />
         <SubscriptionRow />
       </Section>
       <Section title={t('settings.sections.field')}>

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
 import { AreaCard } from '../areas/AreaCard';
+import { BuddyCard } from '../buddies/BuddyCard';
 import { NavigationPanel } from '../navigation/NavigationPanel';
 import { PointCard } from '../points/PointCard';
 import { RouteCard } from '../routes/RouteCard';
 import { RulerCard } from '../ruler/RulerCard';
+import { SosCard } from '../sos/SosCard';
 import { RecordingCard } from '../tracks/RecordingCard';
 import { WindCard } from '../wind/WindCard';
 
@@ -20,6 +22,10 @@ export function MainMapCard(): ReactElement {
       return <RouteCard key={selection.id} />;
     case 'recording':
       return <RecordingCard />;
+    case 'buddy':
+      return <BuddyCard key={selection.id} userId={selection.id} />;
+    case 'sos':
+      return <SosCard key={selection.id} userId={selection.id} />;
     case 'ruler':
       return <RulerCard />;
     case 'wind':

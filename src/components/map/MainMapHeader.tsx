@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { GroupChips } from '../buddies/GroupChips';
 import { ChartChip } from '../charts/ChartChip';
 import { ChartOfferBanner } from '../charts/ChartOfferBanner';
 import { Row } from '../common/Stack';
 import { NorthChip } from '../compass/NorthChip';
 import { LightChip } from '../light/LightChip';
 import { OffRouteChip } from '../navigation/OffRouteChip';
+import { SosMapButton } from '../sos/SosMapButton';
 import { RecordingBanner } from '../tracks/RecordingBanner';
 import { RecordingChip } from '../tracks/RecordingChip';
 import { WindChip } from '../wind/WindChip';
@@ -18,12 +20,14 @@ export function MainMapHeader(): ReactElement {
     <>
       <Row pointerEvents="box-none" style={styles.topRow}>
         <NightModeControl />
+        <SosMapButton />
       </Row>
       <LocationBanner />
       <ChartOfferBanner />
       <RecordingBanner />
       <Row pointerEvents="box-none" style={styles.chips}>
         <AccuracyChip />
+        <GroupChips />
         <RecordingChip />
         <OffRouteChip />
         <ChartChip />

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
 import { AreasOverlay } from '../areas/AreasOverlay';
+import { BuddiesOverlay } from '../buddies/BuddiesOverlay';
 import { RangeRingsOverlay } from '../compass/RangeRingsOverlay';
 import { NavigationOverlay } from '../navigation/NavigationOverlay';
 import { SelectedRouteOverlay } from '../routes/SelectedRouteOverlay';
 import { RulerOverlay } from '../ruler/RulerOverlay';
+import { SosOverlay } from '../sos/SosOverlay';
 import { RecordingOverlay } from '../tracks/RecordingOverlay';
 import { ScentConeOverlay } from '../wind/ScentConeOverlay';
 import { PointsOverlay } from './PointsOverlay';
@@ -23,7 +25,9 @@ export function MainMapOverlays(): ReactElement {
       <SelectedRouteOverlay />
       <RulerOverlay />
       <PointsOverlay onPointPress={id => setSelection({ kind: 'point', id })} />
+      <BuddiesOverlay />
       <PositionOverlay />
+      <SosOverlay />
     </>
   );
 }

@@ -17,8 +17,6 @@ const newPasswordSchema = string()
   .min(8, 'account.validation.passwordTooShort')
   .max(128, 'account.validation.passwordTooLong');
 
-export const emailFormSchema = object({ email: emailSchema });
-
 export const signInFormSchema = object({
   email: emailSchema,
   password: string().required('account.validation.passwordRequired'),

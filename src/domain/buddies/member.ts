@@ -28,6 +28,18 @@ export function getVisiblePosition({ position }: Member, nowMs: number): SharedP
   return position && nowMs - position.timeMs < RETENTION_MS ? position : null;
 }
 
+/** The newest of a hunter's shared positions and the position in that hunter's SOS. */
+export function findLatestPosition(
+  members: readonly Member[],
+  hunter: { userId: string; position?: SharedPosition | null },
+  nowMs: number,
+): SharedPosition | null {
+  const positions = members
+    .filter(({ userId }) => userId === hunter.userId)
+    .flatMap(member => getVisiblePosition(member, nowMs) ?? []);
+  return positions.concat(hunter.position ?? []).sort((a, b) => b.timeMs - a.timeMs)[0] ?? null;
+}
+
 /** Returns the same object when the position is refused: the member is hidden, or has a later one. */
 export function applyPosition(member: Member, position: SharedPosition): Member {
   const isOutdated = member.position !== null && position.timeMs < member.position.timeMs;
@@ -51,4 +63,9 @@ export function getInitials(displayName: string): string {
   const words = displayName.match(/[\p{L}\p{N}][\p{L}\p{N}'’]*/gu) ?? [];
   const letters = words.length > 1 ? words.map(word => [...word][0]) : [...(words[0] ?? '?')];
   return letters.slice(0, 2).join('').toUpperCase();
+}
+
+/** For where a whole name does not fit. */
+export function getFirstName(displayName: string): string {
+  return [...(displayName.split(' ')[0] ?? '')].slice(0, 14).join('');
 }

@@ -13,7 +13,11 @@ export const account = {
   useMagicLink: 'Email me a sign-in link',
   forgotPassword: 'Forgot password?',
   register: 'Create account',
-  registerHeading: 'Hunt together, get home together',
+  registerLink: 'New here? Create an account',
+  registerMessage: 'We use your email only to sign you in and to send you your buddies’ alerts.',
+  hidePassword: 'Hide password',
+  changeName: 'Change your name',
+  newPasswordMessage: 'Saving a new password signs out your other devices.',
   signedOut: 'Not signed in. Needed only for buddies.',
   sessionEnded: 'Your sign-in has ended. Sign in again to reconnect.',
   verification: {
@@ -27,8 +31,8 @@ export const account = {
     resent: 'A new code is on its way. Earlier ones no longer work.',
   },
   link: {
-    title: 'Sign-in link',
     checking: 'Checking your link',
+    signedIn: 'Signed in as {{email}}.',
     failed: 'That link didn’t work',
     otherAccount: 'This link is for another account. Sign out first, then ask for a new one.',
   },
@@ -36,10 +40,6 @@ export const account = {
     title: 'Confirm your email',
     message: 'Until you do, SOS alerts can’t reach you while the app is closed.',
     action: 'Confirm',
-  },
-  passwordForm: {
-    message: 'Saving a new password signs out your other devices.',
-    skip: 'Not now',
   },
   changePassword: 'Set a new password',
   changePasswordHint: 'We email you a code first.',

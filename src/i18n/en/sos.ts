@@ -1,8 +1,7 @@
 export const sos = {
   title: 'SOS',
   hold: 'Hold for SOS',
-  holdAgain: 'Hold to send again from here',
-  keepHolding: 'Keep holding…',
+  holdAgain: 'Hold to send again',
   disclaimer: 'Alerts your group, not emergency services.',
   confirmation: {
     title: 'Send an SOS?',
@@ -55,8 +54,9 @@ export const sos = {
   moreAlerts_one: '1 more SOS',
   moreAlerts_other: '{{count}} more SOS',
   noPosition: '{{name}} had no GPS position when sending this.',
-  lastShared: 'Last shared position, from {{age}} ago',
-  positionAge: 'Position from {{age}} ago',
+  pressedAt: 'Pressed at {{time}}',
+  pressedAtOffline: 'Pressed at {{time}}. Replies show once you reconnect.',
+  minutes: 'min',
   fromYou: 'from you',
   onFoot: 'on foot',
   onMyWay: 'On my way',

@@ -3,7 +3,7 @@ import { createApiClient } from '../../lib/apiClient';
 import type { Schemas } from '../../lib/channelMessages';
 import type { SessionState } from './accountStore';
 
-export type MagicLinkProof = Schemas['VerifyTokenRequest'] | Schemas['VerifyCodeRequest'];
+type MagicLinkProof = Schemas['VerifyTokenRequest'] | Schemas['VerifyCodeRequest'];
 
 /** Each asynchronous action rejects with an `ApiError`. */
 export interface AccountActions {
@@ -22,6 +22,7 @@ export interface AccountActions {
 export function createAccountActions(
   services: Services,
   getState: () => SessionState,
+  setState: (changes: Partial<SessionState>) => void,
 ): AccountActions {
   const callPublicApi = createApiClient(services);
 
@@ -56,10 +57,12 @@ export function createAccountActions(
         return 'otherAccount';
       }
       startSession(session);
+      setState({ verifiedAtMs: services.clock.getTimeMs() });
       return 'verified';
     },
     async setPassword(password) {
       await getState().callApi(api => api.PUT('/account/password', { body: { password } }));
+      setState({ verifiedAtMs: null });
     },
     async setDisplayName(displayName) {
       const { callApi, setUser } = getState();

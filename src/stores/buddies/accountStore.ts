@@ -11,6 +11,7 @@ import type { NoticeStore } from '../noticeStore';
 import { createAccountActions, type AccountActions } from './accountActions';
 
 const TOKEN_RENEWAL_INTERVAL_MS = DAY_MS;
+const SIGN_IN_LINK_PATTERN = /^ridgetine:\/\/sign-in\/?\?token=([\w-]+)/;
 
 export type User = Schemas['Account'];
 
@@ -20,6 +21,11 @@ export interface SessionState {
   token: string | null;
   /** True until the keychain has answered. */
   isLoading: boolean;
+  /** The token of a sign-in link that opened the app and has yet to be verified. */
+  linkToken: string | null;
+  /** When a link or a code was last verified in this launch. */
+  verifiedAtMs: number | null;
+  clearLinkToken(): void;
   /** Sends the bearer token, and drops it when the server rejects it. */
   callApi: CallApi;
   startSession(session: Schemas['TokenResponse']): void;
@@ -36,17 +42,20 @@ export function createAccountStore(
   services: Services,
   { device, notices }: { device: DeviceStore; notices: NoticeStore },
 ): AccountStore {
-  const { clock, crashReporter, database, tokenStorage } = services;
+  const { clock, crashReporter, database, links, tokenStorage } = services;
   const { attemptSave } = notices.getState();
   const callApi = createApiClient(services);
   const storedUser = createStoredValue<User>(database, 'user');
   const storedIssueTime = createStoredValue<number>(database, 'tokenIssuedAtMs');
 
   const store = createStore<AccountState>((set, get) => ({
-    ...createAccountActions(services, get),
+    ...createAccountActions(services, get, set),
     user: storedUser.read(),
     token: null,
     isLoading: true,
+    linkToken: null,
+    verifiedAtMs: null,
+    clearLinkToken: () => set({ linkToken: null }),
     async callApi(sendRequest, options) {
       const { token } = get();
       if (token === null) {
@@ -71,7 +80,7 @@ export function createAccountStore(
     clearSession() {
       attemptSave(() => storedUser.remove());
       deleteToken();
-      set({ user: null });
+      set({ user: null, verifiedAtMs: null });
     },
     rejectToken(token) {
       if (token === get().token) {
@@ -119,5 +128,11 @@ export function createAccountStore(
 
   void loadToken().then(refreshSession);
   device.subscribe(refreshSession);
+  links.watchIncomingUrls(url => {
+    const linkToken = SIGN_IN_LINK_PATTERN.exec(url)?.[1];
+    if (linkToken) {
+      store.setState({ linkToken });
+    }
+  });
   return store;
 }

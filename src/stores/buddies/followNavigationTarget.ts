@@ -1,4 +1,4 @@
-import { getVisiblePosition, type SharedPosition } from '../../domain/buddies/member';
+import { findLatestPosition, type SharedPosition } from '../../domain/buddies/member';
 import type { Services } from '../../interfaces/Services';
 import type { NavigationStore } from '../navigationStore';
 import type { MemberStore } from './memberStore';
@@ -15,20 +15,11 @@ export function followNavigationTarget(
 ): void {
   /** Undefined when the buddy has left or the SOS is resolved. */
   function findPosition(type: 'buddy' | 'sos', userId: string): SharedPosition | null | undefined {
-    const memberships = Object.values(members.getState().membersByGroupId)
-      .flat()
-      .filter(member => member.userId === userId);
-    const positions = memberships.flatMap(
-      member => getVisiblePosition(member, clock.getTimeMs()) ?? [],
-    );
-    const alert = sos.getState().buddyAlerts.find(other => other.userId === userId);
-    if (type === 'sos' ? !alert : memberships.length === 0) {
-      return undefined;
-    }
-    if (type === 'sos' && alert?.position) {
-      positions.push(alert.position);
-    }
-    return positions.sort((a, b) => b.timeMs - a.timeMs)[0] ?? null;
+    const allMembers = Object.values(members.getState().membersByGroupId).flat();
+    const hunters = type === 'sos' ? sos.getState().buddyAlerts : allMembers;
+    const hunter = hunters.find(other => other.userId === userId);
+    const position = type === 'sos' ? hunter?.position : null;
+    return hunter && findLatestPosition(allMembers, { userId, position }, clock.getTimeMs());
   }
 
   function updateTarget(): void {

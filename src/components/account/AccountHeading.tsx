@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../common/AppText';
+import type { IconName } from '../common/Icon';
+import { RidgeIllustration } from '../common/RidgeIllustration';
+import { Column } from '../common/Stack';
+
+export function AccountHeading({
+  icon,
+  title,
+  message,
+}: {
+  icon: IconName;
+  title?: string;
+  message: string;
+}): ReactElement {
+  return (
+    <Column gap="sm">
+      <RidgeIllustration icon={icon} />
+      {title && (
+        <AppText role="heading" variant="subheading" isCentered>
+          {title}
+        </AppText>
+      )}
+      <AppText variant="label" color="onSurfaceVariant" isCentered>
+        {message}
+      </AppText>
+    </Column>
+  );
+}

@@ -1,0 +1,71 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getFirstName, type Member } from '../../domain/buddies/member';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useBuddies } from '../../hooks/useBuddies';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useNowMs } from '../../hooks/useNowMs';
+import { useStartNavigation } from '../../hooks/useStartNavigation';
+import { SECOND_MS } from '../../utils/formatTime';
+import { getBearingDeg, getDistanceM } from '../../utils/geodesy';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { MapCard, MapCardHeader } from '../map/MapCard';
+import { BuddyAvatar } from './BuddyAvatar';
+import { useBuddyStatus } from './useBuddyStatus';
+
+function CardContent({ buddy, onClose }: { buddy: Member; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { formatBearing, formatCoordinates, formatDistance, formatHeight } = useFormatters();
+  const { canNavigate, startNavigation } = useStartNavigation();
+  const fix = useAppStore('location', state => state.fix);
+  const { position, state, text } = useBuddyStatus(buddy, useNowMs(SECOND_MS));
+  const direction =
+    fix && position
+      ? [formatDistance(getDistanceM(fix, position)), formatBearing(getBearingDeg(fix, position))]
+      : [];
+  const accuracy = position?.accuracyM
+    ? [t('sos.accuracy', { accuracy: formatHeight(position.accuracyM) })]
+    : [];
+  return (
+    <MapCard>
+      <MapCardHeader
+        leading={<BuddyAvatar name={buddy.displayName} state={state} />}
+        title={buddy.displayName}
+        subtitle={[text, ...direction].join(' · ')}
+        onClose={onClose}
+      />
+      {position && (
+        <>
+          <AppText variant="label" color="onSurfaceVariant" selectable>
+            {[formatCoordinates(position), ...accuracy].join(' · ')}
+          </AppText>
+          <Button
+            icon="near-me"
+            label={t('buddies.navigateTo', { name: getFirstName(buddy.displayName) })}
+            isDisabled={!canNavigate}
+            onPress={() =>
+              startNavigation({
+                type: 'buddy',
+                id: buddy.userId,
+                name: buddy.displayName,
+                position,
+              })
+            }
+          />
+        </>
+      )}
+    </MapCard>
+  );
+}
+
+export function BuddyCard({ userId }: { userId: string }): ReactElement | null {
+  const buddy = useBuddies().find(other => other.userId === userId);
+  const setSelection = useAppStore('map', state => state.setSelection);
+  useEffect(() => {
+    if (!buddy) {
+      setSelection(null);
+    }
+  }, [buddy, setSelection]);
+  return buddy ? <CardContent buddy={buddy} onClose={() => setSelection(null)} /> : null;
+}

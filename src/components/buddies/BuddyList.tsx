@@ -1,0 +1,62 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatJoinCode, type Group } from '../../domain/buddies/group';
+import type { Member } from '../../domain/buddies/member';
+import { useBuddies, useMembers } from '../../hooks/useBuddies';
+import { useListOrigin } from '../../hooks/useListOrigin';
+import { useNowMs } from '../../hooks/useNowMs';
+import { useShowHunter } from '../../hooks/useShowHunter';
+import { HOUR_MS, SECOND_MS } from '../../utils/formatTime';
+import type { Coordinate } from '../../utils/geodesy';
+import { Banner } from '../common/Banner';
+import { Card } from '../common/Card';
+import { DirectionLabel } from '../common/DirectionLabel';
+import { ListRow } from '../common/ListRow';
+import { BuddyAvatar } from './BuddyAvatar';
+import { useBuddyStatus } from './useBuddyStatus';
+
+interface RowProps {
+  buddy: Member;
+  origin: Coordinate | null;
+  nowMs: number;
+}
+
+function BuddyRow({ buddy, origin, nowMs }: RowProps): ReactElement {
+  const showHunter = useShowHunter();
+  const { position, state, text } = useBuddyStatus(buddy, nowMs);
+  return (
+    <Card>
+      <ListRow
+        title={buddy.displayName}
+        subtitle={text}
+        leading={<BuddyAvatar name={buddy.displayName} state={state} />}
+        trailing={origin && position && <DirectionLabel from={origin} to={position} />}
+        onPress={position ? () => showHunter('buddy', buddy.userId, position) : undefined}
+      />
+    </Card>
+  );
+}
+
+/** In order of joining, so that no row moves under a finger. */
+export function BuddyList({ group }: { group: Group }): ReactElement {
+  const { t } = useTranslation();
+  const buddies = useBuddies();
+  const isAlone = useMembers().length === 1;
+  const origin = useListOrigin();
+  const nowMs = useNowMs(useIsFocused() ? SECOND_MS : HOUR_MS);
+  return (
+    <>
+      {isAlone && (
+        <Banner
+          icon="account-plus-outline"
+          tone="neutral"
+          message={t('buddies.alone', { code: formatJoinCode(group.joinCode) })}
+        />
+      )}
+      {buddies.map(buddy => (
+        <BuddyRow key={buddy.userId} buddy={buddy} origin={origin} nowMs={nowMs} />
+      ))}
+    </>
+  );
+}

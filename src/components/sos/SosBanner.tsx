@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SosAlert } from '../../domain/buddies/sosAlert';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLocatedAlerts } from '../../hooks/useLocatedAlerts';
+import { useNowMs } from '../../hooks/useNowMs';
+import { useShowHunter } from '../../hooks/useShowHunter';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { RADII, SPACING } from '../../styles/theme';
+import { formatClockTime, formatDate, HOUR_MS, MINUTE_MS } from '../../utils/formatTime';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Column } from '../common/Stack';
+import { Touchable } from '../common/Touchable';
+import { describeReceipts } from './describeReceipts';
+import { SOS_TARGET_SIZE } from './SosHoldButton';
+
+interface Props {
+  title: string;
+  details: string;
+  onPress(): void;
+}
+
+function SosBanner({ title, details, onPress }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable aria-live="assertive" onPress={onPress} style={styles.banner}>
+      <Icon name="alarm-light" size={28} color="onError" />
+      <Column isFlexible>
+        <AppText
+          variant="subheading"
+          color="onError"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={1.3}
+        >
+          {title}
+        </AppText>
+        <AppText variant="label" color="onError" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          {details}
+        </AppText>
+      </Column>
+      <Icon name="chevron-right" color="onError" />
+    </Touchable>
+  );
+}
+
+export function OwnSosBanner({ alert }: { alert: SosAlert }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isDelivered = useAppStore('sos', state => state.isDelivered);
+  const deliveredText =
+    alert.receipts.length > 0 ? describeReceipts(t, alert, alert.userId) : t('sos.delivered');
+  return (
+    <SosBanner
+      title={t('sos.ownBanner')}
+      details={isDelivered ? deliveredText : t('sos.notSent')}
+      onPress={() => navigation.navigate('Sos')}
+    />
+  );
+}
+
+/** With several alerts, each press goes on to the next. */
+export function BuddySosBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatHeight } = useFormatters();
+  const showHunter = useShowHunter();
+  const nowMs = useNowMs(MINUTE_MS);
+  const alerts = useLocatedAlerts();
+  const selectedIndex = useAppStore('map', ({ selection }) =>
+    alerts.findIndex(({ userId }) => selection?.kind === 'sos' && userId === selection.id),
+  );
+  const alert = alerts[Math.max(0, selectedIndex)];
+  const nextAlert = alerts[(selectedIndex + 1) % alerts.length];
+  if (!alert || !nextAlert) {
+    return null;
+  }
+  const { displayName, position, timeMs } = alert;
+  const isOld = nowMs - timeMs > 12 * HOUR_MS;
+  const details = [
+    t('sos.sentAt', {
+      time: isOld ? `${formatDate(timeMs)}, ${formatClockTime(timeMs)}` : formatClockTime(timeMs),
+    }),
+    !position && t('sos.positionMissing'),
+    position?.accuracyM &&
+      t('sos.positionAccuracy', { accuracy: formatHeight(position.accuracyM) }),
+    alerts.length > 1 && t('sos.moreAlerts', { count: alerts.length - 1 }),
+  ];
+  return (
+    <SosBanner
+      title={t('sos.needsHelp', { name: displayName })}
+      details={details.filter(Boolean).join(' · ')}
+      onPress={() => showHunter('sos', nextAlert.userId, nextAlert.position)}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  banner: {
+    minHeight: SOS_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.card,
+    backgroundColor: colors.error,
+  },
+}));

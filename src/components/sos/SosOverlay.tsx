@@ -1,0 +1,53 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useLocatedAlerts } from '../../hooks/useLocatedAlerts';
+import { useNowMs } from '../../hooks/useNowMs';
+import { useTheme } from '../../hooks/useTheme';
+import { HOUR_MS } from '../../utils/formatTime';
+import {
+  createFeatureCollection,
+  createLineFeature,
+  createPointFeature,
+} from '../../utils/geoJson';
+import { formatMarkerLabel, MARKER_AGE_INTERVAL_MS } from '../buddies/BuddiesOverlay';
+import { createSosLayers } from '../buddies/buddyLayers';
+import { MapOverlay } from '../map/MapOverlay';
+
+/** A marker for each buddy's SOS, and a line from the hunter to the selected one. */
+export function SosOverlay(): ReactElement {
+  const { t } = useTranslation();
+  const colors = useTheme().mapColors;
+  const alerts = useLocatedAlerts();
+  const setSelection = useAppStore('map', state => state.setSelection);
+  const selectedId = useAppStore('map', ({ selection }) =>
+    selection?.kind === 'sos' ? selection.id : null,
+  );
+  const fix = useAppStore('location', state => (selectedId === null ? null : state.fix));
+  const nowMs = useNowMs(alerts.length > 0 ? MARKER_AGE_INTERVAL_MS : HOUR_MS);
+  const layers = useMemo(() => createSosLayers(colors), [colors]);
+  const data = useMemo(() => {
+    const features = alerts.flatMap(({ userId: id, displayName, position }) => {
+      if (!position) {
+        return [];
+      }
+      const marker = createPointFeature(position, {
+        id,
+        title: t('sos.title'),
+        label: formatMarkerLabel(displayName, position, nowMs),
+      });
+      return fix && id === selectedId
+        ? [createLineFeature([fix, position], { id }), marker]
+        : [marker];
+    });
+    return createFeatureCollection(features);
+  }, [alerts, fix, nowMs, selectedId, t]);
+  return (
+    <MapOverlay
+      id="sos"
+      data={data}
+      layers={layers}
+      onFeaturePress={({ id }) => setSelection({ kind: 'sos', id: String(id) })}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GroupStatusLine } from '../components/buddies/GroupStatusLine';
+import { GroupView } from '../components/buddies/GroupView';
+import { JoinCodeButton } from '../components/buddies/JoinCodeButton';
+import { NoGroupView } from '../components/buddies/NoGroupView';
+import { TabScreen } from '../components/common/TabScreen';
+import { useAppStore } from '../hooks/useAppStore';
+import { selectActiveGroup } from '../stores/buddies/groupStore';
+
+export function BuddiesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const group = useAppStore('groups', selectActiveGroup);
+  return group ? (
+    <TabScreen
+      title={group.name}
+      subtitle={<GroupStatusLine />}
+      action={<JoinCodeButton group={group} />}
+    >
+      <GroupView group={group} />
+    </TabScreen>
+  ) : (
+    <TabScreen title={t('buddies.title')}>
+      <NoGroupView />
+    </TabScreen>
+  );
+}

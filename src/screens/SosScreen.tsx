@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccountBanner } from '../components/account/AccountBanner';
+import { AccountHeading } from '../components/account/AccountHeading';
+import { StartSharingButton } from '../components/buddies/StartSharingButton';
+import { AppText } from '../components/common/AppText';
+import { Column } from '../components/common/Stack';
+import { StackScreen } from '../components/common/StackScreen';
+import { EmergencyPanel } from '../components/sos/EmergencyPanel';
+import { EndSosButton } from '../components/sos/EndSosButton';
+import { SosHoldButton } from '../components/sos/SosHoldButton';
+import { SosStatusCard } from '../components/sos/SosStatusCard';
+import { useAppStore } from '../hooks/useAppStore';
+import { useIsSharing } from '../hooks/useSharingStatus';
+import { selectActiveGroup } from '../stores/buddies/groupStore';
+
+export function SosScreen(): ReactElement {
+  const { t } = useTranslation();
+  const group = useAppStore('groups', selectActiveGroup);
+  const ownAlert = useAppStore('sos', state => state.ownAlert);
+  const isDelivered = useAppStore('sos', state => state.isDelivered);
+  const isSignedIn = useAppStore('account', state => state.token !== null);
+  const isSharing = useIsSharing();
+  return (
+    <StackScreen
+      isModal
+      title={t('sos.title')}
+      footer={
+        ownAlert ? (
+          <EndSosButton alert={ownAlert} />
+        ) : (
+          group && <SosHoldButton label={t('sos.hold')} />
+        )
+      }
+    >
+      {ownAlert ? (
+        <SosStatusCard alert={ownAlert} />
+      ) : (
+        group && (
+          <AccountHeading
+            icon="alarm-light"
+            title={t('sos.readyTitle', { group: group.name })}
+            message={t('sos.readyMessage')}
+          />
+        )
+      )}
+      {!isSignedIn && <AccountBanner />}
+      <EmergencyPanel />
+      {ownAlert && group && !isSharing && (
+        <Column gap="sm">
+          <AppText variant="label" color="onSurfaceVariant" isCentered>
+            {t('sos.shareOffer')}
+          </AppText>
+          <StartSharingButton isEmergency />
+        </Column>
+      )}
+      {isDelivered && <SosHoldButton label={t('sos.holdAgain')} />}
+    </StackScreen>
+  );
+}
