@@ -15,25 +15,36 @@ export interface PointFilter {
   category: PointCategory | 'area' | null;
 }
 
-// Records are immutable, so each is normalized once and not at each keystroke.
-const searchTexts = new WeakMap<PointListEntry, string>();
+interface Searchable {
+  name: string;
+  notes: string | null;
+}
 
-function getSearchText(point: PointListEntry): string {
-  const text = searchTexts.get(point) ?? normalizeSearchText(`${point.name} ${point.notes ?? ''}`);
-  searchTexts.set(point, text);
+// Records are immutable, so each is normalized once and not at each keystroke.
+const searchTexts = new WeakMap<Searchable, string>();
+
+function getSearchText(record: Searchable): string {
+  const text =
+    searchTexts.get(record) ?? normalizeSearchText(`${record.name} ${record.notes ?? ''}`);
+  searchTexts.set(record, text);
   return text;
 }
 
-/** Keeps the points whose name or notes contain each word of `query`. */
+/** Keeps the records whose name or notes contain each word of `query`. */
+export function filterByText<Entry extends Searchable>(
+  records: readonly Entry[],
+  query: string,
+): Entry[] {
+  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  return records.filter(record => words.every(word => getSearchText(record).includes(word)));
+}
+
 export function filterPoints<Entry extends PointListEntry>(
   points: readonly Entry[],
   { query, category }: PointFilter,
 ): Entry[] {
-  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
-  return points.filter(
-    point =>
-      (category === null || point.category === category) &&
-      words.every(word => getSearchText(point).includes(word)),
+  return filterByText(points, query).filter(
+    point => category === null || point.category === category,
   );
 }
 

@@ -1,14 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
+import { parseCoordinates } from '../domain/coordinateText/parseCoordinates';
 import type { Point, PointDraft } from '../domain/point';
-import {
-  parseDecimalCoordinates,
-  pointFormSchema,
-  type PointFormValues,
-} from '../domain/pointForm';
-import { formatCoordinates } from '../utils/formatCoordinates';
+import { pointFormSchema, type PointFormValues } from '../domain/pointForm';
 import { useStores } from './useAppStore';
+import { useFormatters } from './useFormatters';
 import { useServices } from './useServices';
 
 type PointFormParameters = ReactNavigation.RootParamList['PointForm'];
@@ -43,10 +40,11 @@ function createInitialDraft(parameters: PointFormParameters, points: Point[]): P
 export function usePointForm(parameters: PointFormParameters): PointForm {
   const { device, generateId } = useServices();
   const { points } = useStores();
+  const { formatCoordinates } = useFormatters();
   // A fixed id makes a double tap on Save harmless.
   const [pointId] = useState(() => ('pointId' in parameters ? parameters.pointId : generateId()));
   const [initialDraft] = useState(() => createInitialDraft(parameters, points.getState().points));
-  const initialCoordinates = formatCoordinates(initialDraft, 'decimal');
+  const [initialCoordinates] = useState(() => formatCoordinates(initialDraft));
   const { control, formState, handleSubmit } = useForm<PointFormValues>({
     resolver: yupResolver(pointFormSchema),
     defaultValues: {
@@ -64,7 +62,7 @@ export function usePointForm(parameters: PointFormParameters): PointForm {
       const movedPosition =
         coordinates === initialCoordinates
           ? null
-          : { ...parseDecimalCoordinates(coordinates), elevationM: null };
+          : { ...parseCoordinates(coordinates), elevationM: null };
       const point = points
         .getState()
         .savePoint({ ...initialDraft, ...values, ...movedPosition, notes: notes || null }, pointId);

@@ -20,6 +20,7 @@ import { PointFormScreen } from '../screens/PointFormScreen';
 import { ProjectPointScreen } from '../screens/ProjectPointScreen';
 import { RegisterScreen } from '../screens/RegisterScreen';
 import { RouteBuilderScreen } from '../screens/RouteBuilderScreen';
+import { SearchScreen } from '../screens/SearchScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SosScreen } from '../screens/SosScreen';
 import { SunAndMoonScreen } from '../screens/SunAndMoonScreen';
@@ -51,6 +52,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="ProjectPoint" component={ProjectPointScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="TrackDetail" component={TrackDetailScreen} />
       <Stack.Screen name="AreaEditor" component={AreaEditorScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />

@@ -22,6 +22,7 @@ export type RootStackParameters = {
   About: undefined;
   Licenses: undefined;
   Paywall: undefined;
+  Search: undefined;
   SignIn: undefined;
   Register: undefined;
   Verification: { email: string; purpose: VerificationPurpose };

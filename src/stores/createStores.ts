@@ -20,6 +20,7 @@ import { createRouteStore, type RouteStore } from './routeStore';
 import { createRulerStore, type RulerStore } from './rulerStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { syncForegroundService } from './syncForegroundService';
+import { syncRegionPlaces } from './syncRegionPlaces';
 import { createTrackStore, type TrackStore } from './trackStore';
 import { createWindStore, type WindStore } from './windStore';
 
@@ -56,6 +57,7 @@ function createStores(services: Services): Stores {
   const entitlement = createEntitlementStore(services, { device, notices });
   const map = createMapStore(services, { location, notices });
   const charts = createChartStore(services, { device, notices });
+  syncRegionPlaces(services, { charts, device });
   const points = createPointStore(services, { notices });
   const areas = createAreaStore(services, { notices });
   const routes = createRouteStore(services, { notices });

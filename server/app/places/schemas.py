@@ -1,6 +1,5 @@
-from pydantic import Field, computed_field
+from pydantic import Field
 
-from app.places.states import STATE_CODES
 from app.schemas import Schema
 
 
@@ -14,10 +13,8 @@ class PlaceResponse(Schema):
 
 
 class RegionPlace(PlaceResponse):
-    @computed_field  # type: ignore[prop-decorator]
-    @property
-    def state_code(self) -> str | None:
-        return STATE_CODES.get(self.state)
+    state_code: str | None
+    search_terms: str = Field(description="The name's normalized words and their abbreviations.")
 
 
 class RegionPlacesResponse(Schema):

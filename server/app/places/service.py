@@ -1,10 +1,13 @@
+import asyncio
+
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from app.geodesy import Bounds, Position
 from app.places.query import PlaceQuery, parse_query
 from app.places.repository import RESULT_LIMIT, PlaceRepository, PlaceRows, fetch_in_bounds
 from app.places.schemas import PlaceResponse, RegionPlace, RegionPlacesResponse
-from app.places.words import list_readings, list_single_edits
+from app.places.states import STATE_CODES
+from app.places.words import append_abbreviations, list_readings, list_single_edits
 
 MAX_REGION_PLACE_COUNT = 10_000
 # The index must read every place that has a prefix, so a more frequent one only filters.
@@ -73,9 +76,18 @@ async def search_places(
     return []
 
 
+def build_region_places(rows: PlaceRows) -> list[RegionPlace]:
+    return [
+        RegionPlace(
+            **row._asdict(),
+            state_code=STATE_CODES.get(row.state),
+            search_terms=append_abbreviations(row.search_name),
+        )
+        for row in rows
+    ]
+
+
 async def list_region_places(connection: AsyncConnection, bounds: Bounds) -> RegionPlacesResponse:
     rows = await fetch_in_bounds(connection, bounds, MAX_REGION_PLACE_COUNT + 1)
-    return RegionPlacesResponse(
-        places=[RegionPlace.model_validate(row) for row in rows[:MAX_REGION_PLACE_COUNT]],
-        truncated=len(rows) > MAX_REGION_PLACE_COUNT,
-    )
+    places = await asyncio.to_thread(build_region_places, rows[:MAX_REGION_PLACE_COUNT])
+    return RegionPlacesResponse(places=places, truncated=len(rows) > MAX_REGION_PLACE_COUNT)

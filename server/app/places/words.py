@@ -48,6 +48,12 @@ QUERY_EXPANSIONS = {
     "w": ["west"],
 }
 
+ABBREVIATIONS = {
+    expansion: [short for short, words in QUERY_EXPANSIONS.items() if expansion in words]
+    for expansions in QUERY_EXPANSIONS.values()
+    for expansion in expansions
+}
+
 
 def split_words(text: str) -> list[str]:
     """Return the words of `text` without case, accents or punctuation."""
@@ -57,6 +63,11 @@ def split_words(text: str) -> list[str]:
 
 def build_search_name(name: str) -> str:
     return " ".join(NAME_EXPANSIONS.get(word, word) for word in split_words(name))
+
+
+def append_abbreviations(search_name: str) -> str:
+    words = search_name.split()
+    return " ".join([*words, *(short for word in words for short in ABBREVIATIONS.get(word, []))])
 
 
 def list_readings(word: str) -> list[str]:

@@ -6,6 +6,7 @@ import { NavigationPanel } from '../navigation/NavigationPanel';
 import { PointCard } from '../points/PointCard';
 import { RouteCard } from '../routes/RouteCard';
 import { RulerCard } from '../ruler/RulerCard';
+import { PlaceCard } from '../search/PlaceCard';
 import { SosCard } from '../sos/SosCard';
 import { RecordingCard } from '../tracks/RecordingCard';
 import { WindCard } from '../wind/WindCard';
@@ -20,6 +21,8 @@ export function MainMapCard(): ReactElement {
       return <AreaCard key={selection.id} areaId={selection.id} />;
     case 'route':
       return <RouteCard key={selection.id} />;
+    case 'place':
+      return <PlaceCard coordinate={selection.coordinate} place={selection.place} />;
     case 'recording':
       return <RecordingCard />;
     case 'buddy':

@@ -7,6 +7,7 @@ import { Row } from '../common/Stack';
 import { NorthChip } from '../compass/NorthChip';
 import { LightChip } from '../light/LightChip';
 import { OffRouteChip } from '../navigation/OffRouteChip';
+import { MapSearchBox } from '../search/MapSearchBox';
 import { SosMapButton } from '../sos/SosMapButton';
 import { RecordingBanner } from '../tracks/RecordingBanner';
 import { RecordingChip } from '../tracks/RecordingChip';
@@ -18,7 +19,8 @@ import { NightModeControl } from './NightModeControl';
 export function MainMapHeader(): ReactElement {
   return (
     <>
-      <Row pointerEvents="box-none" style={styles.topRow}>
+      <Row pointerEvents="box-none">
+        <MapSearchBox />
         <NightModeControl />
         <SosMapButton />
       </Row>
@@ -40,6 +42,5 @@ export function MainMapHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  topRow: { justifyContent: 'flex-end' },
   chips: { flexWrap: 'wrap', columnGap: 6, rowGap: 0 },
 });

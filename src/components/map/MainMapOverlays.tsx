@@ -6,6 +6,7 @@ import { RangeRingsOverlay } from '../compass/RangeRingsOverlay';
 import { NavigationOverlay } from '../navigation/NavigationOverlay';
 import { SelectedRouteOverlay } from '../routes/SelectedRouteOverlay';
 import { RulerOverlay } from '../ruler/RulerOverlay';
+import { PlaceOverlay } from '../search/PlaceOverlay';
 import { SosOverlay } from '../sos/SosOverlay';
 import { RecordingOverlay } from '../tracks/RecordingOverlay';
 import { ScentConeOverlay } from '../wind/ScentConeOverlay';
@@ -24,6 +25,7 @@ export function MainMapOverlays(): ReactElement {
       <NavigationOverlay />
       <SelectedRouteOverlay />
       <RulerOverlay />
+      <PlaceOverlay />
       <PointsOverlay onPointPress={id => setSelection({ kind: 'point', id })} />
       <BuddiesOverlay />
       <PositionOverlay />

@@ -12,12 +12,13 @@ import { ExportButton } from '../files/ExportButton';
 import { MapCard, MapCardHeader } from '../map/MapCard';
 import { NavigateButton } from '../navigation/NavigateButton';
 import { CATEGORY_ICONS } from './categoryIcons';
+import { CoordinatesRow } from './CoordinatesRow';
 import { DeletePointDialog } from './DeletePointDialog';
 
 export function PointCard({ pointId }: { pointId: string }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatBearing, formatCoordinates, formatDistance, formatHeight } = useFormatters();
+  const { formatBearing, formatDistance } = useFormatters();
   const points = useAppStore('points', state => state.points);
   const point = useMemo(() => points.find(({ id }) => id === pointId), [pointId, points]);
   const fix = useAppStore('location', state => state.fix);
@@ -36,7 +37,6 @@ export function PointCard({ pointId }: { pointId: string }): ReactElement | null
   const direction = fix
     ? [formatDistance(getDistanceM(fix, point)), formatBearing(getBearingDeg(fix, point))]
     : [];
-  const elevation = point.elevationM === null ? [] : [formatHeight(point.elevationM)];
   return (
     <MapCard>
       <MapCardHeader
@@ -45,9 +45,7 @@ export function PointCard({ pointId }: { pointId: string }): ReactElement | null
         subtitle={[t(`points.categories.${point.category}`), ...direction].join(' · ')}
         onClose={() => setSelection(null)}
       />
-      <AppText variant="label" color="onSurfaceVariant" selectable>
-        {[formatCoordinates(point), ...elevation].join(' · ')}
-      </AppText>
+      <CoordinatesRow coordinate={point} name={point.name} elevationM={point.elevationM} />
       {point.category === 'stand' && point.preferredWindDirections.length > 0 && (
         <AppText variant="label">
           {t('wind.goodWindList', { directions: point.preferredWindDirections.join(', ') })}

@@ -21,6 +21,7 @@ export function PointFields({ control }: { control: Control<PointFormValues> }):
         control={control}
         name="coordinates"
         label={t('points.form.coordinates')}
+        hint={t('coordinates.hint')}
         autoCorrect={false}
         autoCapitalize="characters"
       />

@@ -37,7 +37,4 @@ export const common = {
 export const validation = {
   nameRequired: 'Enter a name.',
   nameTooLong: 'Keep the name to 60 characters or fewer.',
-  coordinatesInvalid: 'Enter latitude and longitude, like 35.28473, -111.63211.',
-  latitudeOutOfRange: 'Latitude must be between -90 and 90.',
-  longitudeOutOfRange: 'Longitude must be between -180 and 180.',
 } as const;

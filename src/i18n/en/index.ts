@@ -16,6 +16,7 @@ export { onboarding } from './onboarding';
 export { paywall } from './paywall';
 export { points } from './points';
 export { routes, ruler } from './routes';
+export { coordinates, search } from './search';
 export { settings } from './settings';
 export { sos } from './sos';
 export { tracks } from './tracks';

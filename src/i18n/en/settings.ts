@@ -11,7 +11,7 @@ export const settings = {
   },
   coordFormat: {
     title: 'Coordinate format',
-    options: { decimal: 'Decimal', dms: 'DMS' },
+    options: { decimal: 'Decimal', ddm: 'DDM', dms: 'DMS', utm: 'UTM' },
     description: 'Coordinates read like {{example}}.',
   },
   theme: {

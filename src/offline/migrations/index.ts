@@ -4,6 +4,15 @@ import { TRACKS } from './003_tracks';
 import { AREAS } from './004_areas';
 import { CHART_REGIONS } from './005_chartRegions';
 import { BUDDIES } from './006_buddies';
+import { REGION_PLACES } from './007_regionPlaces';
 
 /** Append only: migration N takes `user_version` from N - 1 to N. */
-export const MIGRATIONS = [SETTINGS_AND_POINTS, ROUTES, TRACKS, AREAS, CHART_REGIONS, BUDDIES];
+export const MIGRATIONS = [
+  SETTINGS_AND_POINTS,
+  ROUTES,
+  TRACKS,
+  AREAS,
+  CHART_REGIONS,
+  BUDDIES,
+  REGION_PLACES,
+];

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { FLOATING_SHADOW, RADII, SPACING } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+import { MAP_CONTROL_SIZE } from '../map/MapControlButton';
+
+export function MapSearchBox(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={t('search.box')}
+      onPress={() => navigation.navigate('Search')}
+      style={styles.box}
+    >
+      <Icon name="magnify" color="onSurfaceVariant" />
+      <AppText color="onSurfaceVariant" numberOfLines={1} style={styles.label}>
+        {t('search.box')}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  box: {
+    flex: 1,
+    height: MAP_CONTROL_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
+  label: { flex: 1 },
+}));

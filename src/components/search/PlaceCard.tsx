@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MAX_NAME_LENGTH } from '../../domain/name';
+import type { Place } from '../../domain/place';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getBearingDeg, getDistanceM, type Coordinate } from '../../utils/geodesy';
+import { Button } from '../common/Button';
+import { IconBadge } from '../common/IconBadge';
+import { Row } from '../common/Stack';
+import { MapCard, MapCardHeader } from '../map/MapCard';
+import { NavigateButton } from '../navigation/NavigateButton';
+import { CoordinatesRow } from '../points/CoordinatesRow';
+import { COORDINATE_ICON, describePlace, getPlaceIcon } from './placeLabels';
+
+interface Props {
+  coordinate: Coordinate;
+  /** Absent for typed coordinates. */
+  place?: Place;
+}
+
+export function PlaceCard({ coordinate: { lat, lon }, place }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatBearing, formatCoordinates, formatDistance } = useFormatters();
+  const fix = useAppStore('location', state => state.fix);
+  const setSelection = useAppStore('map', state => state.setSelection);
+  const coordinate = { lat, lon };
+  const direction =
+    fix &&
+    `${formatDistance(getDistanceM(fix, coordinate))} · ${formatBearing(getBearingDeg(fix, coordinate))}`;
+  const targetName = place?.name ?? formatCoordinates(coordinate);
+
+  return (
+    <MapCard>
+      <MapCardHeader
+        leading={<IconBadge icon={place ? getPlaceIcon(place) : COORDINATE_ICON} />}
+        title={place?.name ?? t('coordinates.title')}
+        subtitle={
+          [place && describePlace(place), direction].filter(Boolean).join('\n') || undefined
+        }
+        onClose={() => setSelection(null)}
+      />
+      <CoordinatesRow coordinate={coordinate} name={place?.name} />
+      <Row>
+        <Button
+          isFlexible
+          variant="outlined"
+          icon="map-marker-plus-outline"
+          label={t('search.savePoint')}
+          onPress={() =>
+            navigation.navigate('PointForm', {
+              coordinate,
+              name: place?.name.slice(0, MAX_NAME_LENGTH),
+            })
+          }
+        />
+        <NavigateButton
+          target={{ type: 'place', id: `${lat},${lon}`, name: targetName, coordinate }}
+        />
+      </Row>
+    </MapCard>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ChartRegion } from '../domain/chartRegion';
+import type { Unsubscribe } from '../interfaces/Clock';
+import type { Services } from '../interfaces/Services';
+import { createApiClient } from '../lib/apiClient';
+import { fetchRegionPlaces } from '../lib/fetchPlaces';
+import { listRegionIdsWithPlaces, saveRegionPlaces } from '../offline/placeRepository';
+import type { ChartStore } from './chartStore';
+import type { DeviceStore } from './deviceStore';
+import { watchStore } from './watchStore';
+
+const RETRY_DELAY_MS = 5 * 60_000;
+
+/** Downloads the place names of each chart region that lacks them, apart from its tiles. */
+export function syncRegionPlaces(
+  services: Services,
+  { charts, device }: { charts: ChartStore; device: DeviceStore },
+): void {
+  const { clock, database } = services;
+  const callApi = createApiClient(services);
+  const pendingRegionIds = new Set<string>();
+  let cancelRetry: Unsubscribe | undefined;
+
+  async function downloadPlaces({ id, bbox }: ChartRegion): Promise<void> {
+    pendingRegionIds.add(id);
+    try {
+      saveRegionPlaces(database, id, await fetchRegionPlaces(callApi, bbox));
+    } catch {
+      // The server is unreachable, storage is full, or the region was deleted meanwhile.
+      cancelRetry?.();
+      cancelRetry = clock.startTimeout(downloadMissingPlaces, RETRY_DELAY_MS);
+    } finally {
+      pendingRegionIds.delete(id);
+    }
+  }
+
+  function downloadMissingPlaces(): void {
+    const { isOnline, isForeground } = device.getState();
+    if (!isOnline || !isForeground) {
+      return;
+    }
+    const skippedIds = [...listRegionIdsWithPlaces(database), ...pendingRegionIds];
+    for (const region of charts.getState().regions.filter(({ id }) => !skippedIds.includes(id))) {
+      void downloadPlaces(region);
+    }
+  }
+
+  watchStore(charts, state => state.regions.length, downloadMissingPlaces);
+  watchStore(device, state => state.isOnline && state.isForeground, downloadMissingPlaces);
+  downloadMissingPlaces();
+}
