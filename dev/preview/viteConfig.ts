@@ -24,7 +24,7 @@ export function createViteConfig(appConfig: AppConfig, isDevelopment: boolean): 
     build: {
       chunkSizeWarningLimit: Infinity,
       minify: false,
-      rolldownOptions: { input: pages, moduleTypes },
+      rolldownOptions: { input: pages, moduleTypes, checks: { moduleLevelDirective: false } },
     },
   };
 }

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
 import { Client, escapeIdentifier } from 'pg';
+import { createProcessGroup } from './processGroup';
 
 export const DEV_DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgresql://postgres@127.0.0.1:5432/ridgetine_dev';
@@ -46,6 +47,19 @@ export function dropDatabase(databaseUrl: string): Promise<void> {
   return administerDatabase(databaseUrl, (client, name) =>
     client.query(`DROP DATABASE IF EXISTS ${escapeIdentifier(name)} WITH (FORCE)`),
   );
+}
+
+/** Runs on the server's Redis client, so the server's packages must be installed. */
+export function deleteRedisKeys(keyPrefix: string): Promise<void> {
+  const script = `import redis, sys
+client = redis.from_url(sys.argv[1])
+for key in client.scan_iter(sys.argv[2] + ":*"): client.delete(key)`;
+  return createProcessGroup({}, console.error).runPython('redis', [
+    '-c',
+    script,
+    DEV_REDIS_URL,
+    keyPrefix,
+  ]);
 }
 
 export async function checkRedis(redisUrl: string): Promise<void> {

@@ -6,7 +6,12 @@ import { build, preview } from 'vite';
 import { importGeneratedNames, importTrailsAndTowns } from '../../../dev/demo/importDemoData';
 import { createViteConfig } from '../../../dev/preview/viteConfig';
 import { createBackend } from '../../../dev/stack/backend';
-import { DEV_DATABASE_URL, dropDatabase, replaceDatabaseName } from '../../../dev/stack/dataStores';
+import {
+  deleteRedisKeys,
+  DEV_DATABASE_URL,
+  dropDatabase,
+  replaceDatabaseName,
+} from '../../../dev/stack/dataStores';
 import { findFreePort, HOST } from '../../../dev/stack/listen';
 import { startMailSink } from '../../../dev/stack/mailSink';
 import { createPreviewConfig } from '../../../dev/stack/previewConfig';
@@ -75,7 +80,8 @@ export async function startTestStack(): Promise<StackAddresses & { stop(): Promi
   try {
     await Promise.all([backend.start().then(importData), build(viteConfig)]);
   } catch (error) {
-    await stopServices();
+    // The cause of the failure can make the clean-up fail too.
+    await stopServices().catch(console.error);
     throw new Error(`The stack did not start; the server's log is ${SERVER_LOG_PATH}`, {
       cause: error,
     });
@@ -90,6 +96,10 @@ export async function startTestStack(): Promise<StackAddresses & { stop(): Promi
     apiUrls: [`http://${HOST}:${apiPorts[0]}`, `http://${HOST}:${apiPorts[1]}`],
     mailLogPath,
     tileLogPath,
-    stop: () => previewServer.close().then(stopServices),
+    stop: () =>
+      previewServer
+        .close()
+        .then(stopServices)
+        .then(() => deleteRedisKeys(name)),
   };
 }
