@@ -30,11 +30,15 @@ async def lease_due_email(session: AsyncSession) -> AlertEmail | None:
     if email:
         email.due_at = get_now() + LEASE
         email.attempt_count += 1
+        # Committed at once, so that an email that cannot be composed does not block the rest.
+        await session.commit()
     return email
 
 
 async def compose_email(session: AsyncSession, email: AlertEmail) -> EmailContent | None:
-    """None if the alert is closed, or the recipient has seen it."""
+    """None if the alert is closed, the recipient has seen it, or the retries are used up."""
+    if email.attempt_count > MAX_ATTEMPT_COUNT:
+        return None
     group = await session.get_one(Group, email.group_id)
     if email.alert_id:
         alert = await load_alert(session, group.id, email.alert_id)
@@ -52,7 +56,7 @@ async def send_due_emails(resources: Resources, session: AsyncSession) -> None:
         await session.commit()
         session.expunge_all()
         try:
-            if content and email.attempt_count <= MAX_ATTEMPT_COUNT:
+            if content:
                 await send_email(resources.settings, recipient.email, content)
         except SMTP_ERRORS as error:
             logger.warning("Alert email %s was not sent: %s", email.id, type(error).__name__)

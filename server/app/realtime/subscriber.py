@@ -76,6 +76,9 @@ class Subscriber:
                 await connection.connect()
                 self._connection = connection
                 self._task = asyncio.create_task(self._run_connection(connection))
+            if not self._connection.is_connected:
+                # send_command would reconnect without the earlier subscriptions.
+                raise RedisConnectionError("The subscriber's connection is closing")
             reply = asyncio.get_running_loop().create_future()
             self._pending_replies.append(reply)
             await self._connection.send_command(*command)
