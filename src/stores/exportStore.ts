@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Checkpoint } from '../domain/gpsFile/checkpoint';
+import { type Checkpoint, scaleCheckpoint } from '../domain/gpsFile/checkpoint';
 import { MAX_FILE_BYTES } from '../domain/gpsFile/GpsFileError';
 import { formatGpxDocument, formatGpxItem } from '../domain/gpsFile/gpxWriter';
 import type { ItemReference } from '../domain/item';
@@ -47,13 +47,14 @@ export function createExportStore(
 
     for (const [index, reference] of references.entries()) {
       const item = findItem(database, reference);
-      const element = item ? formatGpxItem(item) : '';
+      const [start, end] = [index / references.length, (index + 1) / references.length];
+ const element = item ? await formatGpxItem(item, scaleCheckpoint(checkpoint, start, end)) : '';
       if (partLength > 0 && partLength + element.length > MAX_PART_LENGTH) {
         await writePart();
       }
       elements.push(element);
       partLength += element.length;
-      await checkpoint(index / references.length);
+      await checkpoint(end);
     }
     await writePart();
     return urls;

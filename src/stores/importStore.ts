@@ -90,6 +90,7 @@ export function createImportStore(
       writes.push(prepareItemWrite(database, item));
       await checkpoint(writes.length / plannedItems.length);
     }
+    // The screen must show the saving state before the transaction blocks it.
     await yieldToEventLoop();
     return writes;
   }

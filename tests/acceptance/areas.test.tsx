@@ -52,7 +52,8 @@ test('a drawn area is listed with its acreage after a restart', async () => {
   await pressDialogButton('Save');
   await relaunchApp(phone);
   await openTab('Points');
-  expect(screen.getByRole('button', { name: /Back forty.*40\.0 acres/ })).toBeOnTheScreen();
+  expect(screen.getByText('Back forty')).toBeOnTheScreen();
+  expect(screen.getByText('Area · 40.0 acres')).toBeOnTheScreen();
 });
 
 test('two corners cannot be saved', async () => {
@@ -108,6 +109,13 @@ test('with a stale fix the card does not claim that the hunter is inside', async
   await runAndSettle(() => phone.emitFix(offsetOrigin(100, 100)));
   await runAndSettle(() => phone.clock.advanceTime(60_000));
   expect(screen.getByText(/can’t tell if you’re inside/)).toBeOnTheScreen();
+});
+
+test('the card opens the chart download for the area', async () => {
+  await openLeaseCard({ isSubscriber: true });
+  await pressButton('Charts');
+  expect(screen.getByRole('button', { name: 'Download' })).toBeOnTheScreen();
+  expect(screen.getByText('Lease')).toBeOnTheScreen();
 });
 
 test('the Area filter hides the points', async () => {

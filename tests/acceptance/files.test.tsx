@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { strFromU8, strToU8 } from 'fflate';
 import { createTestPhone, type TestPhone } from '../support/createTestPhone';
-import { importFile } from '../support/fileTransfer';
 import { createGpx } from '../support/gpsFiles';
 import { addPoint } from '../support/records';
 import { launchApp, openTab, pressButton, renderApp, runAndSettle } from '../support/renderApp';
@@ -19,12 +18,21 @@ async function chooseFile(phone: TestPhone, text: string | null) {
   await pressButton('Choose a file');
 }
 
-test('a free user reviews a file, imports it and finds its points listed', async () => {
-  await chooseFile(await launchApp({ state: { isOnline: false } }), GPX);
-  expect(await screen.findByText('Point · Stand')).toBeOnTheScreen();
+async function importFile(phone: TestPhone) {
+  await chooseFile(phone, GPX);
   await pressButton('Import 2 items');
+  await screen.findByRole('button', { name: 'Tools' });
+}
+
+test('offline, a free user imports a file and finds its points listed', async () => {
+  await importFile(await launchApp({ state: { isOnline: false } }));
   await openTab('Points');
   expect(await screen.findByText('Oak')).toBeOnTheScreen();
+});
+
+test('the review shows each item with its category', async () => {
+  await chooseFile(await launchApp(), GPX);
+  expect(await screen.findByText('Point · Stand')).toBeOnTheScreen();
 });
 
 test('the review names what is skipped and why', async () => {
@@ -34,9 +42,8 @@ test('the review names what is skipped and why', async () => {
 });
 
 test('a file that was imported before offers nothing to import', async () => {
-  const phone = await createTestPhone();
-  await importFile(phone, strToU8(GPX));
-  await renderApp(phone);
+  const phone = await launchApp();
+  await importFile(phone);
   await chooseFile(phone, GPX);
   expect(await screen.findByText('Already on this device')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Import \d/ })).toBeNull();
@@ -77,9 +84,8 @@ test('a point’s card exports that point alone', async () => {
 });
 
 test('Settings exports everything', async () => {
-  const phone = await createTestPhone();
-  await importFile(phone, strToU8(GPX));
-  await renderApp(phone);
+  const phone = await launchApp();
+  await importFile(phone);
   await openTab('Settings');
   await pressButton(/^Export everything/);
   await pressButton('Share GPX');

@@ -1,9 +1,6 @@
-import { existsSync } from 'node:fs';
-import { resolve } from 'node:path';
+import { hasSampleData } from '../../dev/sampleData';
 
-export function getSampleDataPath(relativePath: string): string {
-  return resolve(process.env.SAMPLE_DATA_DIR ?? '../shared/data', relativePath);
-}
+export { getSampleDataPath } from '../../dev/sampleData';
 
 /** Reports its tests as skipped where the sample data is absent. */
-export const describeWithSampleData = existsSync(getSampleDataPath('.')) ? describe : describe.skip;
+export const describeWithSampleData = hasSampleData() ? describe : describe.skip;

@@ -47,7 +47,7 @@ export function AreaEditorCard({ editor, hasHandles, onSaveRequest }: Props): Re
         />
         <IconButton
           isOutlined
-          icon="vector-point-minus"
+          icon="minus-circle-outline"
           label={t('areas.editor.removeCorner')}
           isDisabled={!hasHandles || outline.selection.vertexIndex < 0}
           onPress={() => editor.applyEdit(removeSelectedVertex)}

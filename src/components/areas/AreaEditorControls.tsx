@@ -17,7 +17,7 @@ export function AreaEditorControls({ mapCenter, onAddVertex }: Props): ReactElem
     <>
       <LayerControl />
       <MapControlButton
-        icon="vector-point-plus"
+        icon="plus-circle-outline"
         label={t('areas.editor.addAtCenter')}
         onPress={() => onAddVertex(mapCenter)}
       />

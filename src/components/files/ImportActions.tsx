@@ -43,7 +43,7 @@ export function ImportActions({ session }: { session: ImportSession | null }): R
         icon="check"
         label={t('files.import.confirm', { count, number: formatInteger(count) })}
         isLoading={session.status === 'saving'}
-        onPress={() => saveAndShow(session.plan)}
+        onPress={() => void saveAndShow(session.plan)}
       />
     </>
   );

@@ -85,7 +85,7 @@ function createTrack(feature: CheckedFeature): TrackWithSamples {
     ...feature.identity,
     state: 'saved',
     startedAt: readTimeMs(feature, 'startedAt') ?? feature.defaultTimeMs,
-    endedAt: readTimeMs(feature, 'endedAt') ?? samples.at(-1)?.timeMs ?? null,
+    endedAt: feature.extension ? readTimeMs(feature, 'endedAt') : (samples.at(-1)?.timeMs ?? null),
     distanceM: readQuantity(feature, 'distanceM') ?? distanceM,
     durationMs: readQuantity(feature, 'durationMs') ?? durationMs,
     isRecorded: getAttribute(feature.extension, 'recorded') === 'true',

@@ -126,6 +126,12 @@ describe('routes and areas', () => {
     ]);
   });
 
+  test('generated names on hundreds of vertices make no waypoints', async () => {
+    const vertices = '<rtept lat="45" lon="-110"><name>RPT</name></rtept>'.repeat(200);
+    const [route] = await readRecords(createGpx(`<rte>${vertices}</rte>`), 'route');
+    expect(route!.waypoints).toHaveLength(2);
+  });
+
   test('a route with one vertex is skipped', async () => {
     const content = await readContent(createGpx(`<rte>${formatVertices('rtept', [45])}</rte>`));
     expect(content).toMatchObject({ items: [], skippedFeatures: [{ reason: 'tooFewVertices' }] });

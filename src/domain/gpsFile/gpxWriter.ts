@@ -5,6 +5,7 @@ import type { Item } from '../item';
 import type { Point } from '../point';
 import type { Route, RouteWaypoint } from '../route';
 import type { TrackSample, TrackWithSamples } from '../track';
+import { type Checkpoint, mapInChunks } from './checkpoint';
 import { formatElement, formatTextElement, type XmlValue } from './formatXml';
 import type { NameAndNotes } from './repairName';
 import { EXPORT_SYMBOLS } from './symbolCategory';
@@ -90,15 +91,15 @@ function formatSample(sample: TrackSample, previous: TrackSample | undefined): s
   return (startsSegment ? '</trkseg><trkseg>\n' : '') + formatVertex('trkpt', sample, content);
 }
 
-function formatTrack(track: TrackWithSamples): string {
+async function formatTrack(track: TrackWithSamples, checkpoint: Checkpoint): Promise<string> {
   const { id, distanceM, durationMs, isRecorded: recorded, samples } = track;
   const times = { startedAt: formatTime(track.startedAt), endedAt: formatTime(track.endedAt) };
   const extension = formatExtension({ id, ...times, distanceM, durationMs, recorded });
-  const vertices = samples.map((sample, index) => formatSample(sample, samples[index - 1]));
+  const vertices = await mapInChunks(samples, (sample, index) => formatSample(sample, samples[index - 1]), checkpoint);
   return `<trk>${formatNameAndNotes(track)}${extension}<trkseg>\n${vertices.join('')}</trkseg></trk>\n`;
 }
 
-export function formatGpxItem({ kind, record }: Item): string {
+export async function formatGpxItem({ kind, record }: Item, checkpoint: Checkpoint): Promise<string> {
   switch (kind) {
     case 'point':
       return formatPoint(record);
@@ -107,7 +108,7 @@ export function formatGpxItem({ kind, record }: Item): string {
     case 'route':
       return formatRoute(record);
     case 'track':
-      return formatTrack(record);
+      return formatTrack(record, checkpoint);
   }
 }
 
