@@ -33,9 +33,11 @@ function createLayerRules(directory, layerIndex) {
     'dev',
     'tests',
   ].filter(name => name !== directory);
+  // Components are in topic directories, so one level up is a topic and not a layer.
+  const minDepth = directory === 'components' ? 2 : 1;
   const patterns = [
     {
-      regex: `^(\\.\\./)+(${forbiddenDirectories.join('|')})/`,
+      regex: `^(\\.\\./){${minDepth},}(${forbiddenDirectories.join('|')})/`,
       message: `src/${directory} may import only lower layers.`,
     },
   ];
