@@ -8,9 +8,9 @@ import { startWalkingBuddy } from './walkingBuddy';
 
 /** Where each of `DEMO_BUDDIES` walks: inside the first screen, and clear of the demo points. */
 const BUDDY_ANCHORS = [
-  projectCoordinate(DEMO_CENTER, 295, 560),
-  projectCoordinate(DEMO_CENTER, 15, 850),
-  projectCoordinate(DEMO_CENTER, 205, 1250),
+  projectCoordinate(DEMO_CENTER, 310, 620),
+  projectCoordinate(DEMO_CENTER, 5, 1000),
+  projectCoordinate(DEMO_CENTER, 165, 450),
 ];
 
 /** Creates what is missing of the demo's accounts and group, and starts the buddies walking. */
