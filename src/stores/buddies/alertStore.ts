@@ -42,17 +42,21 @@ export function createAlertStore(
   const { enqueue, registerSender } = outbox.getState();
   const storedAlerts = createStoredValue<SosAlert[]>(database, 'alerts');
   const resolvedIds = new Set<string>();
+  const seenIds = new Set<string>();
 
   const store = createStore<AlertState>((_, get) => ({
     alerts: storedAlerts.read() ?? [],
     applyReply(alert) {
-      if (!isJoined(alert.groupId) || !get().alerts.some(({ id }) => id === alert.id)) {
+      const known = get().alerts.find(({ id }) => id === alert.id);
+      const addsPosition = known?.position === null && alert.lat !== null;
+      if (!known || addsPosition || !isJoined(alert.groupId)) {
         applyAlert(alert);
       }
     },
     markSeen(alert) {
       const isQueued = findPayload(outbox.getState().entries, 'sosReceipt', alert.id);
-      if (!isQueued && !findReceipt(alert, account.getState().user?.id)) {
+      if (!seenIds.has(alert.id) && !isQueued && !findReceipt(alert, account.getState().user?.id)) {
+        seenIds.add(alert.id);
         enqueue(
           'sosReceipt',
           { groupId: alert.groupId, alertId: alert.id, isOnTheWay: null },
@@ -120,7 +124,7 @@ export function createAlertStore(
   );
   watchStore(
     groups,
-    state => state.groups.length,
+    state => state.groups,
     () => setAlerts(store.getState().alerts),
   );
   return store;

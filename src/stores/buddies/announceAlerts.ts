@@ -3,8 +3,18 @@ import { i18n } from '../../i18n/i18n';
 import type { Services } from '../../interfaces/Services';
 import { formatClockTime } from '../../utils/formatTime';
 import type { MapStore } from '../mapStore';
+import type { NoticeStore } from '../noticeStore';
 import type { AccountStore } from './accountStore';
+import type { GroupStore } from './groupStore';
 import type { SosStore } from './sosStore';
+
+interface Dependencies {
+  account: AccountStore;
+  groups: GroupStore;
+  map: MapStore;
+  notices: NoticeStore;
+  sos: SosStore;
+}
 
 function getNotificationId({ id }: SosAlert): string {
   return `sos-${id}`;
@@ -13,7 +23,7 @@ function getNotificationId({ id }: SosAlert): string {
 /** Raises a notification for each new SOS of a buddy, and turns the map to it. */
 export function announceAlerts(
   { crashReporter, device, notifications }: Services,
-  { account, map, sos }: { account: AccountStore; map: MapStore; sos: SosStore },
+  { account, groups, map, notices, sos }: Dependencies,
 ): void {
   function notifyHunter(alert: SosAlert): void {
     const title = i18n.t('sos.needsHelp', { name: alert.displayName });
@@ -22,6 +32,15 @@ export function announceAlerts(
       .showNotification({ id: getNotificationId(alert), title, body, priority: 'alert' })
       .catch(crashReporter.reportError);
     device.vibrate();
+  }
+
+  function withdrawAlert(alert: SosAlert): void {
+    notifications.cancelNotification(getNotificationId(alert)).catch(crashReporter.reportError);
+    const isSuperseded = sos.getState().buddyAlerts.some(({ userId }) => userId === alert.userId);
+    // An alert that goes with its group, after leaving or signing out, may still be open.
+    if (!isSuperseded && groups.getState().groups.some(({ id }) => id === alert.groupId)) {
+      notices.getState().showNotice(i18n.t('sos.endedNotice', { name: alert.displayName }));
+    }
   }
 
   sos.subscribe(({ buddyAlerts }, { buddyAlerts: previousAlerts }) => {
@@ -40,8 +59,6 @@ export function announceAlerts(
     }
     previousAlerts
       .filter(previous => !buddyAlerts.some(({ id }) => id === previous.id))
-      .forEach(alert =>
-        notifications.cancelNotification(getNotificationId(alert)).catch(crashReporter.reportError),
-      );
+      .forEach(withdrawAlert);
   });
 }

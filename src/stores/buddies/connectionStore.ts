@@ -132,6 +132,10 @@ export function createConnectionStore(
       outbox.getState().flushEntries();
     }
   });
+  // The join reply's time in transit makes every age too small, until a faster frame corrects it.
+  watchEvent('position', ({ at, fixAgeMs }) => {
+    clockOffsetMs = Math.min(clockOffsetMs, clock.getTimeMs() - Date.parse(at) - fixAgeMs);
+  });
   watchEvent('presence', ({ group }) => groups.getState().updateGroup(group));
   [account, groups, outbox, sharing].forEach(source => source.subscribe(updateGroupIds));
   watchStore(

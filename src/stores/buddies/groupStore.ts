@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Group } from '../../domain/buddies/group';
+import { i18n } from '../../i18n/i18n';
 import type { Unsubscribe } from '../../interfaces/Clock';
 import type { Services } from '../../interfaces/Services';
 import { createStoredValue } from '../../offline/storedValueRepository';
@@ -80,7 +81,13 @@ export function createGroupStore(
     },
     updateGroup: group =>
       setGroups(get().groups.map(other => (other.id === group.id ? group : other))),
-    forgetGroup: groupId => setGroups(get().groups.filter(({ id }) => id !== groupId)),
+    forgetGroup(groupId) {
+      const group = get().groups.find(({ id }) => id === groupId);
+      if (group) {
+        setGroups(get().groups.filter(other => other !== group));
+        notices.getState().showNotice(i18n.t('groups.removedNotice', { name: group.name }));
+      }
+    },
   }));
 
   function setGroups(groups: Group[], preferredId = store.getState().activeGroupId): void {

@@ -55,7 +55,7 @@ export function createSharingStore(
 ): SharingStore {
   const storedChoices = createStoredValue<SharingChoices>(database, 'sharing');
 
-  const store = createStore<SharingState>(() => ({
+  const store = createStore<SharingState>((_, get) => ({
     ...(storedChoices.read() ?? INITIAL_CHOICES),
     startSharing() {
       const sharingGroupId = groups.getState().activeGroupId;
@@ -68,7 +68,11 @@ export function createSharingStore(
     },
     setHidden: isHidden => applyChoices({ isHidden }),
     connect: () => saveChoices({ isConnected: true }),
-    disconnect: () => applyChoices({ isConnected: false, sharingGroupId: null }),
+    disconnect() {
+      // A device that never shared must not hide the hunter's other one.
+      const updateChoices = get().sharingGroupId === null ? saveChoices : applyChoices;
+      updateChoices({ isConnected: false, sharingGroupId: null });
+    },
   }));
 
   function saveChoices(changes: Partial<SharingChoices>): void {
