@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import type { RouteProp } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +18,7 @@ import { useFormatters } from '../hooks/useFormatters';
 import { useFreeStorageBytes } from '../hooks/useFreeStorageBytes';
 
 type ChartOptions = Omit<ChartPlan, 'bbox'>;
-type Props = StaticScreenProps<ReactNavigation.RootParamList['ChartDownload']>;
+type Props = { route: RouteProp<Pick<ReactNavigation.RootParamList, 'ChartDownload'>> };
 
 const DEFAULT_OPTIONS: ChartOptions = {
   layer: 'topo',

@@ -67,8 +67,13 @@ test('acceptance 6: after a cold start offline, a region is drawn and its surrou
   await phone.restartApp();
   await phone.map.waitUntilIdle();
 
-  for (const zoom of [12, 13, 17]) {
-    await phone.map.moveCamera(INSIDE, zoom);
+  // The region's zooms 13 and 14, and 14 enlarged.
+  for (const [center, zoom] of [
+    [DEMO_CENTER, 12.4],
+    [INSIDE, 13],
+    [INSIDE, 17],
+  ] as const) {
+    await phone.map.moveCamera(center, zoom);
     await expectChartPixels(phone);
   }
   await phone.map.moveCamera(OUTSIDE, 13);

@@ -29,7 +29,6 @@ function createPinLayers(colors: MapColors): OverlayLayer[] {
       layout: {
         'icon-image': ['get', 'icon'],
         'icon-anchor': 'bottom',
-        'icon-padding': 0,
         'icon-allow-overlap': ['step', ['zoom'], false, DETAIL_ZOOM, true],
       },
     },

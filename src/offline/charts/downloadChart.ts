@@ -8,6 +8,8 @@ import { scanTiles, writeTile } from './tileStorage';
 import { verifyTiles, type ChartProgress } from './verifyTiles';
 
 export const MAX_CONCURRENT_REQUESTS = 4;
+/** Bounds the memory that tiles take while they wait for the disk. */
+const MAX_PENDING_WRITES_PER_WORKER = 8;
 /** This many failed tiles in a row mean that the connection is at fault, not one tile. */
 const MAX_CONSECUTIVE_FAILURES = 4;
 /** Left free, so that points and tracks can still be saved. */
@@ -72,22 +74,24 @@ export async function downloadChart(
     return isStopped ? undefined : queue.pop();
   }
 
-  /** Each write overlaps the next request, so the disk never idles a connection. */
+  /** Writes overlap the next requests, so a slow disk does not idle a connection. */
   async function runWorker(): Promise<void> {
-    let pendingWrite: Promise<void> | undefined;
+    const pendingWrites: Promise<void>[] = [];
     for (let tile = takeNextTile(); tile; tile = takeNextTile()) {
       const url = formatTileTemplate(config.tileSources[plan.layer], tile);
       const response = await fetchTile(services, url, signal);
       consecutiveFailureCount = response.status === 'failed' ? consecutiveFailureCount + 1 : 0;
       if (response.status === 'image') {
-        await pendingWrite;
-        pendingWrite = storeTile(tile, response.bytes);
+        pendingWrites.push(storeTile(tile, response.bytes));
+        if (pendingWrites.length > MAX_PENDING_WRITES_PER_WORKER) {
+          await pendingWrites.shift();
+        }
       } else if (response.status === 'noCoverage') {
         gaps.push(tile);
         countFinishedTile(0);
       }
     }
-    await pendingWrite;
+    await Promise.all(pendingWrites);
   }
 
   function findFailure(verified: ChartProgress): ChartFailure | null {

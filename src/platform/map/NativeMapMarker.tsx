@@ -1,7 +1,8 @@
 import { ViewAnnotation } from '@maplibre/maplibre-react-native';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import type { MapMarkerProps } from '../../interfaces/MapRenderer';
 import { fromLonLat, toLonLat } from '../../utils/geoJson';
+import { StyleRevisionContext } from './StyleRevisionContext';
 
 export function NativeMapMarker({
   id,
@@ -10,8 +11,11 @@ export function NativeMapMarker({
   onDragEnd,
   children,
 }: MapMarkerProps): ReactElement {
+  const styleRevision = use(StyleRevisionContext);
   return (
     <ViewAnnotation
+      // Android keeps the marker's bitmap in the style, so a new style loses it.
+      key={styleRevision}
       id={id}
       lngLat={toLonLat(coordinate)}
       draggable={onDragEnd !== undefined}
