@@ -28,6 +28,8 @@ function createMap(container: HTMLElement, props: MapViewProps): MapLibreMap {
     maxPitch: 0,
     dragRotate: isRotationEnabled,
     attributionControl: false,
+    // A label fade redraws for 300 ms after each fix, which software rendering cannot afford.
+    fadeDuration: 0,
     transformRequest,
   });
   if (!isRotationEnabled) {

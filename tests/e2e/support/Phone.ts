@@ -30,6 +30,8 @@ export class Phone {
       viewport: { width, height },
       colorScheme,
       deviceScaleFactor,
+      // Each frame of a camera animation is drawn in software.
+      reducedMotion: 'reduce',
       locale: 'en-US',
       timezoneId: 'America/Phoenix',
     });
