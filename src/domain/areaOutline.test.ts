@@ -5,7 +5,15 @@ const createRings = (pairs: number[][]) => [
 ];
 
 describe('a saved boundary that already crosses itself', () => {
-  const savedRings = createRings([[0, 0], [1, 1], [1, 0], [0, 1], [-1, 1], [-2, 0.5], [-1, 0]]);
+  const savedRings = createRings([
+    [0, 0],
+    [1, 1],
+    [1, 0],
+    [0, 1],
+    [-1, 1],
+    [-2, 0.5],
+    [-1, 0],
+  ]);
   const address = { ringIndex: 0, vertexIndex: 5 };
 
   test('can be edited elsewhere', () => {

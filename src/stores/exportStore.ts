@@ -48,7 +48,9 @@ export function createExportStore(
     for (const [index, reference] of references.entries()) {
       const item = findItem(database, reference);
       const [start, end] = [index / references.length, (index + 1) / references.length];
- const element = item ? await formatGpxItem(item, scaleCheckpoint(checkpoint, start, end)) : '';
+      const element = item
+        ? await formatGpxItem(item, scaleCheckpoint(checkpoint, start, end))
+        : '';
       if (partLength > 0 && partLength + element.length > MAX_PART_LENGTH) {
         await writePart();
       }

@@ -24,7 +24,9 @@ async function importFile(phone: Phone, name: string, buffer: Buffer) {
   await phone.pressButton('Import 2 items');
 }
 
-test('offline, an imported KML is exported and restored on another phone', async ({ openPhone }) => {
+test('offline, an imported KML is exported and restored on another phone', async ({
+  openPhone,
+}) => {
   const phone = await openPhone();
   await phone.setOnline(false);
   await importFile(phone, 'lease.kml', Buffer.from(KML));
@@ -43,7 +45,9 @@ test('offline, an imported KML is exported and restored on another phone', async
   await expect(newPhone.page.getByRole('button', { name: /^Food plot/ })).toBeVisible();
 });
 
-test('offline, an area drawn around the hunter has its acreage and says inside', async ({ openPhone }) => {
+test('offline, an area drawn around the hunter has its acreage and says inside', async ({
+  openPhone,
+}) => {
   const phone = await openPhone();
   await phone.setOnline(false);
   await phone.map.moveCamera(DEMO_CENTER, 14);

@@ -95,11 +95,18 @@ async function formatTrack(track: TrackWithSamples, checkpoint: Checkpoint): Pro
   const { id, distanceM, durationMs, isRecorded: recorded, samples } = track;
   const times = { startedAt: formatTime(track.startedAt), endedAt: formatTime(track.endedAt) };
   const extension = formatExtension({ id, ...times, distanceM, durationMs, recorded });
-  const vertices = await mapInChunks(samples, (sample, index) => formatSample(sample, samples[index - 1]), checkpoint);
+  const vertices = await mapInChunks(
+    samples,
+    (sample, index) => formatSample(sample, samples[index - 1]),
+    checkpoint,
+  );
   return `<trk>${formatNameAndNotes(track)}${extension}<trkseg>\n${vertices.join('')}</trkseg></trk>\n`;
 }
 
-export async function formatGpxItem({ kind, record }: Item, checkpoint: Checkpoint): Promise<string> {
+export async function formatGpxItem(
+  { kind, record }: Item,
+  checkpoint: Checkpoint,
+): Promise<string> {
   switch (kind) {
     case 'point':
       return formatPoint(record);
