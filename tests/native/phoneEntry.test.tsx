@@ -8,6 +8,7 @@ let mockDatabase;
 
 // Only the device libraries are replaced. index.js and every adapter are the phone's own.
 jest.mock('expo', () => ({}));
+jest.mock('expo-location', () => ({ watchHeadingAsync: async () => ({ remove: jest.fn() }) }));
 jest.mock('expo-modules-core', () => ({ uuid: { v4: jest.requireActual('crypto').randomUUID } }));
 jest.mock('expo-sqlite', () => ({
   openDatabaseSync: () => ({
