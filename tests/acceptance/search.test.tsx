@@ -107,7 +107,7 @@ test('the user’s own points and routes are found before the server answers', a
   await runAndSettle(() => {
     addPoint(phone, { name: 'Bob’s stand' });
     addPoint(phone, { name: 'Truck' });
-    addRoute(phone, 'To Bob’s');
+    addRoute(phone, undefined, { name: 'To Bob’s' });
   });
 
   await typeText('bobs');
