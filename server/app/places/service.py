@@ -20,7 +20,7 @@ MAX_WORD_CORRECTION_COUNT = 10
 
 
 def join_terms(alternatives: list[list[str]]) -> str:
-    return " & ".join(f"({' | '.join(terms)})" for terms in alternatives if terms)
+    return " & ".join(sorted({f"({' | '.join(terms)})" for terms in alternatives if terms}))
 
 
 async def find_partial(
@@ -60,9 +60,13 @@ async def find_with_corrected_word(places: PlaceRepository, query: PlaceQuery) -
 async def find_matches(places: PlaceRepository, query: PlaceQuery) -> PlaceRows:
     exact = await places.fetch_exact(query.list_spellings(), query.states)
     rows = [*exact, *await find_partial(places, query, {})]
-    if len(exact) < CONFIDENT_MATCH_COUNT:
-        rows += await find_with_corrected_name(places, query)
-    return rows or await find_with_corrected_word(places, query)
+    if len(exact) >= CONFIDENT_MATCH_COUNT:
+        return rows
+    corrected = await find_with_corrected_name(places, query)
+    # One misspelled word is as often part of a name as a whole one: "humphrys" is Humphreys Peak.
+    if not rows and (not corrected or len(query.words) == 1):
+        rows += await find_with_corrected_word(places, query)
+    return [*rows, *corrected]
 
 
 async def search_places(

@@ -65,6 +65,9 @@ async def find_trail_path(
     ends: list[Snap],
 ) -> TrailPath | None:
     """Widen the corridor until no path outside it can be shorter than the best one inside."""
+    # A corridor is one bounding box, which cannot span the antimeridian.
+    if abs(end.lon - start.lon) > 180:
+        return None
     limit_m = compute_distance_m(start, end) * INITIAL_DETOUR_RATIO + INITIAL_DETOUR_M
     while True:
         can_widen = limit_m < MAX_PATH_M

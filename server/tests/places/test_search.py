@@ -74,6 +74,12 @@ def test_abbreviation_at_the_end_is_also_a_prefix(client):
     assert "Stowe" in search_names(client, "st")
 
 
+def test_misspelled_word_finds_a_nearby_longer_name_first(engine, client, tmp_path):
+    import_rows(engine, tmp_path, "20|Humphreys|Populated Place|Ohio|Pike|39|-83")
+
+    assert search_names(client, "humphrys", lat=35, lon=-111) == ["Humphreys Peak", "Humphreys"]
+
+
 def test_equal_names_come_nearest_first(client):
     places = search_places(client, "mill creek", lat=40, lon=-75)
 

@@ -167,5 +167,7 @@ def test_invalid_waypoints_are_refused(client, pts, expected_code):
 
 
 @pytest.mark.parametrize("waypoints", [[(90, 0), (89.9, 180)], [(52, 179.99), (52, -179.99)]])
-def test_pole_and_antimeridian_give_straight_legs(client, waypoints):
+def test_pole_and_antimeridian_give_straight_legs(client, add_trails, waypoints):
+    add_trails([(52, 179.99), (52.01, 179.99)], [(52, -179.99), (52.01, -179.99)])
+
     assert request_leg(client, *waypoints)["snapped"] is False

@@ -45,9 +45,7 @@ export function PlaceCard({ coordinate: { lat, lon }, place }: Props): ReactElem
       <CoordinatesRow coordinate={coordinate} name={place?.name} />
       <Row>
         <Button
-          isFlexible
           variant="outlined"
-          icon="map-marker-plus-outline"
           label={t('search.savePoint')}
           onPress={() =>
             navigation.navigate('PointForm', {

@@ -7,7 +7,8 @@ export const search = {
     'Find a town, creek or peak, or one of your own points, routes and tracks. You can also paste coordinates or a map link.',
   searching: 'Searching…',
   noMatchesTitle: 'Nothing found',
-  noMatches: 'Check the spelling or use fewer words. You can add a state, like “Mill Creek, MT”.',
+  noMatches:
+    'Check the spelling or use fewer words. You can add a state, like “Mill\u00a0Creek,\u00a0MT”.',
   offline: 'You’re offline. Only places on your downloaded charts can be found.',
   unreachable: 'Can’t reach the server. Only places on your downloaded charts can be found.',
   ownItems: 'Yours',
