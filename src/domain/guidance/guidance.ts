@@ -3,7 +3,7 @@ import { findVertexIndex, getVertex, type PathVertex } from '../../utils/measure
 import { findNearestOnPath } from '../../utils/pathSearch';
 import type { Fix } from '../fix';
 import { isNetworkEstimate } from './arrival';
-import { getCorridorM, matchPosition } from './matching';
+import { getCorridorM, isAwaitingRouteStart, matchPosition } from './matching';
 import { getWaypoint, type GuidancePlan, type PlanWaypoint } from './plan';
 import type { GuidanceProgress } from './progress';
 import { getTravelTimeMs } from './speed';
@@ -23,7 +23,7 @@ export interface Guidance {
   steeringTarget: Coordinate;
   destinationDistanceM: number;
   destinationTravelTimeMs: number;
-  /** The distance to the path; null while the user is on it. */
+  /** The distance to the path; null while the user is on it, or on the way to a route's start. */
   offRouteDistanceM: number | null;
 }
 
@@ -51,7 +51,10 @@ export function getGuidance(
   const steeringTarget = getVertexAfter(plan, match.alongM + LOOKAHEAD_M, waypoint);
   const steeringBearingDeg = getBearingDeg(fix, steeringTarget);
   const canBeOffRoute =
-    progress.alongM < plan.lengthM && match.offsetM > getCorridorM(fix) && !isNetworkEstimate(fix);
+    !isAwaitingRouteStart(plan, progress) &&
+    progress.alongM < plan.lengthM &&
+    match.offsetM > getCorridorM(fix) &&
+    !isNetworkEstimate(fix);
 
   return {
     distanceM,

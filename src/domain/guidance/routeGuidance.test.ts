@@ -205,3 +205,7 @@ test('Previous holds a passed waypoint until it is reached', () => {
 test('Previous at the first waypoint changes nothing', () => {
   expect(stepWaypoint(NORTHWARD, INITIAL_PROGRESS, -1, null)).toBe(INITIAL_PROGRESS);
 });
+
+test('the way to the first waypoint is not off route', () => {
+  expect(walkThrough([[0, -300]]).offRouteDistanceM).toBeNull();
+});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../common/Button';
 import { Row } from '../../common/Stack';
 import { MapCard, MapCardHeader } from '../../map/MapCard';
@@ -17,7 +18,7 @@ export function SelectedWaypointCard({ title, onAppend, onRemove, onClose }: Pro
   return (
     <MapCard>
       <MapCardHeader title={title} subtitle={t('routes.builder.moveHint')} onClose={onClose} />
-      <Row>
+      <Row style={styles.buttons}>
         <Button
           isFlexible
           variant="outlined"
@@ -36,3 +37,5 @@ export function SelectedWaypointCard({ title, onAppend, onRemove, onClose }: Pro
     </MapCard>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { flexWrap: 'wrap' } });
