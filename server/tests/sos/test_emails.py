@@ -1,6 +1,7 @@
 import pytest
 
 from app.mail.jobs import send_due_emails
+from app.sos.errors import AlertNotFoundError
 from tests.support.database import execute_sql
 from tests.support.jobs import run_jobs
 
@@ -81,4 +82,14 @@ def test_email_is_retried_after_an_smtp_outage(bob, raise_alert, send_emails, sm
     assert send_emails() == []
     smtp.start()
     execute_sql(engine, "UPDATE alert_emails SET due_at = due_at - interval '2 minutes'")
+    assert len(send_emails()) == 1
+
+
+def test_email_that_cannot_be_composed_does_not_block_others(bob, raise_alert, send_emails, engine):
+    bob.confirm_email()
+    raise_alert()
+    execute_sql(engine, "DELETE FROM sos_alerts")
+    raise_alert()
+    with pytest.raises(AlertNotFoundError):
+        send_emails()
     assert len(send_emails()) == 1
