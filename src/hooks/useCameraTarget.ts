@@ -12,9 +12,9 @@ export function useCameraTarget(mapRef: RefObject<MapHandle | null>, padding: Ed
 
   // A card that opens together with a move is measured only after it.
   useEffect(() => {
-    const { fittedBounds } = map.getState();
-    if (fittedBounds) {
-      mapRef.current?.moveCamera({ bounds: fittedBounds }, { padding, durationMs });
+    const { fittedTarget } = map.getState();
+    if (fittedTarget) {
+      mapRef.current?.moveCamera(fittedTarget, { padding, durationMs });
     }
   }, [durationMs, map, mapRef, padding]);
 

@@ -23,8 +23,8 @@ export interface MapState {
   camera: MapCamera;
   /** A move that the map has yet to make. */
   cameraTarget: CameraTarget | null;
-  /** What the last move fitted into view, until the user pans or the selection changes. */
-  fittedBounds: BoundingBox | null;
+  /** What the last move brought into view, until the user pans or the selection changes. */
+  fittedTarget: CameraTarget | null;
   isFollowing: boolean;
   isHeadingUp: boolean;
   selection: MapSelection | null;
@@ -57,7 +57,7 @@ export function createMapStore(
   const store = createStore<MapState>((set, get) => ({
     camera: savedCamera ?? DEFAULT_CAMERA,
     cameraTarget: null,
-    fittedBounds: null,
+    fittedTarget: null,
     isFollowing: savedCamera === null,
     isHeadingUp: false,
     selection: null,
@@ -81,19 +81,18 @@ export function createMapStore(
       }
     },
     moveCamera(cameraTarget) {
-      const fittedBounds = 'bounds' in cameraTarget ? cameraTarget.bounds : null;
-      set({ cameraTarget, fittedBounds, isFollowing: false });
+      set({ cameraTarget, fittedTarget: cameraTarget, isFollowing: false });
     },
     startFollowing(minZoom) {
       const { fix } = location.getState();
       set({
         isFollowing: true,
-        fittedBounds: null,
+        fittedTarget: null,
         cameraTarget: fix && createCenteredTarget(fix, minZoom),
       });
     },
     stopFollowing() {
-      set({ isFollowing: false, fittedBounds: null });
+      set({ isFollowing: false, fittedTarget: null });
     },
     setHeadingUp(isHeadingUp) {
       set({ isHeadingUp, cameraTarget: isHeadingUp ? null : { bearingDeg: 0 } });
@@ -109,7 +108,7 @@ export function createMapStore(
       }
     },
     setSelection(selection) {
-      set({ selection, fittedBounds: null });
+      set({ selection, fittedTarget: null });
     },
   }));
 

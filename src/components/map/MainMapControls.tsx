@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useMarkHere } from '../../hooks/useMarkHere';
 import { RecordControl } from '../tracks/RecordControl';
 import { CenterControl } from './CenterControl';
@@ -11,6 +12,15 @@ export function MainMapControls(): ReactElement {
   const { t } = useTranslation();
   const [isToolsSheetOpen, setIsToolsSheetOpen] = useState(false);
   const { canMarkHere, markHere } = useMarkHere();
+  const isSosSelected = useAppStore('map', state => state.selection?.kind === 'sos');
+  if (isSosSelected) {
+    return (
+      <>
+        <LayerControl />
+        <CenterControl />
+      </>
+    );
+  }
   return (
     <>
       <LayerControl />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAppStore } from '../../hooks/useAppStore';
 import { GroupChips } from '../buddies/GroupChips';
 import { ChartChip } from '../charts/ChartChip';
 import { ChartOfferBanner } from '../charts/ChartOfferBanner';
@@ -17,6 +18,15 @@ import { LocationBanner } from './LocationBanner';
 import { NightModeControl } from './NightModeControl';
 
 export function MainMapHeader(): ReactElement {
+  const isSosSelected = useAppStore('map', state => state.selection?.kind === 'sos');
+  // A buddy's SOS gets the room.
+  if (isSosSelected) {
+    return (
+      <Row pointerEvents="box-none" style={styles.sosRow}>
+        <SosMapButton />
+      </Row>
+    );
+  }
   return (
     <>
       <Row pointerEvents="box-none">
@@ -42,5 +52,6 @@ export function MainMapHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  sosRow: { justifyContent: 'flex-end' },
   chips: { flexWrap: 'wrap', columnGap: 6, rowGap: 0 },
 });

@@ -1,9 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLocatedAlerts } from '../../hooks/useLocatedAlerts';
+import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+import { Column, Row } from '../common/Stack';
 import { MapCard } from '../map/MapCard';
 import { SosActions } from './SosActions';
 import { SosFigures } from './SosFigures';
@@ -27,12 +31,22 @@ export function SosCard({ userId }: { userId: string }): ReactElement | null {
 
   return alert ? (
     <MapCard>
-      {alert.position ? (
-        <SosFigures position={alert.position} />
-      ) : (
-        <AppText>{t('sos.noPosition', { name: alert.displayName })}</AppText>
-      )}
+      <Row>
+        <Column isFlexible gap="sm">
+          {' '}
+          {alert.position ? (
+            <SosFigures position={alert.position} />
+          ) : (
+            <AppText>{t('sos.noPosition', { name: alert.displayName })}</AppText>
+          )}
+        </Column>
+        <Column style={styles.close}>
+          <IconButton icon="close" label={t('common.close')} onPress={() => setSelection(null)} />
+        </Column>
+      </Row>
       <SosActions alert={alert} />
     </MapCard>
   ) : null;
 }
+
+const styles = StyleSheet.create({ close: { alignSelf: 'flex-start', margin: -SPACING.sm } });

@@ -1,3 +1,4 @@
+import { findLatestPosition } from '../../domain/buddies/member';
 import { findReceipt, type SosAlert } from '../../domain/buddies/sosAlert';
 import { i18n } from '../../i18n/i18n';
 import type { Services } from '../../interfaces/Services';
@@ -6,12 +7,14 @@ import type { MapStore } from '../mapStore';
 import type { NoticeStore } from '../noticeStore';
 import type { AccountStore } from './accountStore';
 import type { GroupStore } from './groupStore';
+import type { MemberStore } from './memberStore';
 import type { SosStore } from './sosStore';
 
 interface Dependencies {
   account: AccountStore;
   groups: GroupStore;
   map: MapStore;
+  members: MemberStore;
   notices: NoticeStore;
   sos: SosStore;
 }
@@ -22,8 +25,8 @@ function getNotificationId({ id }: SosAlert): string {
 
 /** Raises a notification for each new SOS of a buddy, and turns the map to it. */
 export function announceAlerts(
-  { crashReporter, device, notifications }: Services,
-  { account, groups, map, notices, sos }: Dependencies,
+  { clock, crashReporter, device, notifications }: Services,
+  { account, groups, map, members, notices, sos }: Dependencies,
 ): void {
   function notifyHunter(alert: SosAlert): void {
     const title = i18n.t('sos.needsHelp', { name: alert.displayName });
@@ -32,6 +35,15 @@ export function announceAlerts(
       .showNotification({ id: getNotificationId(alert), title, body, priority: 'alert' })
       .catch(crashReporter.reportError);
     device.vibrate();
+  }
+
+  function showAlert(alert: SosAlert): void {
+    const allMembers = Object.values(members.getState().membersByGroupId).flat();
+    const position = findLatestPosition(allMembers, alert, clock.getTimeMs());
+    map.getState().setSelection({ kind: 'sos', id: alert.userId });
+    if (position) {
+      map.getState().centerOn(position);
+    }
   }
 
   function withdrawAlert(alert: SosAlert): void {
@@ -50,11 +62,8 @@ export function announceAlerts(
       if (!previous && !findReceipt(alert, account.getState().user?.id)) {
         notifyHunter(alert);
       }
-      if (!previous) {
-        map.getState().setSelection({ kind: 'sos', id: alert.userId });
-      }
-      if (alert.position && !previous?.position) {
-        map.getState().centerOn(alert.position);
+      if (!previous || (alert.position && !previous.position)) {
+        showAlert(alert);
       }
     }
     previousAlerts

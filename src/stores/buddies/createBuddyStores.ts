@@ -47,7 +47,7 @@ export function createBuddyStores(services: Services, app: Dependencies): BuddyS
   const alerts = createAlertStore(services, core);
   const sos = createSosStore(services, { ...core, alerts });
   startSharingDelivery(services, core);
-  announceAlerts(services, { ...core, sos });
+  announceAlerts(services, { ...core, members, sos });
   followNavigationTarget(services, { ...core, members, sos });
   return { account, alerts, connection, groups, members, outbox, sharing, sos };
 }

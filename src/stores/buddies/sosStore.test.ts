@@ -1,5 +1,6 @@
 import {
   createAlert,
+  createPosition,
   GROUP,
   OTHER_GROUP,
   PASSWORD,
@@ -179,6 +180,15 @@ describe('receiving', () => {
 
     expect(phone.stores.sos.getState().buddyAlerts).toHaveLength(1);
     expect(showNotification).not.toHaveBeenCalled();
+  });
+
+  test('the map centers on where the sender is now, when that is newer than the SOS', async () => {
+    const { phone, server, broadcast } = await createBuddyPhone();
+    await broadcast('position', createPosition(server.getTimeMs(), { lat: 45.03 }));
+
+    await broadcast('sos', createAlert(server.getTimeMs() - 10 * MINUTE_MS));
+
+    expect(phone.stores.map.getState().cameraTarget).toMatchObject({ center: { lat: 45.03 } });
   });
 
   test('a resolved alert takes its notification away', async () => {
