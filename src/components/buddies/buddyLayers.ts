@@ -32,6 +32,14 @@ function createDiscTextLayer(
 
 export function createBuddyLayers(colors: MapColors): OverlayLayer[] {
   const clusterText: ExpressionSpecification = ['concat', '×', ['get', 'point_count']];
+  // The hunter's own marker often covers the middle of a cluster, so the count goes below it too.
+  const clusterLabel = createLabelLayer({
+    id: 'buddies-cluster-label',
+    colors,
+    offsetEm: 2.2,
+    allowOverlap: true,
+    filter: IS_CLUSTER,
+  });
   return [
     ...createDiscLayers({
       id: 'buddies-cluster',
@@ -41,6 +49,10 @@ export function createBuddyLayers(colors: MapColors): OverlayLayer[] {
       filter: IS_CLUSTER,
     }),
     createDiscTextLayer('buddies-count', clusterText, colors.casing, IS_CLUSTER),
+    {
+      ...clusterLabel,
+      layout: { ...clusterLabel.layout, 'text-field': clusterText },
+    } as OverlayLayer,
     createLabelLayer({
       id: 'buddies-label',
       colors,

@@ -44,7 +44,6 @@ export function EmergencyPanel(): ReactElement {
           </AppText>
         )}
       </Card>
-      <Banner icon="information-outline" tone="safety" message={t('sos.notEmergencyServices')} />
       <Row style={styles.buttons}>
         <Button
           isFlexible
@@ -61,6 +60,7 @@ export function EmergencyPanel(): ReactElement {
           onPress={() => sendText(position)}
         />
       </Row>
+      <Banner icon="information-outline" tone="safety" message={t('sos.notEmergencyServices')} />
     </>
   );
 }

@@ -29,13 +29,7 @@ function SosBanner({ title, details, onPress }: Props): ReactElement {
     <Touchable aria-live="assertive" onPress={onPress} style={styles.banner}>
       <Icon name="alarm-light" size={28} color="onError" />
       <Column isFlexible>
-        <AppText
-          variant="subheading"
-          color="onError"
-          numberOfLines={1}
-          ellipsizeMode="middle"
-          maxFontSizeMultiplier={1.3}
-        >
+        <AppText variant="subheading" color="onError" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {title}
         </AppText>
         <AppText variant="label" color="onError" numberOfLines={2} maxFontSizeMultiplier={1.3}>
