@@ -1,6 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Point } from '../../domain/point';
 import {
   createAreaListEntry,
   filterPoints,
@@ -8,9 +7,10 @@ import {
   type PointFilter,
   type PointListEntry,
 } from '../../domain/pointList';
-import { useAppStore, useStores } from '../../hooks/useAppStore';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useListOrigin } from '../../hooks/useListOrigin';
 import { useOpenMap } from '../../hooks/useOpenMap';
+import { useShowOnMap } from '../../hooks/useShowOnMap';
 import { AreaRow } from '../areas/AreaRow';
 import { DeleteAreaDialog } from '../areas/DeleteAreaDialog';
 import { CardList } from '../common/CardList';
@@ -23,7 +23,7 @@ const NO_FILTER: PointFilter = { query: '', category: null };
 
 export function PointList(): ReactElement {
   const { t } = useTranslation();
-  const { map } = useStores();
+  const showOnMap = useShowOnMap();
   const openMap = useOpenMap();
   const origin = useListOrigin();
   const points = useAppStore('points', state => state.points);
@@ -36,12 +36,6 @@ export function PointList(): ReactElement {
     () => filterPoints(sortedEntries, filter),
     [filter, sortedEntries],
   );
-
-  function showPoint(point: Point): void {
-    map.getState().setSelection({ kind: 'point', id: point.id });
-    map.getState().centerOn(point);
-    openMap();
-  }
 
   if (entries.length === 0) {
     return (
@@ -71,7 +65,7 @@ export function PointList(): ReactElement {
               <PointRow
                 point={item}
                 origin={origin}
-                onPress={() => showPoint(item)}
+                onPress={() => showOnMap({ kind: 'point', id: item.id }, item)}
                 onDeleteRequest={() => setEntryToDelete(item)}
               />
             )
