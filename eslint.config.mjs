@@ -75,7 +75,7 @@ export default defineConfig(
   },
   { files: TEST_FILES, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
   {
-    files: ['*.config.js'],
+    files: ['**/*.config.js'],
     languageOptions: {
       sourceType: 'commonjs',
       globals: { __dirname: 'readonly', process: 'readonly' },

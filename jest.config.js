@@ -2,7 +2,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['src', 'dev', 'tests'],
   testMatch: ['**/*.test.ts?(x)'],
-  testPathIgnorePatterns: ['/tests/e2e/'],
+  testPathIgnorePatterns: ['/tests/e2e/', '/tests/integration/'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./tests/support/setup.ts'],
   // These packages ship untranspiled source or ES modules.

@@ -15,7 +15,7 @@ export interface ProcessGroup {
   runCommand(name: string, command: string, args: string[], env?: Environment): Promise<void>;
   runPython(name: string, args: string[], env?: Environment): Promise<void>;
   /** Ends each process. The promises of those that were still running never settle. */
-  stop(): Promise<void>;
+  stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
 export function createProcessGroup(sharedEnv: Environment, writeLog: LogWriter): ProcessGroup {
@@ -47,9 +47,9 @@ export function createProcessGroup(sharedEnv: Environment, writeLog: LogWriter):
   return {
     runCommand,
     runPython: (name, args, env) => runCommand(name, PYTHON_PATH, args, env),
-    async stop() {
+    async stop(signal) {
       isStopped = true;
-      await Promise.all([...children].map(child => child.kill() && once(child, 'close')));
+      await Promise.all([...children].map(child => child.kill(signal) && once(child, 'close')));
     },
   };
 }

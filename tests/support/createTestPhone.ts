@@ -1,6 +1,6 @@
 import initSqlJs from 'sql.js';
 import { createFakeClock } from '../../dev/clock.fake';
-import { createFakeServices } from '../../dev/createFakeServices';
+import { createFakeServices, type FakeServices } from '../../dev/createFakeServices';
 import { createFakeMapRenderer } from '../../dev/mapRenderer.fake';
 import type { Transport } from '../../dev/network.fake';
 import { createPhoneState, type PhoneState } from '../../dev/phoneState';
@@ -28,6 +28,8 @@ export interface TestPhoneOptions {
   /** Overrides parts of the default state: online, with every permission granted. */
   state?: Partial<PhoneState>;
   transport?: Transport;
+  /** Runs at each restart, before the stores are created. */
+  onRestart?(services: FakeServices): void;
 }
 
 /** Lets every pending promise continue. */
@@ -77,6 +79,7 @@ export async function createTestPhone(options: TestPhoneOptions = {}) {
       services.killApp();
       clock.advanceTime(downtimeMs);
       services = createFakeServices(serviceOptions);
+      options.onRestart?.(services);
       getStores(services);
       await flushPromises();
     },

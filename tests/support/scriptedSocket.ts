@@ -13,8 +13,10 @@ export interface SocketPeer {
 const READY_STATE = { connecting: 0, open: 1, closed: 3 };
 const sockets: ScriptedSocket[] = [];
 
-// The phoenix client retries an unanswered join on real timers, which would keep Jest from exiting.
-afterEach(() => sockets.splice(0).forEach(socket => socket.close()));
+/** The phoenix client retries an unanswered join on real timers, which would keep Node from exiting. */
+export function closeScriptedSockets() {
+  sockets.splice(0).forEach(socket => socket.close());
+}
 
 /** The part of WebSocket that the phoenix client uses. It needs microtasks only, no timers. */
 export class ScriptedSocket {
