@@ -7,7 +7,7 @@ import { DEMO_CENTER } from './demoArea';
 import { startWalkingBuddy } from './walkingBuddy';
 
 /** Where each of `DEMO_BUDDIES` walks: inside the first screen, and clear of the demo points. */
-const BUDDY_ANCHORS = [
+export const BUDDY_ANCHORS = [
   projectCoordinate(DEMO_CENTER, 310, 620),
   projectCoordinate(DEMO_CENTER, 5, 1000),
   projectCoordinate(DEMO_CENTER, 165, 450),

@@ -1,0 +1,57 @@
+import path from 'node:path';
+import { expect } from '@playwright/test';
+import { findSeriousViolations, findSmallTargets } from '../../e2e/support/accessibility';
+import type { Phone } from '../../e2e/support/Phone';
+import type { Step } from './steps';
+import { applyVariant, BASE_VARIANT, formatFileName, VARIANT_SETS } from './variants';
+
+export interface Scene {
+  /** `<screen>-<state>`. */
+  name: `${string}-${string}`;
+  /** They start from the previous scene. */
+  steps: Step[];
+  /** The default is `themes`. */
+  variants?: keyof typeof VARIANT_SETS;
+}
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../artifacts/screenshots');
+const SCENE_PATTERN = new RegExp(process.env.SCENES ?? '');
+/** Covers the layout passes and the fade of a map's labels. */
+const SETTLE_DELAY_MS = 400;
+
+async function waitUntilSettled({ page }: Phone): Promise<void> {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.waitForFunction(() =>
+    window.mountedMaps
+      .filter(map => map.getContainer().checkVisibility())
+      .every(map => map.loaded() && map.areTilesLoaded() && !map.isMoving()),
+  );
+}
+
+async function captureScene(phone: Phone, { name, variants = 'themes' }: Scene): Promise<void> {
+  const { page } = phone;
+  for (const variant of VARIANT_SETS[variants]) {
+    const fileName = formatFileName(name, variant);
+    await applyVariant(phone, variant);
+    await waitUntilSettled(phone);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+    expect.soft(await findSmallTargets(page), fileName).toEqual([]);
+    if (variant === BASE_VARIANT) {
+      expect.soft(await findSeriousViolations(page), fileName).toEqual([]);
+    }
+  }
+  await applyVariant(phone, BASE_VARIANT);
+  await waitUntilSettled(phone);
+}
+
+/** Enters every scene in order, and captures and audits those whose name matches `SCENES`. */
+export async function captureScenes(phone: Phone, scenes: Scene[]): Promise<void> {
+  for (const scene of scenes) {
+    for (const runStep of scene.steps) {
+      await runStep(phone);
+    }
+    if (SCENE_PATTERN.test(scene.name)) {
+      await captureScene(phone, scene);
+    }
+  }
+}
