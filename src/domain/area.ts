@@ -1,5 +1,6 @@
 import { type BoundingBox, type Coordinate, getBoundingBox } from '../utils/geodesy';
-import { getRingAreaM2, getRingPerimeterM, isInsideRing, type Ring } from '../utils/polygon';
+import { getRingPerimeterM, isInsideRing, type Ring } from '../utils/polygon';
+import { getRingAreaM2 } from '../utils/ringArea';
 
 export const MIN_RING_VERTEX_COUNT = 3;
 

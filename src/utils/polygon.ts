@@ -1,4 +1,4 @@
-import { type Coordinate, EARTH_RADIUS_M, getPathLengthM, toRadians } from './geodesy';
+import { type Coordinate, getPathLengthM } from './geodesy';
 import { normalizeLongitude, type PlanePoint, projectToPlane } from './localPlane';
 
 /** A closed outline whose first vertex is not repeated at the end. */
@@ -15,16 +15,6 @@ export function closeRing(ring: Readonly<Ring>): Coordinate[] {
 
 export function getRingPerimeterM(ring: Ring): number {
   return getPathLengthM(closeRing(ring));
-}
-
-/** On the sphere, in either winding order. The ring must not enclose a pole. */
-export function getRingAreaM2(ring: Ring): number {
-  let sum = 0;
-  for (const [from, to] of listEdges(ring)) {
-    const lonDelta = toRadians(normalizeLongitude(to.lon - from.lon));
-    sum += lonDelta * (Math.sin(toRadians(from.lat)) + Math.sin(toRadians(to.lat)));
-  }
-  return (Math.abs(sum) * EARTH_RADIUS_M ** 2) / 2;
 }
 
 /** Counts the edges that a ray due north from `coordinate` crosses. */

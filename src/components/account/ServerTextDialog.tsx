@@ -1,11 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { nameFormSchema } from '../../domain/buddies/forms';
 import { useServerAction } from '../../hooks/useServerAction';
-import { Button } from '../common/Button';
-import { Dialog } from '../common/Dialog';
+import { FormDialog } from '../common/FormDialog';
 import { FormTextField } from '../common/FormTextField';
 import type { TextFieldProps } from '../common/TextField';
 import { ErrorBanner } from './ErrorBanner';
@@ -31,7 +29,6 @@ export function ServerTextDialog({
   onSubmit,
   onClose,
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const { isRunning, errorMessage, runAction } = useServerAction();
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(schema),
@@ -39,15 +36,12 @@ export function ServerTextDialog({
   });
   const submitForm = handleSubmit(({ text }) => runAction(() => onSubmit(text).then(onClose)));
   return (
-    <Dialog
+    <FormDialog
       title={title}
       onClose={onClose}
-      buttons={
-        <>
-          <Button isFlexible variant="outlined" label={t('common.cancel')} onPress={onClose} />
-          <Button isFlexible label={submitLabel} isLoading={isRunning} onPress={submitForm} />
-        </>
-      }
+      submitLabel={submitLabel}
+      isSubmitting={isRunning}
+      onSubmit={submitForm}
     >
       <FormTextField
         {...field}
@@ -57,6 +51,6 @@ export function ServerTextDialog({
         onSubmitEditing={() => submitForm()}
       />
       <ErrorBanner message={errorMessage} />
-    </Dialog>
+    </FormDialog>
   );
 }

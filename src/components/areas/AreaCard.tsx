@@ -6,6 +6,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useOpenChartDownload } from '../../hooks/useOpenChartDownload';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { DeleteButton } from '../common/DeleteButton';
 import { IconBadge } from '../common/IconBadge';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Stack';
@@ -22,7 +23,6 @@ export function AreaCard({ areaId }: { areaId: string }): ReactElement | null {
   const openChartDownload = useOpenChartDownload();
   const area = useAppStore('areas', state => state.areas.find(({ id }) => id === areaId));
   const setSelection = useAppStore('map', state => state.setSelection);
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   useEffect(() => {
     if (!area) {
@@ -62,16 +62,10 @@ export function AreaCard({ areaId }: { areaId: string }): ReactElement | null {
           onPress={() => navigation.navigate('AreaEditor', { areaId })}
         />
         <ExportButton kind="area" id={areaId} name={area.name} />
-        <IconButton
-          isOutlined
-          icon="trash-can-outline"
-          label={t('common.delete')}
-          onPress={() => setIsConfirmingDeletion(true)}
+        <DeleteButton
+          renderDialog={onClose => <DeleteAreaDialog area={area} onClose={onClose} />}
         />
       </Row>
-      {isConfirmingDeletion && (
-        <DeleteAreaDialog area={area} onClose={() => setIsConfirmingDeletion(false)} />
-      )}
     </MapCard>
   );
 }

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import type { Area } from '../../domain/area';
 import { nameSchema } from '../../domain/name';
-import { Button } from '../common/Button';
-import { Dialog } from '../common/Dialog';
+import { FormDialog } from '../common/FormDialog';
 import { FormTextField } from '../common/FormTextField';
 
 const formSchema = object({ name: nameSchema, notes: string().trim().defined() });
@@ -30,15 +29,11 @@ export function SaveAreaDialog({ savedArea, onSave, onClose }: Props): ReactElem
       : setError('name', { message: 'common.saveFailed' }),
   );
   return (
-    <Dialog
+    <FormDialog
       title={t('areas.editor.saveTitle')}
       onClose={onClose}
-      buttons={
-        <>
-          <Button isFlexible variant="outlined" label={t('common.back')} onPress={onClose} />
-          <Button isFlexible label={t('common.save')} onPress={submitForm} />
-        </>
-      }
+      cancelLabel={t('common.back')}
+      onSubmit={submitForm}
     >
       <FormTextField
         control={control}
@@ -47,6 +42,6 @@ export function SaveAreaDialog({ savedArea, onSave, onClose }: Props): ReactElem
         autoFocus={!savedArea}
       />
       <FormTextField control={control} name="notes" label={t('points.form.notes')} multiline />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -4,8 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { nameSchema } from '../../domain/name';
-import { Button } from './Button';
-import { Dialog } from './Dialog';
+import { FormDialog } from './FormDialog';
 import { FormTextField } from './FormTextField';
 
 const formSchema = object({ name: nameSchema });
@@ -28,16 +27,7 @@ export function NameDialog({ title, initialName, onSave, onClose }: Props): Reac
     onSave(name) ? onClose() : setError('name', { message: 'common.saveFailed' }),
   );
   return (
-    <Dialog
-      title={title}
-      onClose={onClose}
-      buttons={
-        <>
-          <Button isFlexible variant="outlined" label={t('common.cancel')} onPress={onClose} />
-          <Button isFlexible label={t('common.save')} onPress={submitForm} />
-        </>
-      }
-    >
+    <FormDialog title={title} onClose={onClose} onSubmit={submitForm}>
       <FormTextField
         control={control}
         name="name"
@@ -46,6 +36,6 @@ export function NameDialog({ title, initialName, onSave, onClose }: Props): Reac
         selectTextOnFocus
         onSubmitEditing={() => submitForm()}
       />
-    </Dialog>
+    </FormDialog>
   );
 }

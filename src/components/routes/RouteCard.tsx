@@ -1,10 +1,11 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../hooks/useAppStore';
 import { useOpenRouteBuilder } from '../../hooks/useOpenRouteBuilder';
 import { useSelectedRoute } from '../../hooks/useSelectedRoute';
 import { formatDate } from '../../utils/formatTime';
 import { AppText } from '../common/AppText';
+import { DeleteButton } from '../common/DeleteButton';
 import { Figure } from '../common/Figure';
 import { IconBadge } from '../common/IconBadge';
 import { IconButton } from '../common/IconButton';
@@ -21,7 +22,6 @@ export function RouteCard(): ReactElement | null {
   const route = useSelectedRoute();
   const { setSelection } = useStores().map.getState();
   const openRouteBuilder = useOpenRouteBuilder();
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   useEffect(() => {
     if (!route) {
@@ -64,16 +64,10 @@ export function RouteCard(): ReactElement | null {
           onPress={() => openRouteBuilder(route.id)}
         />
         <ExportButton kind="route" id={route.id} name={route.name} />
-        <IconButton
-          isOutlined
-          icon="trash-can-outline"
-          label={t('common.delete')}
-          onPress={() => setIsConfirmingDeletion(true)}
+        <DeleteButton
+          renderDialog={onClose => <DeleteRouteDialog route={route} onClose={onClose} />}
         />
       </Row>
-      {isConfirmingDeletion && (
-        <DeleteRouteDialog route={route} onClose={() => setIsConfirmingDeletion(false)} />
-      )}
     </MapCard>
   );
 }
