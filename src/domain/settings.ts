@@ -10,6 +10,8 @@ export interface Settings {
   coordFormat: CoordinateFormat;
   backgroundTracking: boolean;
   keepAwake: boolean;
+  /** The battery saver: fewer fixes, no keep-awake and no compass. */
+  powerSavingMode: boolean;
   baseLayer: BaseLayer;
   theme: 'system' | 'light' | 'dark';
   /** The red theme. It is apart from `theme`, so that turning it off restores that choice. */
@@ -26,6 +28,7 @@ export const DEFAULT_SETTINGS: Settings = {
   coordFormat: 'decimal',
   backgroundTracking: true,
   keepAwake: false,
+  powerSavingMode: false,
   baseLayer: 'hybrid',
   theme: 'system',
   nightMode: false,

@@ -16,6 +16,23 @@ export function useBuddies(): Member[] {
   return useMemo(() => members.filter(({ userId }) => userId !== ownId), [members, ownId]);
 }
 
+/** The buddies on the map: those of the active group, and any overdue in another. */
+export function useMappedBuddies(): Member[] {
+  const buddies = useBuddies();
+  const overdueHunters = useAppStore('overdue', state => state.hunters);
+  const ownId = useAppStore('account', state => state.user?.id);
+  return useMemo(() => {
+    const recordsByUserId = new Map(buddies.map(buddy => [buddy.userId, buddy]));
+    // A hunter is visible in at most one group, and that group's record has the position.
+    for (const hunter of overdueHunters) {
+      if (hunter.userId !== ownId && (!hunter.isHidden || !recordsByUserId.has(hunter.userId))) {
+        recordsByUserId.set(hunter.userId, hunter);
+      }
+    }
+    return [...recordsByUserId.values()];
+  }, [buddies, overdueHunters, ownId]);
+}
+
 /** Whether changes in the group reach this device now. */
 export function useIsLive(): boolean {
   const isOnline = useAppStore('device', state => state.isOnline);

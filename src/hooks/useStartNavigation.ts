@@ -8,12 +8,12 @@ import { useSubscriberGate } from './useSubscriberGate';
 interface NavigationStarter {
   /** False without the location permission: disable the control. */
   canNavigate: boolean;
-  /** Opens the paywall first for a free user, except for an SOS. */
+  /** Opens the paywall first for a free user, except for an SOS or an overdue buddy. */
   startNavigation(target: NavigationTarget): void;
 }
 
 export function useStartNavigation(): NavigationStarter {
-  const { map, navigation } = useStores();
+  const { map, navigation, overdue } = useStores();
   const canNavigate = useHasLocationPermission();
   const runAsSubscriber = useSubscriberGate();
   const openMap = useOpenMap();
@@ -28,7 +28,8 @@ export function useStartNavigation(): NavigationStarter {
   return {
     canNavigate,
     startNavigation(target) {
-      if (target.type === 'sos') {
+      const isOverdue = overdue.getState().hunters.some(({ userId }) => userId === target.id);
+      if (target.type === 'sos' || isOverdue) {
         showNavigation(target);
       } else {
         runAsSubscriber(() => showNavigation(target));

@@ -10,6 +10,7 @@ export interface ChannelEvents {
   hidden: Schemas['HiddenEvent'];
   sos: Schemas['Alert'];
   sos_updated: Schemas['Alert'];
+  return_overdue: Schemas['ReturnOverdueEvent'];
 }
 
 export interface ChannelPushes {

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { MagicLinkDialog } from '../components/account/MagicLinkDialog';
+import { BatterySaverDialog } from '../components/battery/BatterySaverDialog';
 import { NoticeBar } from '../components/common/NoticeBar';
 import { BackgroundPromptDialog } from '../components/settings/BackgroundPromptDialog';
 import { useKeepAwake } from '../hooks/useKeepAwake';
@@ -20,6 +21,7 @@ export function AppNavigator(): ReactElement {
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <RootStack />
       <BackgroundPromptDialog />
+      <BatterySaverDialog />
       <MagicLinkDialog />
       <NoticeBar />
     </NavigationContainer>

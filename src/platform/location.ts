@@ -7,6 +7,9 @@ import Geolocation, {
 } from 'react-native-geolocation-service';
 import type { Fix } from '../domain/fix';
 import type { LocationError, LocationService } from '../interfaces/LocationService';
+import { hasElapsed } from '../utils/hasElapsed';
+
+const INTERVAL_TOLERANCE_MS = 500;
 
 /** For an unknown value iOS reports a negative number and Android reports 0. */
 function readMeasurement(value: number | null): number | null {
@@ -36,10 +39,16 @@ async function classifyError({ code }: GeoError): Promise<LocationError> {
 
 export const location: LocationService = {
   watchPosition({ intervalMs, onFix, onError }) {
+    let lastTimestamp = -Infinity;
     const watchId = Geolocation.watchPosition(
       position => {
+        // iOS ignores `interval`, so the surplus fixes are dropped here.
+        const isEarly =
+          Platform.OS === 'ios' &&
+          !hasElapsed(intervalMs - INTERVAL_TOLERANCE_MS, lastTimestamp, position.timestamp);
         // On iOS a negative accuracy marks the coordinates themselves as invalid.
-        if (position.coords.accuracy >= 0) {
+        if (position.coords.accuracy >= 0 && !isEarly) {
+          lastTimestamp = position.timestamp;
           onFix(convertPosition(position));
         }
       },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountRow } from '../components/account/AccountRow';
+import { BatterySaverRow } from '../components/battery/BatterySaverRow';
 import { SubscriptionRow } from '../components/billing/SubscriptionRow';
 import { ChartsRow } from '../components/charts/ChartsRow';
 import { Section } from '../components/common/Section';
@@ -25,6 +26,7 @@ export function SettingsScreen(): ReactElement {
         <GpsSourceRow />
         <BackgroundTrackingRow />
         <KeepAwakeRow />
+        <BatterySaverRow />
       </Section>
       <DisplaySection />
       <DataSection />

@@ -8,6 +8,7 @@ import type { DeviceStore } from './deviceStore';
 import type { LocationStore } from './locationStore';
 import type { MapStore } from './mapStore';
 import type { PermissionStore } from './permissionStore';
+import type { SettingsStore } from './settingsStore';
 import { watchStore } from './watchStore';
 
 /** Below this speed the GPS course is noise. */
@@ -31,11 +32,12 @@ interface Dependencies {
   location: LocationStore;
   map: MapStore;
   permissions: PermissionStore;
+  settings: SettingsStore;
 }
 
 export function createCompassStore(
   { clock, compass }: Services,
-  { device, location, map, permissions }: Dependencies,
+  { device, location, map, permissions, settings }: Dependencies,
 ): CompassStore {
   const store = createStore<CompassState>(() => ({
     compassHeadingDeg: null,
@@ -70,7 +72,9 @@ export function createCompassStore(
   }
 
   function updateWatcher(): void {
-    if (device.getState().isForeground && permissions.getState().statuses?.location === 'granted') {
+    const isPermitted = permissions.getState().statuses?.location === 'granted';
+    const { powerSavingMode } = settings.getState().settings;
+    if (device.getState().isForeground && isPermitted && !powerSavingMode) {
       stopWatcher ??= compass.watchHeading(setMagneticHeading);
     } else {
       stopWatcher?.();
@@ -82,6 +86,7 @@ export function createCompassStore(
   updateWatcher();
   device.subscribe(updateWatcher);
   permissions.subscribe(updateWatcher);
+  settings.subscribe(updateWatcher);
   location.subscribe(updateHeading);
   watchStore(map, state => state.camera, updateHeading);
   watchStore(store, state => state.headingDeg, map.getState().rotateToHeading);

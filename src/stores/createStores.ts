@@ -2,6 +2,7 @@ import type { Services } from '../interfaces/Services';
 import { migrateDatabase } from '../offline/migrateDatabase';
 import { createAreaStore, type AreaStore } from './areaStore';
 import { createBackgroundPromptStore, type BackgroundPromptStore } from './backgroundPromptStore';
+import { createBatteryStore, type BatteryStore } from './batteryStore';
 import { createChartStore, type ChartStore } from './chartStore';
 import { createBuddyStores, type BuddyStores } from './buddies/createBuddyStores';
 import { createCompassStore, type CompassStore } from './compassStore';
@@ -27,6 +28,7 @@ import { createWindStore, type WindStore } from './windStore';
 export interface Stores extends BuddyStores {
   areas: AreaStore;
   backgroundPrompt: BackgroundPromptStore;
+  battery: BatteryStore;
   charts: ChartStore;
   compass: CompassStore;
   device: DeviceStore;
@@ -72,14 +74,23 @@ function createStores(services: Services): Stores {
   const recording = createRecordingStore(services, { location, notices, tracks });
   const fileExport = createExportStore(services, { notices });
   const fileImport = createImportStore(services, { areas, points, routes, tracks });
-  const buddyStores = createBuddyStores(services, { device, location, map, navigation, notices });
+  const battery = createBatteryStore(services, { device, location, notices, settings });
+  const buddyStores = createBuddyStores(services, {
+    battery,
+    device,
+    location,
+    map,
+    navigation,
+    notices,
+  });
   syncForegroundService(services, { device, location, notices, sharing: buddyStores.sharing });
-  const compass = createCompassStore(services, { device, location, map, permissions });
+  const compass = createCompassStore(services, { device, location, map, permissions, settings });
   const wind = createWindStore(services, { notices });
   return {
     ...buddyStores,
     areas,
     backgroundPrompt,
+    battery,
     charts,
     compass,
     device,

@@ -10,6 +10,8 @@ import type { SettingsStore } from './settingsStore';
 import { watchStore } from './watchStore';
 
 const FIX_INTERVAL_MS = 1000;
+/** A late fix must still come within 15 s, and one missed fix must not reach `FIX_STALE_AFTER_MS`. */
+const POWER_SAVING_FIX_INTERVAL_MS = 10_000;
 const WATCHER_RETRY_DELAY_MS = 10_000;
 
 /** An activity that needs fixes while the app is in the background. */
@@ -105,12 +107,12 @@ export function createLocationStore(
   function updateWatcher(): void {
     const { statuses } = permissions.getState();
     const { fix, uses } = store.getState();
-    const isBackgroundAllowed =
-      settings.getState().settings.backgroundTracking && statuses?.backgroundLocation === 'granted';
+    const { backgroundTracking, powerSavingMode } = settings.getState().settings;
+    const isBackgroundAllowed = backgroundTracking && statuses?.backgroundLocation === 'granted';
     const isNeeded = device.getState().isForeground || (isBackgroundAllowed && uses.length > 0);
     if (statuses?.location === 'granted' && isNeeded) {
       stopWatcher ??= location.watchPosition({
-        intervalMs: FIX_INTERVAL_MS,
+        intervalMs: powerSavingMode ? POWER_SAVING_FIX_INTERVAL_MS : FIX_INTERVAL_MS,
         onFix: handleFix,
         onError: handleError,
       });
@@ -124,6 +126,7 @@ export function createLocationStore(
 
   device.subscribe(updateWatcher);
   permissions.subscribe(updateWatcher);
-  settings.subscribe(updateWatcher);
+  watchStore(settings, state => state.settings.backgroundTracking, updateWatcher);
+  watchStore(settings, state => state.settings.powerSavingMode, restartWatcher);
   return store;
 }

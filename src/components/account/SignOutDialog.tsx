@@ -9,12 +9,14 @@ export function SignOutDialog({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const signOut = useAppStore('account', state => state.signOut);
   const hasUnsentSos = useAppStore('sos', state => state.ownAlert !== null && !state.isDelivered);
+  const hasDeadline = useAppStore('ownReturn', state => state.storedDeadlineMs !== null);
   const sharingStatus = useSharingStatus();
   const isLive = useIsLive();
   const shouldHide = sharingStatus !== 'hidden' && sharingStatus !== 'notSharing';
   const paragraphs = [
     t(hasUnsentSos ? 'account.signOut.unsentSosMessage' : 'account.signOut.message'),
     ...(shouldHide && !isLive ? [t('account.signOut.stillVisible')] : []),
+    ...(hasDeadline ? [t('rollCall.signOutWarning')] : []),
   ];
   return (
     <ConfirmDialog

@@ -1,5 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
+  getActiveStand,
   getFirstName,
   getInitials,
   getVisiblePosition,
@@ -7,7 +9,7 @@ import {
   type SharedPosition,
 } from '../../domain/buddies/member';
 import { useAppStore, useStores } from '../../hooks/useAppStore';
-import { useBuddies } from '../../hooks/useBuddies';
+import { useMappedBuddies } from '../../hooks/useBuddies';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useTheme } from '../../hooks/useTheme';
 import { formatAge, HOUR_MS } from '../../utils/formatTime';
@@ -24,9 +26,10 @@ export function formatMarkerLabel(name: string, { timeMs }: SharedPosition, nowM
 }
 
 export function BuddiesOverlay(): ReactElement {
+  const { t } = useTranslation();
   const { map } = useStores();
   const colors = useTheme().mapColors;
-  const buddies = useBuddies();
+  const buddies = useMappedBuddies();
   const buddyAlerts = useAppStore('sos', state => state.buddyAlerts);
   const nowMs = useNowMs(buddies.length > 0 ? MARKER_AGE_INTERVAL_MS : HOUR_MS);
   const layers = useMemo(() => createBuddyLayers(colors), [colors]);
@@ -37,15 +40,20 @@ export function BuddiesOverlay(): ReactElement {
       if (!position || buddyAlerts.some(({ userId }) => userId === buddy.userId)) {
         return [];
       }
+      const stand = getActiveStand(buddy, nowMs);
+      const labelLines = [
+        formatMarkerLabel(buddy.displayName, position, nowMs),
+        ...(stand ? [t('stand.on', { name: stand.name })] : []),
+      ];
       return createPointFeature(position, {
         id: buddy.userId,
         initials: getInitials(buddy.displayName),
-        label: formatMarkerLabel(buddy.displayName, position, nowMs),
+        label: labelLines.join('\n'),
         isStale: isPositionStale(position, nowMs),
       });
     });
     return createFeatureCollection(features);
-  }, [buddies, buddyAlerts, nowMs]);
+  }, [buddies, buddyAlerts, nowMs, t]);
 
   function handlePress({ id }: Record<string, unknown>, center: Coordinate): void {
     const { camera, moveCamera, setSelection } = map.getState();

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getFirstName, type Member } from '../../domain/buddies/member';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useBuddies } from '../../hooks/useBuddies';
+import { useMappedBuddies } from '../../hooks/useBuddies';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useStartNavigation } from '../../hooks/useStartNavigation';
@@ -32,9 +32,10 @@ function CardContent({ buddy, onClose }: { buddy: Member; onClose(): void }): Re
       <MapCardHeader
         leading={<BuddyAvatar name={buddy.displayName} state={state} />}
         title={buddy.displayName}
-        subtitle={[text, ...direction].join(' · ')}
+        subtitle={direction.join(' · ')}
         onClose={onClose}
       />
+      <AppText variant="label">{text}</AppText>
       {position && (
         <>
           <AppText variant="label" color="onSurfaceVariant" selectable>
@@ -60,7 +61,7 @@ function CardContent({ buddy, onClose }: { buddy: Member; onClose(): void }): Re
 }
 
 export function BuddyCard({ userId }: { userId: string }): ReactElement | null {
-  const buddy = useBuddies().find(other => other.userId === userId);
+  const buddy = useMappedBuddies().find(other => other.userId === userId);
   const setSelection = useAppStore('map', state => state.setSelection);
   useEffect(() => {
     if (!buddy) {

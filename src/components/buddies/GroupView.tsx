@@ -12,6 +12,9 @@ import { LinkRow } from '../common/LinkRow';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 import { Column } from '../common/Stack';
+import { ReturnCard } from '../rollCall/ReturnCard';
+import { RollCallCard } from '../rollCall/RollCallCard';
+import { StandCard } from '../rollCall/StandCard';
 import { SosHoldButton } from '../sos/SosHoldButton';
 import { BuddyList } from './BuddyList';
 import { ConnectionBanner } from './ConnectionBanner';
@@ -30,6 +33,9 @@ export function GroupView({ group }: { group: Group }): ReactElement {
         <AccountBanner />
         <SharingControls />
         <BuddyList group={group} />
+        <ReturnCard />
+        <StandCard />
+        <RollCallCard />
         <Section>
           <LinkRow
             icon="account-cog-outline"

@@ -1,11 +1,16 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { isBatteryAtMost, LOW_BATTERY_PERCENT, toBatteryPercent } from '../../domain/battery';
 import {
+  getActiveStand,
   getVisiblePosition,
   isPositionStale,
   type Member,
   type SharedPosition,
 } from '../../domain/buddies/member';
+import { getRollCallStatus } from '../../domain/buddies/rollCall';
 import { useIsLive } from '../../hooks/useBuddies';
+import { formatDeadline } from '../../utils/formatDeadline';
 import { formatAge } from '../../utils/formatTime';
 
 interface BuddyStatus {
@@ -14,24 +19,54 @@ interface BuddyStatus {
   text: string;
 }
 
+function describePosition(t: TFunction, buddy: Member, nowMs: number): string {
+  const position = getVisiblePosition(buddy, nowMs);
+  if (!position) {
+    return t(buddy.isHidden ? 'buddies.member.hidden' : 'buddies.member.noPosition');
+  }
+  const age = formatAge(nowMs - position.timeMs);
+  if (position === buddy.stand) {
+    return t('stand.checkedIn', { age });
+  }
+  return t(isPositionStale(position, nowMs) ? 'buddies.member.lastSeen' : 'buddies.member.age', {
+    age,
+  });
+}
+
+function describeRollCall(t: TFunction, buddy: Member, nowMs: number): string | null {
+  const { checkedOutAtMs, deadlineMs, isOverdue } = buddy;
+  if (deadlineMs !== null) {
+    const time = formatDeadline(deadlineMs, nowMs);
+    return t(isOverdue ? 'rollCall.overdueSince' : 'rollCall.backBy', { time });
+  }
+  return checkedOutAtMs !== null && getRollCallStatus(buddy, nowMs) === 'out'
+    ? t('rollCall.outSince', { time: formatDeadline(checkedOutAtMs, nowMs) })
+    : null;
+}
+
 export function useBuddyStatus(buddy: Member, nowMs: number): BuddyStatus {
   const { t } = useTranslation();
   const isLive = useIsLive();
   const position = getVisiblePosition(buddy, nowMs);
-  if (buddy.isHidden) {
-    return { position, state: 'hidden', text: t('buddies.member.hidden') };
-  }
-  const isStale = !position || isPositionStale(position, nowMs);
-  const parts: string[] = [
-    position
-      ? t(isStale ? 'buddies.member.lastSeen' : 'buddies.member.age', {
-          age: formatAge(nowMs - position.timeMs),
-        })
-      : t('buddies.member.noPosition'),
+  const stand = getActiveStand(buddy, nowMs);
+  const level = position?.batteryLevel ?? null;
+  const parts = [
+    stand && t('stand.on', { name: stand.name }),
+    describePosition(t, buddy, nowMs),
+    level !== null &&
+      isBatteryAtMost(LOW_BATTERY_PERCENT, level) &&
+      t('battery.level', { percent: toBatteryPercent(level) }),
+    // Without a connection of its own, this device cannot tell whose phone is silent.
+    isLive && !buddy.isOnline && !buddy.isHidden && t('buddies.member.silent'),
+    describeRollCall(t, buddy, nowMs),
   ];
-  // Without a connection of its own, this device cannot tell whose phone is silent.
-  if (isLive && !buddy.isOnline) {
-    parts.push(t('buddies.member.silent'));
+  const text = parts.filter(Boolean).join(' · ');
+  if (buddy.isHidden) {
+    return { position, state: 'hidden', text };
   }
-  return { position, state: isStale ? 'stale' : 'current', text: parts.join(' · ') };
+  return {
+    position,
+    state: position && !isPositionStale(position, nowMs) ? 'current' : 'stale',
+    text,
+  };
 }

@@ -15,6 +15,7 @@ export function CompassReadingButton({
   const { t } = useTranslation();
   const { formatBearing } = useFormatters();
   const headingDeg = useAppStore('compass', state => state.compassHeadingDeg);
+  const isSavingPower = useAppStore('settings', state => state.settings.powerSavingMode);
   return (
     <Column gap="xs">
       <Button
@@ -29,7 +30,7 @@ export function CompassReadingButton({
         onPress={() => headingDeg !== null && onRead(headingDeg)}
       />
       <AppText variant="caption" color="onSurfaceVariant" isCentered>
-        {t('compass.projection.compassHint')}
+        {t(isSavingPower ? 'battery.saver.compassPaused' : 'compass.projection.compassHint')}
       </AppText>
     </Column>
   );

@@ -11,6 +11,7 @@ import { Row } from '../common/Stack';
 import { ExportButton } from '../files/ExportButton';
 import { MapCard, MapCardHeader } from '../map/MapCard';
 import { NavigateButton } from '../navigation/NavigateButton';
+import { StandCheckIn } from '../rollCall/StandCheckIn';
 import { CATEGORY_ICONS } from './categoryIcons';
 import { CoordinatesRow } from './CoordinatesRow';
 import { DeletePointDialog } from './DeletePointDialog';
@@ -56,6 +57,7 @@ export function PointCard({ pointId }: { pointId: string }): ReactElement | null
           {point.notes}
         </AppText>
       )}
+      {point.category === 'stand' && <StandCheckIn point={point} />}
       <Row>
         <NavigateButton target={{ type: 'point', id: pointId }} />
         <IconButton

@@ -7,11 +7,13 @@ export function KeepAwakeRow(): ReactElement {
   const { t } = useTranslation();
   const keepAwake = useAppStore('settings', state => state.settings.keepAwake);
   const updateSettings = useAppStore('settings', state => state.updateSettings);
+  const isSavingPower = useAppStore('settings', state => state.settings.powerSavingMode);
+  const enabledKey = isSavingPower ? 'battery.saver.keepAwakePaused' : 'settings.keepAwake.on';
   return (
     <SwitchRow
       icon="cellphone-screenshot"
       title={t('settings.keepAwake.title')}
-      subtitle={t(keepAwake ? 'settings.keepAwake.on' : 'settings.keepAwake.off')}
+      subtitle={t(keepAwake ? enabledKey : 'settings.keepAwake.off')}
       value={keepAwake}
       onChange={value => updateSettings({ keepAwake: value })}
     />

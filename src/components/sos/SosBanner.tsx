@@ -7,39 +7,9 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useLocatedAlerts } from '../../hooks/useLocatedAlerts';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useShowHunter } from '../../hooks/useShowHunter';
-import { createThemedStyles } from '../../hooks/useTheme';
-import { RADII, SPACING } from '../../styles/theme';
 import { formatClockTime, formatDate, HOUR_MS, MINUTE_MS } from '../../utils/formatTime';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { Column } from '../common/Stack';
-import { Touchable } from '../common/Touchable';
+import { AlertBanner } from './AlertBanner';
 import { describeReceipts } from './describeReceipts';
-import { SOS_TARGET_SIZE } from './SosHoldButton';
-
-interface Props {
-  title: string;
-  details: string;
-  onPress(): void;
-}
-
-function SosBanner({ title, details, onPress }: Props): ReactElement {
-  const styles = useStyles();
-  return (
-    <Touchable aria-live="assertive" onPress={onPress} style={styles.banner}>
-      <Icon name="alarm-light" size={28} color="onError" />
-      <Column isFlexible>
-        <AppText variant="subheading" color="onError" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-          {title}
-        </AppText>
-        <AppText variant="label" color="onError" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-          {details}
-        </AppText>
-      </Column>
-      <Icon name="chevron-right" color="onError" />
-    </Touchable>
-  );
-}
 
 export function OwnSosBanner({ alert }: { alert: SosAlert }): ReactElement {
   const { t } = useTranslation();
@@ -48,7 +18,8 @@ export function OwnSosBanner({ alert }: { alert: SosAlert }): ReactElement {
   const deliveredText =
     alert.receipts.length > 0 ? describeReceipts(t, alert, alert.userId) : t('sos.delivered');
   return (
-    <SosBanner
+    <AlertBanner
+      kind="sos"
       title={t('sos.ownBanner')}
       details={isDelivered ? deliveredText : t('sos.notSent')}
       onPress={() => navigation.navigate('Sos')}
@@ -83,23 +54,11 @@ export function BuddySosBanner(): ReactElement | null {
     alerts.length > 1 && t('sos.moreAlerts', { count: alerts.length - 1 }),
   ];
   return (
-    <SosBanner
+    <AlertBanner
+      kind="sos"
       title={t('sos.needsHelp', { name: displayName })}
       details={details.filter(Boolean).join(' · ')}
       onPress={() => showHunter('sos', nextAlert.userId, nextAlert.position)}
     />
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  banner: {
-    minHeight: SOS_TARGET_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADII.card,
-    backgroundColor: colors.error,
-  },
-}));

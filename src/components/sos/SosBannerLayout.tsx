@@ -4,6 +4,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { SPACING } from '../../styles/theme';
 import { Column } from '../common/Stack';
+import { OverdueBanners } from '../rollCall/OverdueBanners';
 import { BuddySosBanner, OwnSosBanner } from './SosBanner';
 
 /** Puts open alerts above every screen. The screens move down, so the banner covers no control. */
@@ -18,7 +19,8 @@ export function SosBannerLayout({
   const insets = useSafeAreaInsets();
   const ownAlert = useAppStore('sos', state => (isSosScreen ? null : state.ownAlert));
   const hasBuddyAlert = useAppStore('sos', state => state.buddyAlerts.length > 0);
-  const hasBanner = hasBuddyAlert || ownAlert !== null;
+  const hasOverdueHunter = useAppStore('overdue', state => state.hunters.length > 0);
+  const hasBanner = hasOverdueHunter || hasBuddyAlert || ownAlert !== null;
   const remainingInsets = useMemo(
     () => (hasBanner ? { ...insets, top: 0 } : insets),
     [hasBanner, insets],
@@ -39,6 +41,7 @@ export function SosBannerLayout({
         >
           {ownAlert && <OwnSosBanner alert={ownAlert} />}
           <BuddySosBanner />
+          {hasOverdueHunter && <OverdueBanners />}
         </Column>
       )}
       <SafeAreaInsetsContext value={remainingInsets}>{children}</SafeAreaInsetsContext>

@@ -1,14 +1,22 @@
-import { DAY_MS, MINUTE_MS } from '../../utils/formatTime';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../utils/formatTime';
 import type { Coordinate } from '../../utils/geodesy';
 
 const STALE_AFTER_MS = 5 * MINUTE_MS;
 /** The same as on the server. */
 const RETENTION_MS = DAY_MS;
+export const STAND_LIFETIME_MS = 12 * HOUR_MS;
 
 export interface SharedPosition extends Coordinate {
   accuracyM: number | null;
   /** The time of the fix, on this device's clock. */
   timeMs: number;
+  /** 0 to 1. Only a shared fix has it. */
+  batteryLevel?: number | null;
+}
+
+/** `timeMs` is the time of the check-in. */
+export interface Stand extends SharedPosition {
+  name: string;
 }
 
 export interface Member {
@@ -18,14 +26,48 @@ export interface Member {
   isOnline: boolean;
   /** Always null while the member is hidden. */
   position: SharedPosition | null;
+  /** Always null while the member is hidden. */
+  stand: Stand | null;
+  /** On the server's clock. */
+  deadlineMs: number | null;
+  isOverdue: boolean;
+  /** On the server's clock. */
+  checkedOutAtMs: number | null;
 }
 
 export function isPositionStale({ timeMs }: SharedPosition, nowMs: number): boolean {
   return nowMs - timeMs > STALE_AFTER_MS;
 }
 
-export function getVisiblePosition({ position }: Member, nowMs: number): SharedPosition | null {
-  return position && nowMs - position.timeMs < RETENTION_MS ? position : null;
+export function getActiveStand({ stand }: Pick<Member, 'stand'>, nowMs: number): Stand | null {
+  return stand && nowMs - stand.timeMs < STAND_LIFETIME_MS ? stand : null;
+}
+
+/** An overdue hunter's position never expires: a search starts from it. */
+function getRetainedPosition(
+  { isOverdue, position }: Member,
+  nowMs: number,
+): SharedPosition | null {
+  return position && (isOverdue || nowMs - position.timeMs < RETENTION_MS) ? position : null;
+}
+
+/** The last shared fix, or the stand if that fix is missing, or is stale and predates the check-in. */
+export function getVisiblePosition(member: Member, nowMs: number): SharedPosition | null {
+  const position = getRetainedPosition(member, nowMs);
+  const stand = getActiveStand(member, nowMs);
+  if (!position || !stand) {
+    return position ?? stand;
+  }
+  return isPositionStale(position, nowMs) && position.timeMs < stand.timeMs ? stand : position;
+}
+
+/** Returns the same object when nothing has expired. */
+export function removeExpiredPositions(member: Member, nowMs: number): Member {
+  const position = getRetainedPosition(member, nowMs);
+  const stand = getActiveStand(member, nowMs);
+  return position === member.position && stand === member.stand
+    ? member
+    : { ...member, position, stand };
 }
 
 /** The newest of a hunter's shared positions and the position in that hunter's SOS. */
@@ -47,7 +89,7 @@ export function applyPosition(member: Member, position: SharedPosition): Member 
 }
 
 export function applyHidden(member: Member, isHidden: boolean): Member {
-  return { ...member, isHidden, position: isHidden ? null : member.position };
+  return isHidden ? { ...member, isHidden, position: null, stand: null } : { ...member, isHidden };
 }
 
 /** A roster has no positions, so each member who is still visible keeps the known one. */

@@ -1,9 +1,15 @@
+import type { Stand } from './member';
+import type { ReturnChange } from './rollCall';
 import type { SosAlert } from './sosAlert';
 
 /** What each kind of outbox entry holds. Entries are stored as JSON and outlive app updates. */
 export interface OutboxPayloads {
   /** `groupId` is the one group that may see the hunter; null hides in all. */
   sharing: { groupId: string | null; sequence: number };
+  /** Keyed by `groupId`. */
+  return: { groupId: string; change: ReturnChange };
+  /** Keyed by `groupId`. A null `stand` deletes the check-in. */
+  stand: { groupId: string; stand: Stand | null };
   sos: SosAlert;
   sosReceipt: { groupId: string; alertId: string; isOnTheWay: boolean | null };
   sosResolution: { groupId: string; alertId: string };

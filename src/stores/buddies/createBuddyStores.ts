@@ -1,4 +1,5 @@
 import type { Services } from '../../interfaces/Services';
+import type { BatteryStore } from '../batteryStore';
 import type { DeviceStore } from '../deviceStore';
 import type { LocationStore } from '../locationStore';
 import type { MapStore } from '../mapStore';
@@ -12,8 +13,12 @@ import { followNavigationTarget } from './followNavigationTarget';
 import { createGroupStore, type GroupStore } from './groupStore';
 import { createMemberStore, type MemberStore } from './memberStore';
 import { createOutboxStore, type OutboxStore } from './outboxStore';
+import { createOverdueStore, type OverdueStore } from './overdueStore';
+import { createReturnStore, type ReturnStore } from './returnStore';
+import { scheduleReturnReminders } from './scheduleReturnReminders';
 import { createSharingStore, type SharingStore } from './sharingStore';
 import { createSosStore, type SosStore } from './sosStore';
+import { createStandStore, type StandStore } from './standStore';
 import { startSharingDelivery } from './startSharingDelivery';
 
 export interface BuddyStores {
@@ -23,11 +28,15 @@ export interface BuddyStores {
   groups: GroupStore;
   members: MemberStore;
   outbox: OutboxStore;
+  overdue: OverdueStore;
+  ownReturn: ReturnStore;
   sharing: SharingStore;
   sos: SosStore;
+  stand: StandStore;
 }
 
 interface Dependencies {
+  battery: BatteryStore;
   device: DeviceStore;
   location: LocationStore;
   map: MapStore;
@@ -46,8 +55,24 @@ export function createBuddyStores(services: Services, app: Dependencies): BuddyS
   const members = createMemberStore(services, core);
   const alerts = createAlertStore(services, core);
   const sos = createSosStore(services, { ...core, alerts });
+  const stand = createStandStore(services, { ...core, members });
+  const ownReturn = createReturnStore(services, { ...core, members, stand });
+  const overdue = createOverdueStore(services, { ...core, members, ownReturn });
+  scheduleReturnReminders(services, { ownReturn });
   startSharingDelivery(services, core);
   announceAlerts(services, { ...core, members, sos });
   followNavigationTarget(services, { ...core, members, sos });
-  return { account, alerts, connection, groups, members, outbox, sharing, sos };
+  return {
+    account,
+    alerts,
+    connection,
+    groups,
+    members,
+    outbox,
+    overdue,
+    ownReturn,
+    sharing,
+    sos,
+    stand,
+  };
 }

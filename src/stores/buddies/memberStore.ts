@@ -2,12 +2,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
   applyHidden,
   applyPosition,
-  getVisiblePosition,
   mergeRoster,
+  removeExpiredPositions,
   type Member,
 } from '../../domain/buddies/member';
 import type { Services } from '../../interfaces/Services';
 import { parseMember, parsePosition } from '../../lib/buddyPayloads';
+import type { Schemas } from '../../lib/channelMessages';
 import { listMembersByGroupId, replaceMembers, saveMember } from '../../offline/memberRepository';
 import type { NoticeStore } from '../noticeStore';
 import { watchStore } from '../watchStore';
@@ -17,6 +18,12 @@ import type { GroupStore } from './groupStore';
 export interface MemberState {
   /** Each list includes the hunter, and is in order of joining. */
   membersByGroupId: Record<string, Member[]>;
+  /** Does nothing for an unknown member. */
+  updateMember(
+    groupId: string,
+    userId: string | undefined,
+    applyChange: (member: Member) => Member,
+  ): void;
 }
 
 export type MemberStore = StoreApi<MemberState>;
@@ -25,6 +32,14 @@ const NO_MEMBERS: Member[] = [];
 
 export function selectMembers(state: MemberState, groupId: string | null): Member[] {
   return state.membersByGroupId[groupId ?? ''] ?? NO_MEMBERS;
+}
+
+export function selectMember(
+  state: MemberState,
+  groupId: string | null,
+  userId: string | undefined,
+): Member | undefined {
+  return selectMembers(state, groupId).find(member => member.userId === userId);
 }
 
 export function createMemberStore(
@@ -39,6 +54,7 @@ export function createMemberStore(
   const { parseServerTime, watchEvent } = connection.getState();
   const store = createStore<MemberState>(() => ({
     membersByGroupId: listMembersByGroupId(database),
+    updateMember,
   }));
 
   function setMembers(groupId: string, members: Member[]): void {
@@ -54,7 +70,7 @@ export function createMemberStore(
 
   function updateMember(
     groupId: string,
-    userId: string,
+    userId: string | undefined,
     applyChange: (member: Member) => Member,
   ): void {
     const members = selectMembers(store.getState(), groupId);
@@ -69,6 +85,12 @@ export function createMemberStore(
     }
   }
 
+  function updatePosition(position: Schemas['PositionEvent'], groupId: string): void {
+    updateMember(groupId, position.userId, member =>
+      applyPosition(member, parsePosition(position, parseServerTime)),
+    );
+  }
+
   watchEvent('join', ({ members }, groupId) =>
     replaceRoster(
       groupId,
@@ -79,10 +101,11 @@ export function createMemberStore(
     const roster = members.map(member => parseMember(member, parseServerTime));
     replaceRoster(groupId, mergeRoster(selectMembers(store.getState(), groupId), roster));
   });
-  watchEvent('position', (position, groupId) =>
-    updateMember(groupId, position.userId, member =>
-      applyPosition(member, parsePosition(position, parseServerTime)),
-    ),
+  watchEvent('position', updatePosition);
+  // The position saved with the deadline, which outlives the one in the join reply.
+  watchEvent(
+    'return_overdue',
+    ({ position }, groupId) => position && updatePosition(position, groupId),
   );
   watchEvent('hidden', ({ userId, hidden }, groupId) =>
     updateMember(groupId, userId, member => applyHidden(member, hidden)),
@@ -102,11 +125,9 @@ export function createMemberStore(
 
   // Expired positions leave the disk at launch, even if this device never reconnects.
   for (const [groupId, members] of Object.entries(store.getState().membersByGroupId)) {
-    members
-      .filter(member => member.position !== getVisiblePosition(member, clock.getTimeMs()))
-      .forEach(({ userId }) =>
-        updateMember(groupId, userId, member => ({ ...member, position: null })),
-      );
+    members.forEach(({ userId }) =>
+      updateMember(groupId, userId, member => removeExpiredPositions(member, clock.getTimeMs())),
+    );
   }
   return store;
 }

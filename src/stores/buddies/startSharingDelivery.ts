@@ -5,6 +5,7 @@ import { i18n } from '../../i18n/i18n';
 import type { Services } from '../../interfaces/Services';
 import { hasErrorCode } from '../../lib/apiError';
 import { createPositionPush } from '../../lib/buddyPayloads';
+import type { BatteryStore } from '../batteryStore';
 import { watchFixes, type LocationStore } from '../locationStore';
 import type { NoticeStore } from '../noticeStore';
 import { watchStore } from '../watchStore';
@@ -16,6 +17,7 @@ import { selectVisibleGroupId, type SharingStore } from './sharingStore';
 
 interface Dependencies {
   account: AccountStore;
+  battery: BatteryStore;
   connection: ConnectionStore;
   groups: GroupStore;
   location: LocationStore;
@@ -27,7 +29,7 @@ interface Dependencies {
 /** Delivers the hidden flag, and publishes positions while the hunter is visible. */
 export function startSharingDelivery(
   { clock }: Services,
-  { account, connection, groups, location, notices, outbox, sharing }: Dependencies,
+  { account, battery, connection, groups, location, notices, outbox, sharing }: Dependencies,
 ): void {
   const { isJoined, pushEvent, watchEvent } = connection.getState();
   /** Only ever a fix that arrived while the hunter was visible in the current group. */
@@ -46,7 +48,8 @@ export function startSharingDelivery(
     }
     const { sequence } = sharing.getState();
     lastPublication = { fix: latestFix, sentAtMs: nowMs };
-    pushEvent(groupId, 'position', createPositionPush(latestFix, nowMs)).catch((error: unknown) => {
+    const push = createPositionPush(latestFix, nowMs, battery.getState().level);
+    pushEvent(groupId, 'position', push).catch((error: unknown) => {
       // A Hide on another device holds here too. After any other failure, the next fix is the retry.
       if (hasErrorCode(error, 'member_hidden') && sequence === sharing.getState().sequence) {
         sharing.getState().setHidden(true);
@@ -73,6 +76,17 @@ export function startSharingDelivery(
     latestFix = null;
     lastPublication = null;
   });
+  // The last position before the phone dies does not wait for the interval.
+  watchStore(
+    battery,
+    state => state.isCritical,
+    isCritical => {
+      if (isCritical) {
+        lastPublication = null;
+        publishPosition();
+      }
+    },
+  );
   watchEvent('join', (_, groupId) => {
     if (groupId === selectVisibleGroupId(sharing.getState())) {
       lastPublication = null;
