@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getBearingDeg, getDistanceM } from '../../utils/geodesy';
 import { AppText } from '../common/AppText';
+import { DeleteButton } from '../common/DeleteButton';
 import { IconBadge } from '../common/IconBadge';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Stack';
@@ -24,7 +25,6 @@ export function PointCard({ pointId }: { pointId: string }): ReactElement | null
   const point = useMemo(() => points.find(({ id }) => id === pointId), [pointId, points]);
   const fix = useAppStore('location', state => state.fix);
   const setSelection = useAppStore('map', state => state.setSelection);
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   useEffect(() => {
     if (!point) {
@@ -67,16 +67,10 @@ export function PointCard({ pointId }: { pointId: string }): ReactElement | null
           onPress={() => navigation.navigate('PointForm', { pointId })}
         />
         <ExportButton kind="point" id={pointId} name={point.name} />
-        <IconButton
-          isOutlined
-          icon="trash-can-outline"
-          label={t('common.delete')}
-          onPress={() => setIsConfirmingDeletion(true)}
+        <DeleteButton
+          renderDialog={onClose => <DeletePointDialog point={point} onClose={onClose} />}
         />
       </Row>
-      {isConfirmingDeletion && (
-        <DeletePointDialog point={point} onClose={() => setIsConfirmingDeletion(false)} />
-      )}
     </MapCard>
   );
 }
