@@ -9,6 +9,7 @@ export interface ChannelEvents {
   position: Schemas['PositionEvent'];
   hidden: Schemas['HiddenEvent'];
   sos: Schemas['Alert'];
+  plans: Schemas['PlansEvent'];
   sos_updated: Schemas['Alert'];
   return_overdue: Schemas['ReturnOverdueEvent'];
 }

@@ -16,15 +16,21 @@ import { IntroductionScreen } from '../screens/IntroductionScreen';
 import { LicensesScreen } from '../screens/LicensesScreen';
 import { NewPasswordScreen } from '../screens/NewPasswordScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
+import { PlanMapScreen } from '../screens/PlanMapScreen';
+import { PlanScreen } from '../screens/PlanScreen';
+import { PlansScreen } from '../screens/PlansScreen';
 import { PointFormScreen } from '../screens/PointFormScreen';
 import { ProjectPointScreen } from '../screens/ProjectPointScreen';
 import { RegisterScreen } from '../screens/RegisterScreen';
 import { RouteBuilderScreen } from '../screens/RouteBuilderScreen';
 import { SearchScreen } from '../screens/SearchScreen';
+import { SharePlanScreen } from '../screens/SharePlanScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SosScreen } from '../screens/SosScreen';
 import { SunAndMoonScreen } from '../screens/SunAndMoonScreen';
 import { TrackDetailScreen } from '../screens/TrackDetailScreen';
+import { TripCheckScreen } from '../screens/TripCheckScreen';
+import { TripDestinationScreen } from '../screens/TripDestinationScreen';
 import { VerificationScreen } from '../screens/VerificationScreen';
 import type { RootStackParameters } from './parameters';
 import { TabNavigator } from './TabNavigator';
@@ -57,6 +63,12 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="AreaEditor" component={AreaEditorScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="Groups" component={GroupsScreen} />
+      <Stack.Screen name="Plans" component={PlansScreen} />
+      <Stack.Screen name="Plan" component={PlanScreen} />
+      <Stack.Screen name="PlanMap" component={PlanMapScreen} />
+      <Stack.Screen name="SharePlan" component={SharePlanScreen} />
+      <Stack.Screen name="TripCheck" component={TripCheckScreen} />
+      <Stack.Screen name="TripDestination" component={TripDestinationScreen} />
       <Stack.Screen name="Register" component={RegisterScreen} />
       <Stack.Screen name="Verification" component={VerificationScreen} />
       <Stack.Screen name="RouteBuilder" component={RouteBuilderScreen} />

@@ -30,6 +30,12 @@ export type RootStackParameters = {
   Account: undefined;
   Groups: undefined;
   Sos: undefined;
+  Plans: { groupId: string };
+  Plan: { groupId: string; planId: string };
+  PlanMap: undefined;
+  SharePlan: { groupId: string; name?: string };
+  TripCheck: undefined;
+  TripDestination: undefined;
   ProjectPoint: undefined;
   SunAndMoon: undefined;
   TrackDetail: { trackId: string };

@@ -12,6 +12,7 @@ import { BackgroundTrackingRow } from '../components/settings/BackgroundTracking
 import { DisplaySection } from '../components/settings/DisplaySection';
 import { GpsSourceRow } from '../components/settings/GpsSourceRow';
 import { KeepAwakeRow } from '../components/settings/KeepAwakeRow';
+import { TripCheckRow } from '../components/trip/TripCheckEntries';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactElement {
         <SubscriptionRow />
       </Section>
       <Section title={t('settings.sections.field')}>
+        <TripCheckRow />
         <ChartsRow />
         <GpsSourceRow />
         <BackgroundTrackingRow />

@@ -5,6 +5,7 @@ import { createBackgroundPromptStore, type BackgroundPromptStore } from './backg
 import { createBatteryStore, type BatteryStore } from './batteryStore';
 import { createChartStore, type ChartStore } from './chartStore';
 import { createBuddyStores, type BuddyStores } from './buddies/createBuddyStores';
+import { createPlanStores, type PlanStores } from './buddies/createPlanStores';
 import { createCompassStore, type CompassStore } from './compassStore';
 import { createDeviceStore, type DeviceStore } from './deviceStore';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
@@ -23,9 +24,10 @@ import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { syncForegroundService } from './syncForegroundService';
 import { syncRegionPlaces } from './syncRegionPlaces';
 import { createTrackStore, type TrackStore } from './trackStore';
+import { createTripStore, type TripStore } from './tripStore';
 import { createWindStore, type WindStore } from './windStore';
 
-export interface Stores extends BuddyStores {
+export interface Stores extends BuddyStores, PlanStores {
   areas: AreaStore;
   backgroundPrompt: BackgroundPromptStore;
   battery: BatteryStore;
@@ -46,6 +48,7 @@ export interface Stores extends BuddyStores {
   recording: RecordingStore;
   settings: SettingsStore;
   tracks: TrackStore;
+  trip: TripStore;
   wind: WindStore;
 }
 
@@ -85,9 +88,20 @@ function createStores(services: Services): Stores {
   });
   syncForegroundService(services, { device, location, notices, sharing: buddyStores.sharing });
   const compass = createCompassStore(services, { device, location, map, permissions, settings });
+  const planStores = createPlanStores(services, {
+    ...buddyStores,
+    areas,
+    device,
+    navigation,
+    notices,
+    points,
+    routes,
+  });
+  const trip = createTripStore(services, { entitlement, notices });
   const wind = createWindStore(services, { notices });
   return {
     ...buddyStores,
+    ...planStores,
     areas,
     backgroundPrompt,
     battery,
@@ -108,6 +122,7 @@ function createStores(services: Services): Stores {
     ruler,
     settings,
     tracks,
+    trip,
     wind,
   };
 }

@@ -58,3 +58,17 @@ export function formatDate(timeMs: number): string {
     year: 'numeric',
   });
 }
+
+/** "Sun, Nov 1", in the device's time zone. */
+export function formatDay(timeMs: number): string {
+  return new Date(timeMs).toLocaleDateString('en-US', {
+    weekday: 'short',
+    month: 'short',
+    day: 'numeric',
+  });
+}
+
+/** "Sun, Nov 1, 6:30 PM", in the device's time zone. */
+export function formatDayAndTime(timeMs: number): string {
+  return `${formatDay(timeMs)}, ${formatClockTime(timeMs)}`;
+}

@@ -12,6 +12,7 @@ import { LinkRow } from '../common/LinkRow';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 import { Column } from '../common/Stack';
+import { PlansRow } from '../plans/PlansRow';
 import { ReturnCard } from '../rollCall/ReturnCard';
 import { RollCallCard } from '../rollCall/RollCallCard';
 import { StandCard } from '../rollCall/StandCard';
@@ -37,6 +38,7 @@ export function GroupView({ group }: { group: Group }): ReactElement {
         <StandCard />
         <RollCallCard />
         <Section>
+          <PlansRow groupId={group.id} />
           <LinkRow
             icon="account-cog-outline"
             title={t('groups.manage')}

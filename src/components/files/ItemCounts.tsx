@@ -4,11 +4,16 @@ import { ITEM_KINDS, type ItemKind } from '../../domain/item';
 import { formatInteger } from '../../utils/formatDistance';
 import { Figure, FigureRow } from '../common/Figure';
 
-export function ItemCounts({ items }: { items: { kind: ItemKind }[] }): ReactElement {
+interface Props {
+  items: { kind: ItemKind }[];
+  kinds?: readonly ItemKind[];
+}
+
+export function ItemCounts({ items, kinds = ITEM_KINDS }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <FigureRow>
-      {ITEM_KINDS.map(kind => {
+      {kinds.map(kind => {
         const count = items.filter(item => item.kind === kind).length;
         return (
           <Figure

@@ -11,6 +11,7 @@ import { AddPointTool } from '../points/AddPointTool';
 import { ParkingTool } from '../points/ParkingTool';
 import { NewRouteTool } from '../routes/NewRouteTool';
 import { RulerTool } from '../ruler/RulerTool';
+import { TripCheckTool } from '../trip/TripCheckEntries';
 import { WindTool } from '../wind/WindTool';
 import type { ToolProps } from './ToolTile';
 
@@ -27,6 +28,7 @@ export function ToolsSheet({ onClose }: ToolProps): ReactElement {
         <AddPointTool onClose={onClose} />
         <NewRouteTool onClose={onClose} />
         <DrawAreaTool onClose={onClose} />
+        <TripCheckTool onClose={onClose} />
         <FileTools onClose={onClose} />
       </View>
     </Sheet>

@@ -30,6 +30,7 @@ export interface FileFeature {
 export type SkipReason =
   | 'alreadySaved'
   | 'savedCopyIsNewer'
+  | 'ownCopy'
   | 'noCoordinates'
   | 'invalidCoordinates'
   | 'invalidVertices'

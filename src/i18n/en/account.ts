@@ -83,7 +83,12 @@ export const serverErrors = {
   join_code_not_found: 'No group has this code. Ask the leader for the current one.',
   leader_required: 'Only the group’s leader can do that.',
   magic_link_required: 'That took over 15 minutes. Ask for a new code and try again.',
+  payload_too_large: 'That’s over the 5 MB limit for a plan. Pick fewer items, or make two plans.',
+  plan_not_found: 'This plan was already deleted.',
   rate_limited: 'Too many tries. Wait 10 minutes and try again.',
+  sender_or_leader_required: 'Only its sender or the group’s leader can do that.',
   too_many_groups: 'You are in 20 groups already. Leave one first.',
+  too_many_plans:
+    'This group has the limit of 50 plans. Delete one, or replace one of yours by using its name.',
   unknown: 'That didn’t work. Try again.',
 } as const;

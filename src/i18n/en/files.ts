@@ -55,6 +55,7 @@ export const files = {
     skipReasons: {
       alreadySaved: 'Already on this device',
       savedCopyIsNewer: 'Your copy is newer',
+      ownCopy: 'Yours, or edited by you, so it stays as it is',
       noCoordinates: 'No position in the file',
       invalidCoordinates: 'Impossible coordinates',
       invalidVertices: 'Only the impossible positions along the line',

@@ -5,6 +5,7 @@ import { AREAS } from './004_areas';
 import { CHART_REGIONS } from './005_chartRegions';
 import { BUDDIES } from './006_buddies';
 import { REGION_PLACES } from './007_regionPlaces';
+import { PLAN_ITEMS } from './008_planItems';
 
 /** Append only: migration N takes `user_version` from N - 1 to N. */
 export const MIGRATIONS = [
@@ -15,4 +16,5 @@ export const MIGRATIONS = [
   CHART_REGIONS,
   BUDDIES,
   REGION_PLACES,
+  PLAN_ITEMS,
 ];
