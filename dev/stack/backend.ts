@@ -27,7 +27,7 @@ export interface Backend extends ProcessGroup {
 
 const DEV_SIGNING_SECRET = 'ridgetine-development-signing-secret';
 
-async function isHealthy(port: number): Promise<boolean> {
+export async function isHealthy(port: number): Promise<boolean> {
   return fetch(`http://${HOST}:${port}/health`).then(
     ({ ok }) => ok,
     () => false,

@@ -11,7 +11,7 @@ import type { Coordinate } from '../../src/utils/geodesy';
 
 const sqlJsPromise = initSqlJs();
 
-const TEST_CONFIG = {
+export const TEST_CONFIG = {
   apiUrl: 'http://api.test',
   version: '1.0.0',
   tileSources: {

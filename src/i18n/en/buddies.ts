@@ -104,6 +104,7 @@ export const sharing = {
   showConfirm: 'Show',
   indicator: 'sharing your location',
   start: 'Start sharing',
+  hiddenAtLaunch: 'Your location is hidden. Turn off Hide to share again.',
   hiddenElsewhere: 'You were hidden from another device. Turn off Hide to share again.',
   disconnect: 'Disconnect until the next hunt',
   disconnectHint: 'Stops sharing and SOS alerts, so nothing runs at home.',

@@ -20,6 +20,7 @@ import { createSharingStore, type SharingStore } from './sharingStore';
 import { createSosStore, type SosStore } from './sosStore';
 import { createStandStore, type StandStore } from './standStore';
 import { startSharingDelivery } from './startSharingDelivery';
+import { syncVisibilityMarker } from './syncVisibilityMarker';
 
 export interface BuddyStores {
   account: AccountStore;
@@ -59,6 +60,7 @@ export function createBuddyStores(services: Services, app: Dependencies): BuddyS
   const ownReturn = createReturnStore(services, { ...core, members, stand });
   const overdue = createOverdueStore(services, { ...core, members, ownReturn });
   scheduleReturnReminders(services, { ownReturn });
+  syncVisibilityMarker(services, core);
   startSharingDelivery(services, core);
   announceAlerts(services, { ...core, members, sos });
   followNavigationTarget(services, { ...core, members, sos });

@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Services } from '../../interfaces/Services';
+import { saveOutboxEntry } from '../../offline/outboxRepository';
+import { runInTransaction } from '../../offline/runInTransaction';
 import { createStoredValue } from '../../offline/storedValueRepository';
 import type { NoticeStore } from '../noticeStore';
 import { watchStore } from '../watchStore';
@@ -83,10 +85,17 @@ export function createSharingStore(
   /** Saves the changes and queues their effect for the server. */
   function applyChoices(changes: Partial<SharingChoices>): void {
     const sequence = Math.max(store.getState().sequence + 1, Math.floor(clock.getTimeMs()));
-    saveChoices({ ...changes, sequence });
-    outbox
-      .getState()
-      .enqueue('sharing', { groupId: selectVisibleGroupId(store.getState()), sequence });
+    const choices = { ...store.getState(), ...changes, sequence };
+    const payload = { groupId: selectVisibleGroupId(choices), sequence };
+    // One transaction, so that no kill leaves a stored choice that the server never learns of.
+    notices.getState().attemptSave(() =>
+      runInTransaction(database, () => {
+        storedChoices.write(choices);
+        saveOutboxEntry(database, { kind: 'sharing', key: '', payload });
+      }),
+    );
+    store.setState(choices);
+    outbox.getState().enqueue('sharing', payload);
   }
 
   watchStore(
