@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { FORM_MAX_WIDTH, SPACING } from '../../styles/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { KeyboardAvoidingScreen } from './KeyboardAvoidingScreen';
 import { Row } from './Stack';
 
 interface Props {
@@ -33,9 +34,17 @@ export function StackScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  // The native `SafeAreaView` would ignore the insets that `SosBannerLayout` provides.
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const edgePadding = {
+    paddingTop: top,
+    paddingRight: right,
+    paddingBottom: bottom,
+    paddingLeft: left,
+  };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <SafeAreaView style={styles.screen}>
+    <KeyboardAvoidingScreen style={styles.screen}>
+      <View style={[styles.screen, edgePadding]}>
         <Row gap="xs" style={[styles.column, styles.header]}>
           <IconButton
             icon={isModal ? 'close' : 'arrow-left'}
@@ -64,8 +73,8 @@ export function StackScreen({
           <View style={[styles.column, styles.fill]}>{children}</View>
         )}
         {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+      </View>
+    </KeyboardAvoidingScreen>
   );
 }
 

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../styles/theme';
 import { AppText } from './AppText';
+import { KeyboardAvoidingScreen } from './KeyboardAvoidingScreen';
 import { Column, Row } from './Stack';
 
 interface Props {
@@ -29,7 +30,7 @@ export function TabScreen({
     ? { paddingBottom: insets.bottom }
     : { paddingLeft: insets.left, paddingRight: insets.right };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingScreen style={styles.screen}>
       <View style={[styles.screen, { paddingTop: insets.top }, edgePadding]}>
         <Row style={styles.header}>
           <Column isFlexible>
@@ -48,7 +49,7 @@ export function TabScreen({
           children
         )}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingScreen>
   );
 }
 

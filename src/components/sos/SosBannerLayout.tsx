@@ -1,5 +1,11 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  SafeAreaFrameContext,
+  SafeAreaInsetsContext,
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { useAppStore } from '../../hooks/useAppStore';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { SPACING } from '../../styles/theme';
@@ -25,6 +31,12 @@ export function SosBannerLayout({
     () => (hasBanner ? { ...insets, top: 0 } : insets),
     [hasBanner, insets],
   );
+  const frame = useSafeAreaFrame();
+  const [offsetY, setOffsetY] = useState(0);
+  const remainingFrame = useMemo(
+    () => ({ ...frame, y: frame.y + offsetY, height: frame.height - offsetY }),
+    [frame, offsetY],
+  );
   return (
     <Column isFlexible>
       {hasBanner && (
@@ -44,11 +56,16 @@ export function SosBannerLayout({
           {hasOverdueHunter && <OverdueBanners />}
         </Column>
       )}
-      <SafeAreaInsetsContext value={remainingInsets}>{children}</SafeAreaInsetsContext>
+      <View style={styles.screens} onLayout={event => setOffsetY(event.nativeEvent.layout.y)}>
+        <SafeAreaFrameContext value={remainingFrame}>
+          <SafeAreaInsetsContext value={remainingInsets}>{children}</SafeAreaInsetsContext>
+        </SafeAreaFrameContext>
+      </View>
     </Column>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  screens: { flex: 1 },
   banners: { paddingBottom: SPACING.sm, backgroundColor: colors.background },
 }));
