@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useMarkHere } from '../../hooks/useMarkHere';
@@ -6,11 +6,10 @@ import { RecordControl } from '../tracks/RecordControl';
 import { CenterControl } from './CenterControl';
 import { LayerControl } from './LayerControl';
 import { MapControlButton } from './MapControlButton';
-import { ToolsSheet } from './ToolsSheet';
+import { ToolsControl } from './ToolsControl';
 
 export function MainMapControls(): ReactElement {
   const { t } = useTranslation();
-  const [isToolsSheetOpen, setIsToolsSheetOpen] = useState(false);
   const { canMarkHere, markHere } = useMarkHere();
   const isSosSelected = useAppStore('map', state => state.selection?.kind === 'sos');
   if (isSosSelected) {
@@ -24,11 +23,7 @@ export function MainMapControls(): ReactElement {
   return (
     <>
       <LayerControl />
-      <MapControlButton
-        icon="toolbox-outline"
-        label={t('map.tools')}
-        onPress={() => setIsToolsSheetOpen(true)}
-      />
+      <ToolsControl />
       <MapControlButton
         icon="map-marker-plus-outline"
         label={t('points.markHere')}
@@ -37,7 +32,6 @@ export function MainMapControls(): ReactElement {
       />
       <RecordControl />
       <CenterControl />
-      {isToolsSheetOpen && <ToolsSheet onClose={() => setIsToolsSheetOpen(false)} />}
     </>
   );
 }

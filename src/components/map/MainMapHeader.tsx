@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppStore } from '../../hooks/useAppStore';
 import { GroupChips } from '../buddies/GroupChips';
+import { SharingChip } from '../buddies/SharingChip';
 import { ChartChip } from '../charts/ChartChip';
 import { ChartOfferBanner } from '../charts/ChartOfferBanner';
 import { Row } from '../common/Stack';
@@ -23,6 +24,7 @@ export function MainMapHeader(): ReactElement {
   if (isSosSelected) {
     return (
       <Row pointerEvents="box-none" style={styles.sosRow}>
+        <SharingChip />
         <SosMapButton />
       </Row>
     );
@@ -52,6 +54,6 @@ export function MainMapHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  sosRow: { justifyContent: 'flex-end' },
+  sosRow: { justifyContent: 'space-between' },
   chips: { flexWrap: 'wrap', columnGap: 6, rowGap: 0 },
 });

@@ -33,7 +33,6 @@ export function SosCard({ userId }: { userId: string }): ReactElement | null {
     <MapCard>
       <Row>
         <Column isFlexible gap="sm">
-          {' '}
           {alert.position ? (
             <SosFigures position={alert.position} />
           ) : (
