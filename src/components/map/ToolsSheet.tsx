@@ -12,6 +12,7 @@ import { ParkingTool } from '../points/ParkingTool';
 import { NewRouteTool } from '../routes/NewRouteTool';
 import { RulerTool } from '../ruler/RulerTool';
 import { TripCheckTool } from '../trip/TripCheckEntries';
+import { BacktrackTool } from '../tracks/BacktrackTool';
 import { WindTool } from '../wind/WindTool';
 import type { ToolProps } from './ToolTile';
 
@@ -21,6 +22,7 @@ export function ToolsSheet({ onClose }: ToolProps): ReactElement {
     <Sheet title={t('map.tools')} onClose={onClose}>
       <View style={styles.grid}>
         <ParkingTool onClose={onClose} />
+        <BacktrackTool onClose={onClose} />
         <RulerTool onClose={onClose} />
         <WindTool onClose={onClose} />
         <SunAndMoonTool onClose={onClose} />

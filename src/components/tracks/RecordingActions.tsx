@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getAllVertices } from '../../domain/liveTrackLine';
 import type { Track } from '../../domain/track';
 import { useStores } from '../../hooks/useAppStore';
-import { useTrackGuidance } from '../../hooks/useTrackGuidance';
+import { useHasLocationPermission } from '../../hooks/useLocationStatus';
+import { useRecordingBacktrack } from '../../hooks/useRecordingBacktrack';
 import { Button } from '../common/Button';
 import { DeleteDialog } from '../common/DeleteDialog';
 import { IconButton } from '../common/IconButton';
@@ -15,7 +15,8 @@ export function RecordingActions({ track }: { track: Track }): ReactElement {
   const { t } = useTranslation();
   const { map, recording } = useStores();
   const { discardRecording, pauseRecording, resumeRecording, saveRecording } = recording.getState();
-  const { canNavigate, followTrack } = useTrackGuidance();
+  const canNavigate = useHasLocationPermission();
+  const backtrack = useRecordingBacktrack();
   const [openDialog, setOpenDialog] = useState<'save' | 'discard' | null>(null);
 
   function closeCardIfFinished(): void {
@@ -23,14 +24,6 @@ export function RecordingActions({ track }: { track: Track }): ReactElement {
     if (!recording.getState().track) {
       map.getState().setSelection(null);
     }
-  }
-
-  function backtrack(): void {
-    followTrack(
-      { id: track.id, name: t('tracks.currentTrack') },
-      getAllVertices(recording.getState().line),
-      'back',
-    );
   }
 
   return (

@@ -18,6 +18,7 @@ export const tracks = {
   sampleCount: 'points',
   follow: 'Follow',
   backtrack: 'Backtrack',
+  backtrackNamed: 'Backtrack {{name}}',
   currentTrack: 'Today’s track',
   gapTitle: 'GPS was lost for a while',
   gapMessage: 'The dotted part of your track is a straight line, not the way you walked.',
