@@ -215,3 +215,17 @@ test('endNavigationTo ignores another target', async () => {
 
   expect(getNavigation(phone).session).not.toBeNull();
 });
+
+test('standing beside a buddy does not vibrate again at each of their updates', async () => {
+  const position = { ...toCoordinate([0, -95]), timeMs: 0 };
+  const { phone } = await startNavigation(() => ({
+    type: 'buddy',
+    id: 'jo',
+    name: 'Jo',
+    position,
+  }));
+
+  getNavigation(phone).moveTarget({ ...toCoordinate([2, -95]), timeMs: 15_000 });
+
+  expect(phone.services.device.getVibrationCount()).toBe(1);
+});

@@ -118,7 +118,7 @@ export function createNavigationStore(
       session.plan && fix && !isFixStale ? advanceProgress(session.plan, previous, fix) : previous;
     if (
       progress.waypointIndex > previous.waypointIndex ||
-      (progress.hasArrived && !previous.hasArrived)
+      (progress.hasArrived && !session.progress.hasArrived)
     ) {
       device.vibrate();
     }
