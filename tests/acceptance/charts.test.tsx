@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { BaseLayer } from '../../src/domain/settings';
+import { DAY_MS } from '../../src/utils/formatTime';
 import { getDistanceM } from '../../src/utils/geodesy';
 import { createTestPhone, type TestPhone } from '../support/createTestPhone';
 import { addPoint, ORIGIN } from '../support/records';
@@ -151,6 +152,13 @@ describe('the map', () => {
     await pressButton('Show Topo');
     expect(getDrawnContent(phone)).toEqual(['not-downloaded', 'file']);
     expect(screen.queryByText('Show Topo')).toBeNull();
+  });
+
+  test('says why a downloaded chart is not drawn once the subscription runs out offline', async () => {
+    const { phone } = await launchWithRegion();
+    await goOffline(phone);
+    await relaunchApp(phone, 369 * DAY_MS);
+    expect(screen.getByText(/is downloaded, but topo needs a subscription/)).toBeOnTheScreen();
   });
 
   test('moves to the offered region if it is elsewhere', async () => {

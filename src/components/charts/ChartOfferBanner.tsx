@@ -7,18 +7,20 @@ import { useVisibleBaseLayer } from '../../hooks/useVisibleBaseLayer';
 import { isInsideBox } from '../../utils/boundingBox';
 import { Banner } from '../common/Banner';
 
-/** Offline on a layer with no tiles, offers the layer that is downloaded. */
+/** Offline on a layer with no tiles, offers the layer that is downloaded, or says that it is locked. */
 export function ChartOfferBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { map, settings } = useStores();
   const baseLayer = useVisibleBaseLayer();
   const isOnline = useAppStore('device', state => state.isOnline);
   const isSubscriber = useAppStore('entitlement', state => state.isSubscriber);
-  const regions = useAppStore('charts', state => state.regions).filter(
-    ({ layer }) => isSubscriber || layer !== 'topo',
-  );
-  const region = useAppStore('map', state =>
-    isOnline ? undefined : findRegionToOffer(regions, baseLayer, state.camera.center),
+  const regions = useAppStore('charts', state => state.regions);
+  const isUnlocked = ({ layer }: ChartRegion): boolean => isSubscriber || layer !== 'topo';
+  const region = useAppStore('map', ({ camera: { center } }) =>
+    isOnline
+      ? undefined
+      : (findRegionToOffer(regions.filter(isUnlocked), baseLayer, center) ??
+        findRegionToOffer(regions, baseLayer, center)),
   );
 
   function showRegion(offer: ChartRegion): void {
@@ -29,6 +31,10 @@ export function ChartOfferBanner(): ReactElement | null {
     }
   }
 
+  if (region && !isUnlocked(region)) {
+    const message = t('charts.offer.locked', { name: region.name });
+    return <Banner isFloating tone="neutral" icon="lock-outline" message={message} />;
+  }
   return region ? (
     <Banner
       isFloating

@@ -70,5 +70,6 @@ export const charts = {
   offer: {
     message: 'You’re offline. “{{name}}” is downloaded.',
     action: 'Show {{layer}}',
+    locked: '“{{name}}” is downloaded, but topo needs a subscription. Get signal to renew it.',
   },
 } as const;
