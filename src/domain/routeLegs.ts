@@ -29,3 +29,27 @@ export function splitLegs({ waypoints, geometry }: RouteShape): RouteLeg[] {
     isFallback: end.isFallbackLeg,
   }));
 }
+
+/** A leg is a detour when it is both this many times, and this much longer than, the straight line. */
+const DETOUR_RATIO = 3;
+const MIN_DETOUR_EXCESS_M = 800;
+
+export interface Detour {
+  legIndex: number;
+  lengthM: number;
+  straightM: number;
+}
+
+export function findLastDetour(legs: readonly RouteLeg[]): Detour | undefined {
+  return legs
+    .map(({ geometry }, legIndex) => ({
+      legIndex,
+      lengthM: getPathLengthM(geometry),
+      straightM: getPathLengthM([...geometry.slice(0, 1), ...geometry.slice(-1)]),
+    }))
+    .filter(
+      ({ lengthM, straightM }) =>
+        lengthM > DETOUR_RATIO * straightM && lengthM - straightM > MIN_DETOUR_EXCESS_M,
+    )
+    .at(-1);
+}

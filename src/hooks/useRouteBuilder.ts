@@ -9,7 +9,7 @@ import { watchStore } from '../stores/watchStore';
 import { useStores } from './useAppStore';
 import { useServices } from './useServices';
 
-export interface RouteBuilder extends Omit<RouteBuilderState, 'earlierDrafts'> {
+export interface RouteBuilder extends Omit<RouteBuilderState, 'earlierDrafts' | 'isRestored'> {
   name: string;
   distanceM: number;
   canUndo: boolean;
@@ -27,8 +27,9 @@ export function useRouteBuilder(route: Route | null): RouteBuilder {
   const { t } = useTranslation();
   const services = useServices();
   const { device, notices, routes } = useStores();
-  const [store] = useState(() => createRouteBuilderStore(services, { device }, route));
-  const { draft, earlierDrafts, legs, editDraft, retrySnapping } = useStore(store);
+  const [store] = useState(() => createRouteBuilderStore(services, { device, notices }, route));
+  const { draft, earlierDrafts, legs, isRestored, closeDraft, editDraft, retrySnapping } =
+    useStore(store);
   const [initialName] = useState(
     () =>
       route?.name ??
@@ -43,6 +44,12 @@ export function useRouteBuilder(route: Route | null): RouteBuilder {
     [device, retrySnapping],
   );
 
+  useEffect(() => {
+    if (isRestored) {
+      notices.getState().showNotice(t('routes.builder.draftRestored'));
+    }
+  }, [isRestored, notices, t]);
+
   return {
     draft,
     legs,
@@ -54,6 +61,7 @@ export function useRouteBuilder(route: Route | null): RouteBuilder {
     setSelectedIndex,
     setName,
     retrySnapping,
+    closeDraft,
     editDraft(edit) {
       setSelectedIndex(null);
       if (edit.type === 'append' && draft.waypoints.length >= MAX_WAYPOINT_COUNT) {

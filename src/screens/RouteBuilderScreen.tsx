@@ -22,12 +22,17 @@ export function RouteBuilderScreen({
     params.routeId ? routes.getState().loadRoute(params.routeId) : null,
   );
   const builder = useRouteBuilder(route);
-  const { allowLeaving, discardDialog } = useDiscardGuard(builder.hasChanges);
+  const { allowLeaving, discardDialog } = useDiscardGuard(builder.hasChanges, builder.closeDraft);
   const mapRef = useRef<MapHandle>(null);
   const [camera, setCamera] = useState<MapCamera>(map.getState().camera);
   const [padding, setPadding] = useState<EdgePadding>({ top: 0, right: 0, bottom: 0, left: 0 });
   const { draft, legs, selectedIndex, editDraft } = builder;
   const waypoint = selectedIndex === null ? undefined : draft.waypoints[selectedIndex];
+
+  function finishEditing(): void {
+    builder.closeDraft();
+    allowLeaving();
+  }
 
   return (
     <MapScreenFrame
@@ -55,7 +60,7 @@ export function RouteBuilderScreen({
             onClose={() => builder.setSelectedIndex(null)}
           />
         ) : (
-          <BuilderCard builder={builder} onSaved={allowLeaving} />
+          <BuilderCard builder={builder} onSaved={finishEditing} />
         )
       }
       onPaddingChange={setPadding}

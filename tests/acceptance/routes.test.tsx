@@ -9,6 +9,7 @@ import {
   pressButton,
   pressByRole,
   pressDialogButton,
+  relaunchApp,
   renderApp,
   runAndSettle,
 } from '../support/renderApp';
@@ -168,4 +169,46 @@ test('leaving the builder with waypoints asks first', async () => {
   await buildRoute(DIAGONAL);
   await pressButton('Back');
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+async function reopenBuilderOffline(phone: TestPhone) {
+  await runAndSettle(() => phone.services.network.setOnline(false));
+  await relaunchApp(phone);
+  await pressButton('Tools');
+  await pressButton('Build a route');
+}
+
+test('an unsaved route is restored after a kill, with its snapped legs', async () => {
+  const { phone, requests } = await buildRoute(DIAGONAL);
+  await runAndSettle(() => requests[0]!.answerWithTrail());
+
+  await reopenBuilderOffline(phone);
+
+  expect(screen.getByText('Your unsaved route is back.')).toBeOnTheScreen();
+  await pressButton('Save');
+  expect(loadOnlyRoute(phone).distanceM).toBeCloseTo(700, -1);
+});
+
+test.each([
+  ['saved', ['Save']],
+  ['discarded', ['Back', 'Discard']],
+])('a %s route is not restored', async (_outcome, buttonNames) => {
+  const { phone } = await buildRoute(DIAGONAL, { isOnline: false });
+  for (const name of buttonNames) {
+    await pressButton(name);
+  }
+
+  await reopenBuilderOffline(phone);
+
+  expect(screen.getByText('Tap the map where the route starts.')).toBeOnTheScreen();
+});
+
+test('a leg that snaps to a long detour says so', async () => {
+  const { requests } = await buildRoute(DIAGONAL);
+
+  await runAndSettle(() => requests[0]!.answerWithTrail(toCoordinate([0, 3000])));
+
+  expect(
+    screen.getByText(/^Waypoint 2 is 3\.5\smi by trail, but 547\syd in a straight line/),
+  ).toBeOnTheScreen();
 });

@@ -1,13 +1,14 @@
 import NodeWebSocket from 'ws';
 import type { Transport } from '../../dev/network.fake';
 import type { components } from '../../src/lib/apiSchema';
+import type { Coordinate } from '../../src/utils/geodesy';
 
 type UnsnappedReason = components['schemas']['RouteLeg']['unsnappedReason'];
 
 /** Holds each `GET /route` request until the test answers it. */
 export function createRouterStub() {
   const requests: {
-    answerWithTrail(): void;
+    answerWithTrail(bend?: Coordinate): void;
     answerStraight(reason: UnsnappedReason): void;
     refuse(status: number, errorCode: string): void;
   }[] = [];
@@ -22,12 +23,12 @@ export function createRouterStub() {
         ];
         const answer = (leg: object) => resolve(Response.json({ legs: [leg] }));
         requests.push({
-          // The trail runs along the start's meridian, then along the end's parallel.
-          answerWithTrail: () =>
+          // Without `bend`, the trail runs along the start's meridian, then along the end's parallel.
+          answerWithTrail: bend =>
             answer({
               snapped: true,
               unsnappedReason: null,
-              geometry: [start, [end[0], start[1]], end],
+              geometry: [start, bend ? [bend.lat, bend.lon] : [end[0], start[1]], end],
             }),
           answerStraight: unsnappedReason =>
             answer({ snapped: false, unsnappedReason, geometry: [start, end] }),

@@ -11,7 +11,7 @@ interface DiscardGuard {
 }
 
 /** Asks before a screen with unsaved changes closes. */
-export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
+export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): DiscardGuard {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
@@ -35,6 +35,7 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
         onCancel={() => setBlockedAction(null)}
         onConfirm={() => {
           setBlockedAction(null);
+          onDiscard?.();
           navigation.dispatch(blockedAction);
         }}
       />

@@ -32,6 +32,9 @@ export const routes = {
     straightLegs: 'Straight lines between waypoints',
     snapping: 'Finding trails…',
     waypointLimit: 'A route holds up to {{limit}} waypoints.',
+    detour:
+      'Waypoint {{number}} is {{length}} by trail, but {{straight}} in a straight line. Turn off Snap to trail to cut across.',
+    draftRestored: 'Your unsaved route is back.',
     fallbackReasons: {
       noTrailNearby: 'No trail near a waypoint, so the dashed leg is straight.',
       notConnected: 'Those trails don’t connect, so the dashed leg is straight.',

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DraftLeg } from '../../../domain/draftLegs';
+import { findLastDetour } from '../../../domain/routeLegs';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { Banner } from '../../common/Banner';
 
 interface Props {
@@ -9,9 +11,10 @@ interface Props {
   onRetry(): void;
 }
 
-/** Says what to do first, and later why a leg is dashed. */
+/** Says what to do first, and later why a leg is dashed or much longer than it looks. */
 export function BuilderBanner({ waypointCount, legs, onRetry }: Props): ReactElement | null {
   const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
   if (waypointCount < 2) {
     return (
       <Banner
@@ -23,7 +26,18 @@ export function BuilderBanner({ waypointCount, legs, onRetry }: Props): ReactEle
     );
   }
   const reasons = [...new Set(legs.flatMap(leg => leg.fallbackReason ?? []))];
-  if (reasons.length === 0) {
+  const messages: string[] = reasons.map(reason => t(`routes.builder.fallbackReasons.${reason}`));
+  const detour = findLastDetour(legs);
+  if (detour) {
+    messages.push(
+      t('routes.builder.detour', {
+        number: detour.legIndex + 2,
+        length: formatDistance(detour.lengthM),
+        straight: formatDistance(detour.straightM),
+      }),
+    );
+  }
+  if (messages.length === 0) {
     return null;
   }
   return (
@@ -31,7 +45,7 @@ export function BuilderBanner({ waypointCount, legs, onRetry }: Props): ReactEle
       isFloating
       tone="neutral"
       icon="vector-line"
-      message={reasons.map(reason => t(`routes.builder.fallbackReasons.${reason}`)).join('\n')}
+      message={messages.join('\n')}
       action={
         reasons.includes('unavailable') ? { label: t('common.retry'), onPress: onRetry } : undefined
       }
