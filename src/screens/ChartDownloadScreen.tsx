@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChartDownloadCard } from '../components/charts/ChartDownloadCard';
 import { ChartRectangle } from '../components/charts/ChartRectangle';
-import { ChartRefusalBanner } from '../components/charts/ChartRefusalBanner';
+import { describeRefusal } from '../components/charts/describeRefusal';
 import { formatBoxSize } from '../components/charts/formatBoxSize';
 import { BaseMap } from '../components/map/BaseMap';
 import { MapScreenFrame } from '../components/map/MapScreenFrame';
@@ -41,13 +41,13 @@ export function ChartDownloadScreen({ route }: Props): ReactElement {
   return (
     <MapScreenFrame
       title={t('charts.download.title')}
-      banner={<ChartRefusalBanner refusal={refusal} plan={plan} onChange={changeOptions} />}
+      error={refusal ? describeRefusal(refusal, plan, units) : undefined}
       card={
         <ChartDownloadCard
           plan={plan}
           initialName={route.params?.name}
           freeBytes={freeBytes}
-          isBlocked={refusal !== null}
+          refusal={refusal}
           onChange={changeOptions}
         />
       }

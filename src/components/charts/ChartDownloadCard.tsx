@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { estimateBytes } from '../../domain/chartPlan';
+import { estimateBytes, findFittingMaxZoom, type ChartRefusal } from '../../domain/chartPlan';
 import { CHART_LAYERS, type ChartPlan } from '../../domain/chartRegion';
 import { useStores } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -24,7 +24,7 @@ interface Props {
   plan: ChartPlan;
   initialName?: string;
   freeBytes: number | null;
-  isBlocked: boolean;
+  refusal: ChartRefusal | null;
   onChange(changes: Partial<Omit<ChartPlan, 'bbox'>>): void;
 }
 
@@ -32,7 +32,7 @@ export function ChartDownloadCard({
   plan,
   initialName,
   freeBytes,
-  isBlocked,
+  refusal,
   onChange,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -46,6 +46,7 @@ export function ChartDownloadCard({
   const [isRenaming, setIsRenaming] = useState(false);
   const [isStarting, setIsStarting] = useState(false);
   const { minZoom, maxZoom } = plan;
+  const fittingZoom = refusal === 'tooManyTiles' ? findFittingMaxZoom(plan) : undefined;
 
   async function startDownload(): Promise<void> {
     setIsStarting(true);
@@ -97,13 +98,23 @@ export function ChartDownloadCard({
           />
         </FigureRow>
       </Column>
-      <Button
-        icon="download"
-        label={t('charts.download.start')}
-        isDisabled={isBlocked}
-        isLoading={isStarting}
-        onPress={startDownload}
-      />
+      <Row>
+        {fittingZoom !== undefined && (
+          <Button
+            isFlexible
+            label={t('charts.refusals.useZoom', { maxZoom: fittingZoom })}
+            onPress={() => onChange({ maxZoom: fittingZoom })}
+          />
+        )}
+        <Button
+          isFlexible
+          icon={fittingZoom === undefined ? 'download' : undefined}
+          label={t('charts.download.start')}
+          isDisabled={refusal !== null}
+          isLoading={isStarting}
+          onPress={startDownload}
+        />
+      </Row>
       {isRenaming && (
         <NameDialog
           title={t('charts.download.nameTitle')}

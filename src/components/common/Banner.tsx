@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import type { ColorToken } from '../../styles/colors';
-import { FLOATING_SHADOW, RADII, SPACING } from '../../styles/theme';
+import { FLOATING_SHADOW, FORM_MAX_WIDTH, RADII, SPACING } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
@@ -20,7 +20,7 @@ const TONE_COLORS: Record<BannerTone, { fill: ColorToken; accent: ColorToken }> 
 interface Props {
   icon: IconName;
   title?: string;
-  message: string;
+  message?: string;
   tone?: BannerTone;
   action?: { label: string; onPress(): void };
   /** Adds the shadow that it needs over the map. */
@@ -44,11 +44,13 @@ export function Banner({
       style={[styles.banner, { backgroundColor: colors[fill] }, isFloating && styles.floating]}
     >
       <Icon name={icon} color={accent} />
-      <Column isFlexible style={styles.text}>
+      <Column isFlexible style={isFloating ? styles.floatingText : styles.text}>
         {title && <AppText variant="labelStrong">{title}</AppText>}
-        <AppText variant="label" color={title ? 'onSurfaceVariant' : 'onSurface'}>
-          {message}
-        </AppText>
+        {message && (
+          <AppText variant="label" color={title ? 'onSurfaceVariant' : 'onSurface'}>
+            {message}
+          </AppText>
+        )}
       </Column>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
@@ -63,7 +65,8 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: SPACING.lg, borderRadius: RADII.card },
-  floating: { boxShadow: FLOATING_SHADOW },
+  floating: { maxWidth: FORM_MAX_WIDTH, boxShadow: FLOATING_SHADOW },
+  floatingText: { paddingVertical: SPACING.sm },
   text: { paddingVertical: SPACING.md },
   action: { minHeight: 48, minWidth: 48, maxWidth: 96, justifyContent: 'center' },
 });

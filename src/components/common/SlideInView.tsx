@@ -8,7 +8,7 @@ const OFFSET = 24;
 /** Slides up as it mounts, unless the user reduces motion. */
 export function SlideInView({ style, ...viewProps }: ViewProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const [translateY] = useState(() => new Animated.Value(OFFSET));
+  const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : OFFSET));
 
   useEffect(() => {
     const animation = Animated.timing(translateY, {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useLocationStatus } from '../../hooks/useLocationStatus';
 import { useServices } from '../../hooks/useServices';
 import { Banner } from '../common/Banner';
@@ -10,6 +11,7 @@ export function LocationBanner(): ReactElement | null {
   const { permissions } = useServices();
   const requestPermission = useAppStore('permissions', state => state.requestPermission);
   const status = useLocationStatus();
+  const isShortLayout = useIsShortLayout();
   if (status === 'ready') {
     return null;
   }
@@ -35,7 +37,7 @@ export function LocationBanner(): ReactElement | null {
           : 'crosshairs-off'
       }
       title={t(status === 'approximate' ? 'location.approximateTitle' : 'location.mapReaderMode')}
-      message={t(`location.reasons.${status}`)}
+      message={isShortLayout ? undefined : t(`location.reasons.${status}`)}
       action={actions[status]}
     />
   );

@@ -12,6 +12,7 @@ import { MainMapCard } from './MainMapCard';
 import { MainMapControls } from './MainMapControls';
 import { MainMapHeader } from './MainMapHeader';
 import { MainMapOverlays } from './MainMapOverlays';
+import { MainMapStatus } from './MainMapStatus';
 import { MapChrome } from './MapChrome';
 import { FeaturesPressableContext } from './MapOverlay';
 
@@ -50,6 +51,7 @@ export function MainMap({ insets }: { insets: EdgeInsets }): ReactElement {
       <MapChrome
         insets={insets}
         header={<MainMapHeader />}
+        status={<MainMapStatus />}
         controls={<MainMapControls />}
         card={<MainMapCard />}
         onPaddingChange={setPadding}

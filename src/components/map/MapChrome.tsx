@@ -3,18 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import type { EdgePadding } from '../../interfaces/MapRenderer';
 import { SIDE_PANEL_WIDTH, SPACING } from '../../styles/theme';
-import { MAP_CONTROL_SIZE } from './MapControlButton';
-import { MapScale } from './MapScale';
+import { MapControlArea } from './MapControlArea';
 import type { ScaleSubject } from './ScaleSubjectContext';
 
 const MARGIN = SPACING.md;
 /** From this width of the map on, the card is a side panel. */
 const SIDE_PANEL_MIN_MAP_WIDTH = 640;
+/** A row of five controls and the margins, which the side panel leaves free. */
+const MIN_WIDTH_BESIDE_PANEL = 282 + 3 * MARGIN;
 
 interface Props {
   /** The part of the safe area that overlaps the map. */
   insets: EdgeInsets;
   header: ReactNode;
+  /** Banners and chips: below the header, or beside it when the card is a side panel. */
+  status?: ReactNode;
   controls?: ReactNode;
   card?: ReactNode;
   /** By default the scale is the main map's. */
@@ -23,10 +26,11 @@ interface Props {
   onPaddingChange?(padding: EdgePadding): void;
 }
 
-/** Lays out what floats over a map: a header, controls down the right, the scale and one card. */
+/** Lays out what floats over a map: a header, its status, the controls, the scale and one card. */
 export function MapChrome({
   insets,
   header,
+  status,
   controls,
   card,
   scaleSubject,
@@ -36,46 +40,21 @@ export function MapChrome({
   const [headerHeight, setHeaderHeight] = useState(0);
   const [cardHeight, setCardHeight] = useState(0);
   const hasSidePanel = width >= SIDE_PANEL_MIN_MAP_WIDTH;
-  const isSidePanelCovering = hasSidePanel && cardHeight > 0;
+  const panelWidth = Math.min(
+    SIDE_PANEL_WIDTH,
+    width - insets.left - insets.right - MIN_WIDTH_BESIDE_PANEL,
+  );
 
   const top = insets.top + (hasSidePanel ? 0 : headerHeight) + 2 * MARGIN;
   const bottom = insets.bottom + (hasSidePanel ? 0 : cardHeight) + 2 * MARGIN;
-  const left = insets.left + (isSidePanelCovering ? SIDE_PANEL_WIDTH : 0) + 2 * MARGIN;
+  const left = insets.left + (hasSidePanel && cardHeight > 0 ? panelWidth : 0) + 2 * MARGIN;
   const right = insets.right + 2 * MARGIN;
   useEffect(
     () => onPaddingChange?.({ top, right, bottom, left }),
     [bottom, left, onPaddingChange, right, top],
   );
 
-  const headerView = (
-    <View
-      pointerEvents="box-none"
-      onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
-      style={styles.header}
-    >
-      {header}
-    </View>
-  );
-  const controlsView = (
-    <View pointerEvents="box-none" style={styles.middle}>
-      <View pointerEvents="box-none" style={styles.scale}>
-        <MapScale {...scaleSubject} />
-      </View>
-      <View pointerEvents="box-none" style={styles.controls}>
-        {controls}
-      </View>
-    </View>
-  );
-  const cardView = (
-    <View
-      pointerEvents="box-none"
-      onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
-      style={styles.card}
-    >
-      {card}
-    </View>
-  );
-
+  const controlArea = <MapControlArea scaleSubject={scaleSubject}>{controls}</MapControlArea>;
   return (
     <View
       pointerEvents="box-none"
@@ -91,31 +70,46 @@ export function MapChrome({
         },
       ]}
     >
-      <View pointerEvents="box-none" style={hasSidePanel ? styles.sidePanel : styles.fullPanel}>
-        {headerView}
-        {!hasSidePanel && controlsView}
-        {cardView}
+      <View
+        pointerEvents="box-none"
+        style={hasSidePanel ? [styles.sidePanel, { width: panelWidth }] : styles.fill}
+      >
+        <View
+          pointerEvents="box-none"
+          onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+          style={styles.header}
+        >
+          {header}
+          {!hasSidePanel && status}
+        </View>
+        {!hasSidePanel && controlArea}
+        <View
+          pointerEvents="box-none"
+          onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
+          style={styles.card}
+        >
+          {card}
+        </View>
       </View>
-      {hasSidePanel && controlsView}
+      {hasSidePanel && (
+        <View pointerEvents="box-none" style={[styles.fill, styles.besidePanel]}>
+          <View pointerEvents="box-none" style={[styles.header, styles.sideStatus]}>
+            {status}
+          </View>
+          {controlArea}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   chrome: { flexDirection: 'row', gap: MARGIN },
-  fullPanel: { flex: 1 },
-  sidePanel: { width: SIDE_PANEL_WIDTH, justifyContent: 'space-between' },
+  fill: { flex: 1 },
+  sidePanel: { justifyContent: 'space-between' },
+  // The controls' own bottom gap would lift them above the card's edge.
+  besidePanel: { marginBottom: -SPACING.sm },
   header: { gap: SPACING.sm, paddingBottom: SPACING.sm },
-  middle: { flex: 1, minHeight: MAP_CONTROL_SIZE + SPACING.sm },
-  scale: { position: 'absolute', left: 0, bottom: SPACING.sm },
-  // Controls that do not fit above the card wrap into a second column.
-  controls: {
-    flex: 1,
-    flexWrap: 'wrap-reverse',
-    justifyContent: 'flex-end',
-    alignContent: 'flex-start',
-    gap: SPACING.sm,
-    paddingBottom: SPACING.sm,
-  },
+  sideStatus: { paddingTop: 6 },
   card: { flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../hooks/useTheme';
 import type { EdgePadding } from '../../interfaces/MapRenderer';
-import { FLOATING_SHADOW, RADII, SPACING } from '../../styles/theme';
+import { FLOATING_SHADOW, RADII, SPACING, TOUCH_TARGET_SIZE } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Stack';
@@ -16,6 +16,8 @@ interface Props {
   title: string;
   /** Shown below the title bar. */
   banner?: ReactNode;
+  /** Covers the title and takes no room, so that it changes no padding. */
+  error?: string;
   controls?: ReactNode;
   card: ReactNode;
   onPaddingChange?(padding: EdgePadding): void;
@@ -24,7 +26,13 @@ interface Props {
 }
 
 /** The frame of a screen above the tabs that has a map of its own. */
-export function MapScreenFrame({ title, banner, children, ...chromeProps }: Props): ReactElement {
+export function MapScreenFrame({
+  title,
+  banner,
+  error,
+  children,
+  ...chromeProps
+}: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
@@ -36,16 +44,21 @@ export function MapScreenFrame({ title, banner, children, ...chromeProps }: Prop
         {...chromeProps}
         scaleSubject={scaleSubject}
         insets={useSafeAreaInsets()}
+        status={banner}
         header={
-          <>
-            <Row gap="xs" style={styles.titleBar}>
-              <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
-              <AppText role="heading" variant="subheading" numberOfLines={1} style={styles.title}>
-                {title}
-              </AppText>
-            </Row>
-            {banner}
-          </>
+          <Row gap="xs" style={styles.titleBar}>
+            <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
+            <AppText role="heading" variant="subheading" numberOfLines={1} style={styles.title}>
+              {title}
+            </AppText>
+            {error && (
+              <View role="alert" accessible style={styles.error}>
+                <AppText variant="labelStrong" color="error" maxFontSizeMultiplier={1.15}>
+                  {error}
+                </AppText>
+              </View>
+            )}
+          </Row>
         }
       />
     </View>
@@ -62,4 +75,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: FLOATING_SHADOW,
   },
   title: { flex: 1 },
+  error: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: TOUCH_TARGET_SIZE + SPACING.xs,
+    minHeight: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: TOUCH_TARGET_SIZE / 2,
+    backgroundColor: colors.errorContainer,
+  },
 }));

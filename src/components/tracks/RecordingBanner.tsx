@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppStore, useStores } from '../../hooks/useAppStore';
 import { useHasLocationPermission } from '../../hooks/useLocationStatus';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { Banner } from '../common/Banner';
 
 /** A paused recording and a gap in the line are easy to miss, so each stays on the map until handled. */
@@ -9,6 +10,7 @@ export function RecordingBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { dismissGap, resumeRecording } = useStores().recording.getState();
   const hasLocationPermission = useHasLocationPermission();
+  const isShortLayout = useIsShortLayout();
   const isPaused = useAppStore('recording', state => state.track?.state === 'paused');
   const hasUnseenGap = useAppStore('recording', state => state.hasUnseenGap);
   const isCardOpen = useAppStore('map', state => state.selection?.kind === 'recording');
@@ -22,7 +24,7 @@ export function RecordingBanner(): ReactElement | null {
         isFloating
         icon="pause-circle"
         title={t('tracks.paused')}
-        message={t('tracks.pausedMessage')}
+        message={isShortLayout ? undefined : t('tracks.pausedMessage')}
         action={action}
       />
     );

@@ -2,14 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getVisiblePosition } from '../../domain/buddies/member';
-import { useAppStore } from '../../hooks/useAppStore';
 import { useBuddies, useIsLive } from '../../hooks/useBuddies';
 import { useNowMs } from '../../hooks/useNowMs';
 import { MINUTE_MS } from '../../utils/formatTime';
 import { MapChip } from '../map/MapChip';
-import { SharingChip } from './SharingChip';
 
-function VisibleCountChip(): ReactElement | null {
+export function VisibleCountChip(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const buddies = useBuddies();
@@ -27,14 +25,4 @@ function VisibleCountChip(): ReactElement | null {
       onPress={() => navigation.navigate('Tabs', { screen: 'Buddies' })}
     />
   );
-}
-
-/** The group's status in the map's chip row. */
-export function GroupChips(): ReactElement | null {
-  return useAppStore('groups', state => state.activeGroupId !== null) ? (
-    <>
-      <VisibleCountChip />
-      <SharingChip />
-    </>
-  ) : null;
 }

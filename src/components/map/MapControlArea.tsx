@@ -1,0 +1,49 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../styles/theme';
+import { MAP_CONTROL_SIZE } from './MapControlButton';
+import { MapScale } from './MapScale';
+import type { ScaleSubject } from './ScaleSubjectContext';
+
+const CONTROL_PITCH = MAP_CONTROL_SIZE + SPACING.sm;
+
+interface Props {
+  scaleSubject?: ScaleSubject;
+  children?: ReactNode;
+}
+
+/** The uncovered part of the map. Its controls form a column, or a row when a column does not fit. */
+export function MapControlArea({ scaleSubject, children }: Props): ReactElement {
+  const [areaHeight, setAreaHeight] = useState(Infinity);
+  const [controlsLength, setControlsLength] = useState(0);
+  const isRow = controlsLength + SPACING.sm > areaHeight;
+  return (
+    <View
+      pointerEvents="box-none"
+      onLayout={event => setAreaHeight(event.nativeEvent.layout.height)}
+      style={styles.area}
+    >
+      <View
+        pointerEvents="box-none"
+        // Controls are square, so the length is the same in both directions.
+        onLayout={({ nativeEvent: { layout } }) =>
+          setControlsLength(Math.max(layout.width, layout.height))
+        }
+        style={[styles.controls, isRow && styles.row]}
+      >
+        {children}
+      </View>
+      <View pointerEvents="box-none" style={[styles.scale, isRow && styles.scaleAboveRow]}>
+        <MapScale {...scaleSubject} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, minHeight: CONTROL_PITCH + SPACING.xl },
+  controls: { position: 'absolute', right: 0, bottom: SPACING.sm, gap: SPACING.sm },
+  row: { flexDirection: 'row' },
+  scale: { position: 'absolute', left: 0, bottom: SPACING.sm },
+  scaleAboveRow: { bottom: CONTROL_PITCH + SPACING.xs },
+});

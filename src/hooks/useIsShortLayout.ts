@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+
+const MAX_SHORT_LAYOUT_HEIGHT = 700;
+
+/** True on a small phone and on any phone in landscape. */
+export function useIsShortLayout(): boolean {
+  return useWindowDimensions().height <= MAX_SHORT_LAYOUT_HEIGHT;
+}
