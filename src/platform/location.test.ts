@@ -79,6 +79,7 @@ test.each([
   [1, true, 'permissionDenied'],
   [2, false, 'servicesOff'],
   [2, true, 'unavailable'],
+  [5, true, 'servicesOff'],
 ])('error code %d with services enabled %s is %s', async (code, isEnabled, expectedError) => {
   jest.mocked(isLocationEnabled).mockResolvedValue(isEnabled);
   const reportedError = new Promise(resolve => onError.mockImplementation(resolve));
@@ -92,4 +93,45 @@ test('stopping the watcher stops the receiver', () => {
   stopWatcher();
 
   expect(NativeModules.RNFusedLocation.stopObserving).toHaveBeenCalledTimes(1);
+});
+
+test("Android uses Play Services' GPS provider at the full rate", () => {
+  expect(NativeModules.RNFusedLocation.startObserving).toHaveBeenCalledWith(
+    expect.objectContaining({ forceLocationManager: false, fastestInterval: 1000 }),
+  );
+});
+
+describe('on Android', () => {
+  const { startObserving, stopObserving } = NativeModules.RNFusedLocation;
+
+  beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
+  afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
+
+  test('a stop during the native start waits for the first position, and drops it', () => {
+    stopWatcher();
+    expect(stopObserving).not.toHaveBeenCalled();
+
+    emitPosition();
+
+    expect(stopObserving).toHaveBeenCalledTimes(1);
+    expect(onFix).not.toHaveBeenCalled();
+  });
+
+  test('a stop after the native start needs no position', () => {
+    const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 6000);
+    stopWatcher();
+    nowSpy.mockRestore();
+
+    expect(stopObserving).toHaveBeenCalledTimes(1);
+  });
+
+  test('a restart during the native start loses no fix and applies the new interval', () => {
+    stopWatcher();
+    stopWatcher = location.watchPosition({ intervalMs: 10_000, onFix, onError });
+
+    emitPosition();
+
+    expect(onFix).toHaveBeenCalledTimes(1);
+    expect(startObserving).toHaveBeenLastCalledWith(expect.objectContaining({ interval: 10_000 }));
+  });
 });

@@ -1,13 +1,10 @@
 import { Platform } from 'react-native';
 import { isLocationEnabled } from 'react-native-device-info';
-import Geolocation, {
-  PositionError,
-  type GeoError,
-  type GeoPosition,
-} from 'react-native-geolocation-service';
+import { PositionError, type GeoError, type GeoPosition } from 'react-native-geolocation-service';
 import type { Fix } from '../domain/fix';
 import type { LocationError, LocationService } from '../interfaces/LocationService';
 import { hasElapsed } from '../utils/hasElapsed';
+import { watchGeolocation } from './watchGeolocation';
 
 const INTERVAL_TOLERANCE_MS = 500;
 
@@ -34,13 +31,17 @@ async function classifyError({ code }: GeoError): Promise<LocationError> {
   if (code === PositionError.PERMISSION_DENIED) {
     return 'permissionDenied';
   }
+  // After this code Play Services delivers nothing, and only `servicesOff` restarts the watcher.
+  if (code === PositionError.SETTINGS_NOT_SATISFIED) {
+    return 'servicesOff';
+  }
   return (await isLocationEnabled()) ? 'unavailable' : 'servicesOff';
 }
 
 export const location: LocationService = {
   watchPosition({ intervalMs, onFix, onError }) {
     let lastTimestamp = -Infinity;
-    const watchId = Geolocation.watchPosition(
+    return watchGeolocation(
       position => {
         // iOS ignores `interval`, so the surplus fixes are dropped here.
         const isEarly =
@@ -58,12 +59,15 @@ export const location: LocationService = {
         // Fixes must keep arriving at rest: they drive the heartbeat while timers stall.
         distanceFilter: 0,
         interval: intervalMs,
-        // The library starts the Play Services provider asynchronously, so a watcher that is
-        // cleared just after its start would keep the GPS on for good.
-        forceLocationManager: true,
+        // The default is 5 s.
+        fastestInterval: intervalMs,
+        // From Android 12, `forceLocationManager` selects a low-power provider that leaves the GPS off.
+        forceLocationManager: false,
+        // The GPS alone is enough, so Google's prompt to enable network location is skipped.
+        showLocationDialog: false,
+        forceRequestLocation: true,
         showsBackgroundLocationIndicator: true,
       },
     );
-    return () => Geolocation.clearWatch(watchId);
   },
 };
