@@ -125,6 +125,7 @@ test('a dragged marker reports where it was dropped', async () => {
       </MapMarker>
     ),
   });
+  await loadStyle();
   await emitEvent('waypoint', 'onDragEnd', { lngLat: [-109, 44] });
   expect(onDragEnd).toHaveBeenCalledWith({ lat: 44, lon: -109 });
 });

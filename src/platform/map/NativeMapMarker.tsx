@@ -10,8 +10,12 @@ export function NativeMapMarker({
   onPress,
   onDragEnd,
   children,
-}: MapMarkerProps): ReactElement {
+}: MapMarkerProps): ReactElement | null {
   const styleRevision = use(StyleRevisionContext);
+  // Android adds the markers' layer with the first marker, so it must follow the overlays' layers.
+  if (styleRevision === 0) {
+    return null;
+  }
   return (
     <ViewAnnotation
       // Android keeps the marker's bitmap in the style, so a new style loses it.
