@@ -8,6 +8,13 @@ const PURPOSE_KEYS_BY_HANDLER: Record<string, string | null> = {
   Notifications: null,
 };
 
+/** App Store Connect rejects an upload whose libraries link these APIs, even if the app never calls them. */
+const PURPOSE_KEYS_BY_PACKAGE = {
+  'expo-location': 'NSMotionUsageDescription',
+  'react-native-fs': 'NSPhotoLibraryUsageDescription',
+  'react-native-share': 'NSPhotoLibraryUsageDescription',
+};
+
 const REQUIRED_ENTRIES = {
   UIBackgroundModes: '"location"',
   CFBundleURLTypes: '"ridgetine"',
@@ -27,9 +34,10 @@ function listRequiredHandlers(source: string): string[] {
 export function checkInfoPlist(): string[] {
   const info = readInfoPlist();
   const podfile = readText('ios/Podfile');
+  const source = readAppSource();
   const problems: string[] = [];
 
-  for (const handler of listRequiredHandlers(readAppSource())) {
+  for (const handler of listRequiredHandlers(source)) {
     const key = PURPOSE_KEYS_BY_HANDLER[handler];
     if (!podfile.includes(`'${handler}'`)) {
       problems.push(`The Podfile's setup_permissions lacks ${handler}.`);
@@ -38,6 +46,11 @@ export function checkInfoPlist(): string[] {
       problems.push(`PURPOSE_KEYS_BY_HANDLER has no entry for ${handler}.`);
     } else if (key && !info[key]) {
       problems.push(`Info.plist lacks ${key}.`);
+    }
+  }
+  for (const [packageName, key] of Object.entries(PURPOSE_KEYS_BY_PACKAGE)) {
+    if (source.includes(`from '${packageName}'`) && !info[key]) {
+      problems.push(`Info.plist lacks ${key}, which ${packageName} requires.`);
     }
   }
   for (const [key, value] of Object.entries(REQUIRED_ENTRIES)) {

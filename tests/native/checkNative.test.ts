@@ -45,6 +45,7 @@ test.each([
   ['manifest', '.OtherActivity', MANIFEST, '.MainActivity', '.OtherActivity'],
   ['manifest', 'release builds', MANIFEST, '${usesCleartextTraffic}', 'true'],
   ['plist', 'NSLocationWhenInUse', INFO_PLIST, 'NSLocationWhenInUse', 'Other'],
+  ['plist', 'react-native-share requires', INFO_PLIST, 'NSPhotoLibrary', 'Other'],
   ['plist', 'UIBackgroundModes', INFO_PLIST, '<string>location</string>', ''],
   ['plist', 'cleartext', INFO_PLIST, /(Loads<\/key>\s*)<false/, '$1<true'],
   ['plist', 'lacks LocationAlways', 'ios/Podfile', "'LocationAlways',", ''],
