@@ -12,7 +12,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.config import Settings
 from app.database import build_async_engine
 
-REDIS_TIMEOUT_S = 2
+# An SOS waits for Redis twice at most, and must be answered within the app's 10 s.
+REDIS_TIMEOUT_S = 3
 REDIS_POOL_SIZE = 32
 
 

@@ -1,5 +1,6 @@
 """Runs the API: `python -m app.serve`."""
 
+import gc
 from typing import Any
 
 import uvicorn
@@ -10,6 +11,7 @@ from app.logs import LOG_CONFIG
 from app.main import create_app
 
 MAX_FRAME_BYTES = 4096
+GC_THRESHOLDS = (700, 10, 100)
 
 UVICORN_OPTIONS: dict[str, Any] = {
     "ws_max_size": MAX_FRAME_BYTES,
@@ -24,7 +26,12 @@ UVICORN_OPTIONS: dict[str, Any] = {
 
 
 def load_app() -> FastAPI:
-    return create_app(Settings())
+    app = create_app(Settings())
+    # A full garbage collection pauses every socket: 0.2 s for the imported modules alone, and
+    # 0.5 s more for 2,500 sockets. Exempt the modules, and run it less often than the default.
+    gc.freeze()
+    gc.set_threshold(*GC_THRESHOLDS)
+    return app
 
 
 if __name__ == "__main__":
