@@ -17,7 +17,7 @@ function waitForGroups({ groups }: Stores): Promise<void> {
   });
 }
 
-/** Signs in, and shares the position with the account's group if it has one. */
+/** Signs in, connects, and shares the position with the account's group if it has one. */
 export async function signInTestAccount(stores: Stores, email: string): Promise<void> {
   const account = stores.account.getState();
   if (account.user) {
@@ -25,6 +25,7 @@ export async function signInTestAccount(stores: Stores, email: string): Promise<
   }
   await account.signIn({ email, password: TEST_PASSWORD });
   await waitForGroups(stores);
+  stores.sharing.getState().connect();
   if (stores.groups.getState().activeGroupId && stores.entitlement.getState().isSubscriber) {
     stores.sharing.getState().startSharing();
   }

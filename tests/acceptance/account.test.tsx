@@ -23,7 +23,7 @@ async function submitCredentials() {
   await pressDialogButton('Sign in');
 }
 
-test('signing in with a password opens the group', async () => {
+test('signing in with a password opens the group, which Connect makes live', async () => {
   const { server } = await openSignIn();
 
   await submitCredentials();
@@ -31,6 +31,8 @@ test('signing in with a password opens the group', async () => {
   expect(server.listRequestBodies('POST /auth/login')).toMatchObject([
     { username: USER.email, password: PASSWORD },
   ]);
+  await screen.findByText('You are disconnected');
+  await pressButton('Connect');
   expect(await screen.findByText('Live · 2 of 25 members')).toBeOnTheScreen();
 });
 

@@ -25,6 +25,7 @@ export async function createBuddyPhone({
   prepareServer?.(server);
   if (stage !== 'signedOut') {
     await phone.stores.account.getState().signIn({ email: USER.email, password: PASSWORD });
+    phone.stores.sharing.getState().connect();
     await flushPromises();
   }
   if (stage === 'sharing') {

@@ -1,8 +1,19 @@
-import { GROUP, OTHER_GROUP } from '../../../tests/support/buddyRecords';
+import { GROUP, OTHER_GROUP, PASSWORD, USER } from '../../../tests/support/buddyRecords';
 import { createBuddyPhone } from '../../../tests/support/createBuddyPhone';
 import { flushPromises } from '../../../tests/support/createTestPhone';
 import { ORIGIN } from '../../../tests/support/records';
 import { Refusal } from '../../../tests/support/scriptedServer';
+
+test('a sign-in alone opens no socket and keeps no GPS use', async () => {
+  const { phone, server } = await createBuddyPhone({ stage: 'signedOut' });
+
+  await phone.stores.account.getState().signIn({ email: USER.email, password: PASSWORD });
+  await flushPromises();
+
+  expect(phone.stores.groups.getState().groups).toHaveLength(1);
+  expect(server.sockets).toHaveLength(0);
+  expect(phone.stores.location.getState().uses).toEqual([]);
+});
 
 test('a rejected token gets one attempt, then ends the sign-in and nothing else', async () => {
   const { phone, server, advanceSeconds } = await createBuddyPhone();

@@ -10,7 +10,7 @@ import type { GroupStore } from './groupStore';
 import type { OutboxStore } from './outboxStore';
 
 interface SharingChoices {
-  /** False from "Disconnect" until the next hunt. A hidden hunter stays connected. */
+  /** False after a sign-in or "Disconnect", because a connection keeps the GPS on. A hidden hunter stays connected. */
   isConnected: boolean;
   /** The group that the hunter has started to share with. Hide suspends it. */
   sharingGroupId: string | null;
@@ -32,7 +32,7 @@ export interface SharingState extends SharingChoices {
 export type SharingStore = StoreApi<SharingState>;
 
 const INITIAL_CHOICES: SharingChoices = {
-  isConnected: true,
+  isConnected: false,
   sharingGroupId: null,
   isHidden: false,
   hasSeenSafetyNotice: false,
