@@ -79,7 +79,6 @@ test('a newcomer registers, confirms the address and creates a group', async ({
   await fillField(phone, 'Group name', 'Elk camp');
   await phone.pressButton('Create');
 
-  await phone.pressButton('Connect');
   await expect(phone.page.getByText('Live · 1 of 25 members')).toBeVisible();
   await expect(phone.page.getByText('Confirm your email')).toBeHidden();
 });
