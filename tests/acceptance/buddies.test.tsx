@@ -35,6 +35,16 @@ test('a position that was queued for 20 minutes shows as 20 minutes old, and gre
   expect(await findText('Last seen 20 min ago')).toBeOnTheScreen();
 });
 
+test('a marker turns grey once its position is over 5 minutes old, and not before', async () => {
+  const { server, advanceSeconds, broadcast, getFeatures } = await launchBuddyApp();
+
+  await broadcast('position', createPosition(server.getTimeMs() - 5 * MINUTE_MS));
+  expect(getFeatures('buddies')).toMatchObject([{ properties: { isStale: false } }]);
+
+  await advanceSeconds(5);
+  expect(getFeatures('buddies')).toMatchObject([{ properties: { isStale: true } }]);
+});
+
 test('a buddy who updates every 60 s is never greyed', async () => {
   const { server, advanceSeconds, broadcast, getFeatures } = await launchBuddyApp();
 
