@@ -27,6 +27,12 @@ describe('waypoints', () => {
     });
   });
 
+  test('attributes may have whitespace around the equals sign', async () => {
+    const waypoint = `<wpt lat = "45" lon\n=\t'-110'><name>a = "b"</name></wpt>`;
+    const points = await readRecords(createGpx(waypoint.repeat(3000)), 'point');
+    expect(points).toMatchObject(Array(3000).fill({ lat: 45, lon: -110, name: 'a = "b"' }));
+  });
+
   test('a waypoint without a time is created at the time of the import', async () => {
     expect((await readPoint('')).createdAt).toBe(IMPORT_TIME_MS);
   });

@@ -7,6 +7,9 @@ import type { XmlElement } from './xmlElement';
 
 const CHUNK_BYTE_COUNT = 64 * 1024;
 const MAX_DEPTH = 100;
+const SPACED_EQUALS_SIGN = /=(?:\s|(?<=\s=))/;
+const START_TAG = /<[\w:.-]+(?:\s+[\w:.-]+\s*=\s*(?:"[^"<]*"|'[^'<]*'))+/g;
+const ATTRIBUTE = /(\s+[\w:.-]+)\s*=\s*("[^"]*"|'[^']*')/g;
 
 export interface XmlVisitor {
   visitRoot(name: string): void;
@@ -16,6 +19,13 @@ export interface XmlVisitor {
 
 function normalizeLineEnds(text: string): string {
   return text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
+}
+
+/** XML allows whitespace around an attribute's `=`, but saxen then drops the attribute. */
+function normalizeAttributes(xml: string): string {
+  return SPACED_EQUALS_SIGN.test(xml)
+    ? xml.replace(START_TAG, tag => tag.replace(ATTRIBUTE, '$1=$2'))
+    : xml;
 }
 
 function createParser(document: XmlElement, visitor: XmlVisitor): Parser {
@@ -64,12 +74,13 @@ export async function parseXml(
   let pendingText = '';
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
     const text = decodeChunk(bytes.subarray(offset, offset + CHUNK_BYTE_COUNT));
-    pendingText += text;
     // saxen rescans an unfinished text node at each write, which is quadratic in its length.
-    if (text.includes('>')) {
-      parser.write(pendingText);
+    const endIndex = text.lastIndexOf('>') + 1;
+    if (endIndex > 0) {
+      parser.write(normalizeAttributes(pendingText + text.slice(0, endIndex)));
       pendingText = '';
     }
+    pendingText += text.slice(endIndex);
     await checkpoint(offset / bytes.length);
   }
   parser.write(pendingText);
