@@ -17,24 +17,20 @@ interface PointForm {
   submitForm(onSaved: (point: Point) => void): void;
 }
 
-function createInitialDraft(parameters: PointFormParameters, points: Point[]): PointDraft {
-  if ('coordinate' in parameters) {
-    const { coordinate, name = '', elevationM = null } = parameters;
-    return {
-      lat: coordinate.lat,
-      lon: coordinate.lon,
-      name,
-      elevationM,
-      category: 'other',
-      notes: null,
-      preferredWindDirections: [],
-    };
+function createInitialDraft(parameters: PointFormParameters): PointDraft {
+  if ('point' in parameters) {
+    return parameters.point;
   }
-  const point = points.find(({ id }) => id === parameters.pointId);
-  if (!point) {
-    throw new Error(`No point has id ${parameters.pointId}`);
-  }
-  return point;
+  const { coordinate, name = '', elevationM = null } = parameters;
+  return {
+    lat: coordinate.lat,
+    lon: coordinate.lon,
+    name,
+    elevationM,
+    category: 'other',
+    notes: null,
+    preferredWindDirections: [],
+  };
 }
 
 export function usePointForm(parameters: PointFormParameters): PointForm {
@@ -42,8 +38,8 @@ export function usePointForm(parameters: PointFormParameters): PointForm {
   const { points } = useStores();
   const { formatCoordinates } = useFormatters();
   // A fixed id makes a double tap on Save harmless.
-  const [pointId] = useState(() => ('pointId' in parameters ? parameters.pointId : generateId()));
-  const [initialDraft] = useState(() => createInitialDraft(parameters, points.getState().points));
+  const [pointId] = useState(() => ('point' in parameters ? parameters.point.id : generateId()));
+  const [initialDraft] = useState(() => createInitialDraft(parameters));
   const [initialCoordinates] = useState(() => formatCoordinates(initialDraft));
   const { control, formState, handleSubmit } = useForm<PointFormValues>({
     resolver: yupResolver(pointFormSchema),

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { VerificationPurpose } from '../hooks/useRequestCode';
+import type { Point } from '../domain/point';
 import type { BoundingBox, Coordinate } from '../utils/geodesy';
 
 export type TabParameters = {
@@ -41,7 +42,7 @@ export type RootStackParameters = {
   TrackDetail: { trackId: string };
   RouteBuilder: { routeId?: string };
   PointForm:
-    { pointId: string } | { coordinate: Coordinate; name?: string; elevationM?: number | null };
+    { point: Point } | { coordinate: Coordinate; name?: string; elevationM?: number | null };
 };
 
 declare global {

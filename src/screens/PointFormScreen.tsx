@@ -38,7 +38,7 @@ export function PointFormScreen({
   return (
     <StackScreen
       isModal
-      title={t('pointId' in route.params ? 'points.form.editTitle' : 'points.form.addTitle')}
+      title={t('point' in route.params ? 'points.form.editTitle' : 'points.form.addTitle')}
       footer={
         <Row>
           <Button

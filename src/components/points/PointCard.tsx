@@ -64,7 +64,7 @@ export function PointCard({ pointId }: { pointId: string }): ReactElement | null
           isOutlined
           icon="pencil-outline"
           label={t('common.edit')}
-          onPress={() => navigation.navigate('PointForm', { pointId })}
+          onPress={() => navigation.navigate('PointForm', { point })}
         />
         <ExportButton kind="point" id={pointId} name={point.name} />
         <DeleteButton
