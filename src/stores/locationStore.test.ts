@@ -38,6 +38,17 @@ test('a fix is stale after 30 s', async () => {
   expect(phone.stores.location.getState().isFixStale).toBe(true);
 });
 
+test('a stale fix stays stale when the clock is set back', async () => {
+  const phone = await createTestPhone();
+  phone.emitFix(ORIGIN);
+  phone.clock.advanceTime(30_000);
+  jest
+    .spyOn(phone.services.clock, 'getTimeMs')
+    .mockReturnValue(phone.clock.getTimeMs() - 3_600_000);
+  phone.services.network.setOnline(false);
+  expect(phone.stores.location.getState().isFixStale).toBe(true);
+});
+
 test('the watcher is started again while location services are off', async () => {
   const phone = await createTestPhone();
   const watchPosition = jest.spyOn(phone.services.location, 'watchPosition');

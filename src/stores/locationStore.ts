@@ -4,6 +4,7 @@ import { createFixValidator } from '../domain/fixValidation';
 import type { Unsubscribe } from '../interfaces/Clock';
 import type { LocationError } from '../interfaces/LocationService';
 import type { Services } from '../interfaces/Services';
+import { hasElapsed } from '../utils/hasElapsed';
 import type { DeviceStore } from './deviceStore';
 import type { PermissionStore } from './permissionStore';
 import type { SettingsStore } from './settingsStore';
@@ -120,7 +121,7 @@ export function createLocationStore(
       clearWatcher();
     }
     // The stale timeout does not run while the app is suspended.
-    const isExpired = fix !== null && clock.getTimeMs() - fix.timeMs >= FIX_STALE_AFTER_MS;
+    const isExpired = fix !== null && hasElapsed(FIX_STALE_AFTER_MS, fix.timeMs, clock.getTimeMs());
     store.setState(state => ({ isBackgroundAllowed, isFixStale: state.fix === fix && isExpired }));
   }
 
