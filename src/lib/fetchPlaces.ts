@@ -22,13 +22,12 @@ export function fetchPlaces(callApi: CallApi, text: string, origin: Coordinate):
   });
 }
 
-export async function fetchRegionPlaces(
+export function fetchRegionPlaces(
   callApi: CallApi,
   [west, south, east, north]: BoundingBox,
-): Promise<RegionPlace[]> {
+): Promise<{ places: RegionPlace[]; truncated: boolean }> {
   const query = { west, south, east, north };
-  const { places } = await callApi(api => api.GET('/places/region', { params: { query } }), {
+  return callApi(api => api.GET('/places/region', { params: { query } }), {
     timeoutMs: REGION_TIMEOUT_MS,
   });
-  return places;
 }

@@ -62,7 +62,7 @@ function createStores(services: Services): Stores {
   const entitlement = createEntitlementStore(services, { device, notices });
   const map = createMapStore(services, { location, notices });
   const charts = createChartStore(services, { device, notices });
-  syncRegionPlaces(services, { charts, device });
+  syncRegionPlaces(services, { charts, device, notices });
   const points = createPointStore(services, { notices });
   const areas = createAreaStore(services, { notices });
   const routes = createRouteStore(services, { notices });

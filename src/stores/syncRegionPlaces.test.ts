@@ -15,8 +15,8 @@ const PLACES = [
   createPlace('Cañon del Oso', { searchTerms: 'canon del oso' }),
 ];
 
-async function downloadPlaces({ isReachable = true } = {}) {
-  const server = Object.assign(createGazetteerStub(PLACES), { isReachable });
+async function downloadPlaces({ isReachable = true, isTruncated = false } = {}) {
+  const server = Object.assign(createGazetteerStub(PLACES), { isReachable, isTruncated });
   const phone = await createTestPhone({ isSubscriber: true, transport: server.transport });
   const region = await downloadRegion(phone);
   return { phone, region, server };
@@ -55,6 +55,14 @@ test('names are downloaded once and survive a restart', async () => {
 
   expect(searchPlaces(phone, 'mill')).toEqual(BOTH_CREEKS);
   expect(server.regionRequestCount).toBe(1);
+});
+
+test('the user is told when a region has more names than the server sends', async () => {
+  const { phone } = await downloadPlaces({ isTruncated: true });
+
+  expect(phone.stores.notices.getState().text).toBe(
+    'Elk basin is large: offline search has only the 3 names nearest its center.',
+  );
 });
 
 test('overlapping regions list a name once', async () => {

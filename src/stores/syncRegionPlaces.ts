@@ -1,11 +1,14 @@
 import type { ChartRegion } from '../domain/chartRegion';
+import { i18n } from '../i18n/i18n';
 import type { Unsubscribe } from '../interfaces/Clock';
 import type { Services } from '../interfaces/Services';
 import { createApiClient } from '../lib/apiClient';
 import { fetchRegionPlaces } from '../lib/fetchPlaces';
 import { listRegionIdsWithPlaces, saveRegionPlaces } from '../offline/placeRepository';
+import { formatInteger } from '../utils/formatDistance';
 import type { ChartStore } from './chartStore';
 import type { DeviceStore } from './deviceStore';
+import type { NoticeStore } from './noticeStore';
 import { watchStore } from './watchStore';
 
 const RETRY_DELAY_MS = 5 * 60_000;
@@ -13,17 +16,22 @@ const RETRY_DELAY_MS = 5 * 60_000;
 /** Downloads the place names of each chart region that lacks them, apart from its tiles. */
 export function syncRegionPlaces(
   services: Services,
-  { charts, device }: { charts: ChartStore; device: DeviceStore },
+  { charts, device, notices }: { charts: ChartStore; device: DeviceStore; notices: NoticeStore },
 ): void {
   const { clock, database } = services;
   const callApi = createApiClient(services);
   const pendingRegionIds = new Set<string>();
   let cancelRetry: Unsubscribe | undefined;
 
-  async function downloadPlaces({ id, bbox }: ChartRegion): Promise<void> {
+  async function downloadPlaces({ id, name, bbox }: ChartRegion): Promise<void> {
     pendingRegionIds.add(id);
     try {
-      saveRegionPlaces(database, id, await fetchRegionPlaces(callApi, bbox));
+      const { places, truncated } = await fetchRegionPlaces(callApi, bbox);
+      saveRegionPlaces(database, id, places);
+      if (truncated) {
+        const number = formatInteger(places.length);
+        notices.getState().showNotice(i18n.t('charts.namesTruncated', { name, number }));
+      }
     } catch {
       // The server is unreachable, storage is full, or the region was deleted meanwhile.
       cancelRetry?.();

@@ -20,6 +20,7 @@ export function createGazetteerStub(regionPlaces: RegionPlace[] = []) {
   const tiles = createTileProvider().transport;
   const stub = {
     isReachable: true,
+    isTruncated: false,
     regionRequestCount: 0,
     searches: [] as { query: Record<string, string>; answer(places: RegionPlace[]): void }[],
     transport: { ...tiles, fetch: fetchPlaces },
@@ -32,7 +33,7 @@ export function createGazetteerStub(regionPlaces: RegionPlace[] = []) {
     }
     if (pathname === '/places/region') {
       stub.regionRequestCount++;
-      return Response.json({ places: regionPlaces, truncated: false });
+      return Response.json({ places: regionPlaces, truncated: stub.isTruncated });
     }
     return new Promise(resolve =>
       stub.searches.push({

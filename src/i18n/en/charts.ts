@@ -54,6 +54,8 @@ export const charts = {
     missingFiles: 'Some files are gone from this device.',
   },
   failureNotice: '{{name}}: {{reason}}',
+  namesTruncated:
+    '{{name}} is large: offline search has only the {{number}} names nearest its center.',
   actions: {
     cancel: 'Cancel',
     check: 'Check',
