@@ -26,6 +26,13 @@ export function createFakeFileSystem(filesByPath: Map<string, Uint8Array>): Fake
         .filter(([key]) => key.startsWith(prefix) && !key.includes('/', prefix.length))
         .map(([key, bytes]) => ({ name: key.slice(prefix.length), sizeBytes: bytes.length }));
     },
+    async readFile(path) {
+      const bytes = filesByPath.get(path);
+      if (!bytes) {
+        throw new Error(`ENOENT: no such file, open '${path}'`);
+      }
+      return bytes;
+    },
     writeFile: (path, bytes) =>
       runMutation(() => {
         filesByPath.set(path, isDiskFull ? bytes.slice(0, bytes.length / 2) : bytes);

@@ -11,6 +11,7 @@ export interface FileSystem {
   createDirectory(path: string): Promise<void>;
   /** The files directly in `path`; empty when the directory does not exist. */
   listFiles(path: string): Promise<FileEntry[]>;
+  readFile(path: string): Promise<Uint8Array>;
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
   /** `targetPath` must not exist. */
   moveFile(sourcePath: string, targetPath: string): Promise<void>;

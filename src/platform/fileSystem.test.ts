@@ -1,5 +1,5 @@
 import RNFS from 'react-native-fs';
-import { fileSystem } from './fileSystem';
+import { fileSystem, readExternalFileAsBase64 } from './fileSystem';
 
 jest.mock('react-native-fs', () => ({
   DocumentDirectoryPath: '/App Data/Documents',
@@ -7,6 +7,8 @@ jest.mock('react-native-fs', () => ({
   mkdir: jest.fn(),
   moveFile: jest.fn(),
   readDir: jest.fn(),
+  readFile: jest.fn(),
+  stat: jest.fn(),
   unlink: jest.fn(),
   writeFile: jest.fn(),
 }));
@@ -27,6 +29,20 @@ test('directories are kept out of iOS backups', async () => {
 test('bytes are written as Base64', async () => {
   await fileSystem.writeFile('a', Uint8Array.of(0xff, 0xd8, 0xff, 0));
   expect(RNFS.writeFile).toHaveBeenCalledWith('/App Data/Documents/a', '/9j/AA==', 'base64');
+});
+
+test('bytes are read as Base64', async () => {
+  jest.mocked(RNFS.readFile).mockResolvedValue('/9j/AA==');
+  expect([...(await fileSystem.readFile('a'))]).toEqual([0xff, 0xd8, 0xff, 0]);
+});
+
+test.each([
+  ['/App/Documents/Inbox/a.gpx', [['/App/Documents/Inbox/a.gpx']]],
+  ['/Shared/a.gpx', []],
+])('reading %s deletes only the copy that iOS made', async (path, expectedCalls) => {
+  jest.mocked(RNFS.stat).mockResolvedValue({ size: 1 } as RNFS.StatResult);
+  await readExternalFileAsBase64(`file://${path}`, () => {});
+  expect(jest.mocked(RNFS.unlink).mock.calls).toEqual(expectedCalls);
 });
 
 test('a move resolves both paths against the root', async () => {

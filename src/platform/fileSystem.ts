@@ -1,6 +1,10 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import type { FileSystem } from '../interfaces/FileSystem';
+
+/** iOS hands over an "Open with" file as a copy in this directory, and never deletes it. */
+const IOS_INBOX_PATTERN = /\/Documents\/Inbox\/[^/]+$/;
 
 function toAbsolutePath(path: string): string {
   return `${RNFS.DocumentDirectoryPath}/${path}`;
@@ -20,6 +24,8 @@ export const fileSystem: FileSystem = {
       .filter(entry => entry.isFile())
       .map(entry => ({ name: entry.name, sizeBytes: entry.size }));
   },
+
+  readFile: async path => fromBase64(await RNFS.readFile(toAbsolutePath(path), 'base64')),
 
   writeFile: (path, bytes) => RNFS.writeFile(toAbsolutePath(path), toBase64(bytes), 'base64'),
 
@@ -49,7 +55,7 @@ export async function readExternalFileAsBase64(
     checkSize((await RNFS.stat(path)).size);
     return await RNFS.readFile(path, 'base64');
   } finally {
-    if (isContentUrl) {
+    if (isContentUrl || (Platform.OS === 'ios' && IOS_INBOX_PATTERN.test(path))) {
       await RNFS.unlink(path);
     }
   }

@@ -298,6 +298,23 @@ describe('verifying', () => {
     expect(await getCharts().verifyRegion(id)).toBe(true);
   });
 
+  test('finds a truncated file by its size', async () => {
+    const { phone, files, getCharts } = await setUp();
+    const { id } = await downloadRegion(phone, HUNDRED_TILE_PLAN);
+    files.set(ONE_TILE_PATH, files.get(ONE_TILE_PATH)!.slice(0, 5));
+    expect(await getCharts().verifyRegion(id)).toBe(false);
+  });
+
+  test('reading finds a zero-filled file of the right size, and one request repairs it', async () => {
+    const { phone, provider, files, getCharts } = await setUp();
+    const { id } = await downloadRegion(phone, HUNDRED_TILE_PLAN);
+    files.set(ONE_TILE_PATH, new Uint8Array(files.get(ONE_TILE_PATH)!.length));
+    expect(await getCharts().verifyRegion(id, { shouldReadFiles: true })).toBe(false);
+    await getCharts().resumeDownload(id);
+    await finishDownloads(phone);
+    expect(provider.requestedUrls.slice(100)).toEqual([ONE_TILE_URL]);
+  });
+
   test('a backup restored without its tiles is found out at launch', async () => {
     const { phone, files, getRegion } = await setUp();
     await downloadRegion(phone);

@@ -8,7 +8,7 @@ import {
   readGaps,
   saveRegion,
 } from '../offline/charts/chartRepository';
-import { verifyTiles } from '../offline/charts/verifyTiles';
+import { verifyStoredTiles, verifyTiles } from '../offline/charts/verifyTiles';
 import { countTiles } from '../utils/tileMath';
 import { createChartQueue } from './chartQueue';
 import type { DeviceStore } from './deviceStore';
@@ -23,7 +23,7 @@ export interface ChartState {
   /** Also repairs: only the tiles that are not on disk are requested. */
   resumeDownload(id: string): Promise<ChartRefusal | 'started'>;
   /** Whether the region is complete with all its files on disk. One that lost files becomes `failed`. */
-  verifyRegion(id: string): Promise<boolean>;
+  verifyRegion(id: string, options?: { shouldReadFiles: boolean }): Promise<boolean>;
   renameRegion(id: string, name: string): boolean;
   deleteRegion(id: string): void;
 }
@@ -70,15 +70,18 @@ export function createChartStore(
       void queue.runJobs();
       return 'started';
     },
-    async verifyRegion(id) {
+    async verifyRegion(id, { shouldReadFiles } = { shouldReadFiles: false }) {
       const region = findRegion(id);
       if (region?.state !== 'complete') {
         return false;
       }
-      const result = await verifyTiles(fileSystem, region, readGaps(database, id)).catch(error => {
-        services.crashReporter.reportError(error);
-        return { progress: 0, bytes: region.bytes };
-      });
+      const gaps = readGaps(database, id);
+      const result = await verifyStoredTiles(fileSystem, region, gaps, shouldReadFiles).catch(
+        error => {
+          services.crashReporter.reportError(error);
+          return { progress: 0, bytes: region.bytes };
+        },
+      );
       const isWhole = result.progress === 1;
       updateRegion(
         id,

@@ -33,7 +33,7 @@ export function ChartRegionCard({ region }: { region: ChartRegion }): ReactEleme
 
   async function checkRegion(): Promise<void> {
     setIsChecking(true);
-    await verifyRegion(id);
+    await verifyRegion(id, { shouldReadFiles: true });
     setIsChecking(false);
   }
 

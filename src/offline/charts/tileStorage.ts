@@ -1,5 +1,6 @@
 import type { ChartLayer, ChartPlan } from '../../domain/chartRegion';
 import type { FileSystem } from '../../interfaces/FileSystem';
+import { isWholeImage } from '../../utils/isWholeImage';
 import { getTileRanges, isTileCovered, listIntegers, type Tile } from '../../utils/tileMath';
 
 export interface TileScan {
@@ -62,6 +63,22 @@ export async function scanTiles(fileSystem: FileSystem, plan: ChartPlan): Promis
     }
   }
   return scan;
+}
+
+/** Reads every tile, and deletes each that is not a whole image, so that it counts as missing. */
+export async function deleteDamagedTiles(fileSystem: FileSystem, plan: ChartPlan): Promise<void> {
+  for (const { z, minX, maxX, minY, maxY } of getTileRanges(plan)) {
+    for (const x of listIntegers(minX, maxX)) {
+      const directory = getColumnPath(plan.layer, z, x);
+      const names = new Set(listIntegers(minY, maxY).map(y => `${y}${TILE_EXTENSION}`));
+      for (const { name } of await fileSystem.listFiles(directory)) {
+        const path = `${directory}/${name}`;
+        if (names.has(name) && !isWholeImage(await fileSystem.readFile(path))) {
+          await fileSystem.deletePath(path);
+        }
+      }
+    }
+  }
 }
 
 /** Deletes the plan's tiles, except those that one of `keptPlans` needs. */
