@@ -1,5 +1,6 @@
 import type { OutboxEntry } from '../domain/buddies/outbox';
 import type { Database } from '../interfaces/Database';
+import { runInTransaction } from './runInTransaction';
 
 type OutboxRow = Omit<OutboxEntry, 'payload'> & { payload: string };
 
@@ -18,6 +19,9 @@ export function saveOutboxEntry(database: Database, { kind, key, payload }: Outb
   ]);
 }
 
-export function deleteOutboxEntry(database: Database, { kind, key }: OutboxEntry): void {
-  database.runStatement('DELETE FROM outbox WHERE kind = ? AND key = ?', [kind, key]);
+export function replaceOutboxEntries(database: Database, entries: readonly OutboxEntry[]): void {
+  runInTransaction(database, () => {
+    database.runStatement('DELETE FROM outbox');
+    entries.forEach(entry => saveOutboxEntry(database, entry));
+  });
 }

@@ -4,6 +4,7 @@ import type { Unsubscribe } from '../interfaces/Clock';
 import type { Services } from '../interfaces/Services';
 
 const NOTICE_DURATION_MS = 6000;
+const SAVE_RETRY_DELAY_MS = 10_000;
 
 export interface NoticeState {
   text: string | null;
@@ -11,12 +12,27 @@ export interface NoticeState {
   dismissNotice(): void;
   /** Runs a database write. On failure, tells the user and returns false. */
   attemptSave(save: () => void): boolean;
+  /** Like `attemptSave`, and repeats a failed `save` until it succeeds. `save` must write the current state. */
+  saveWithRetry(save: () => void): void;
 }
 
 export type NoticeStore = StoreApi<NoticeState>;
 
 export function createNoticeStore({ clock, crashReporter }: Services): NoticeStore {
   let cancelDismissal: Unsubscribe | undefined;
+  const scheduledSaves = new Set<() => void>();
+
+  function scheduleRetry(save: () => void): void {
+    scheduledSaves.add(save);
+    clock.startTimeout(() => {
+      try {
+        save();
+        scheduledSaves.delete(save);
+      } catch {
+        scheduleRetry(save);
+      }
+    }, SAVE_RETRY_DELAY_MS);
+  }
 
   return createStore<NoticeState>((set, get) => ({
     text: null,
@@ -27,6 +43,11 @@ export function createNoticeStore({ clock, crashReporter }: Services): NoticeSto
     },
     dismissNotice() {
       set({ text: null });
+    },
+    saveWithRetry(save) {
+      if (!get().attemptSave(save) && !scheduledSaves.has(save)) {
+        scheduleRetry(save);
+      }
     },
     attemptSave(save) {
       try {

@@ -92,6 +92,16 @@ test('samples taken while the disk is full are written once there is room', asyn
   expect(getStoredSamples(phone)).toMatchObject(PATH);
 });
 
+test('a track paused on a full disk is written once there is room', async () => {
+  const phone = await startRecording();
+  phone.services.database.setDiskFull(true);
+  emitPath(phone, PATH);
+  getRecording(phone).pauseRecording();
+  phone.services.database.setDiskFull(false);
+  phone.clock.advanceTime(10_000);
+  expect(getStoredSamples(phone)).toMatchObject(PATH);
+});
+
 test('a track that cannot be saved stays open', async () => {
   const phone = await startRecording();
   emitPath(phone, PATH);

@@ -39,7 +39,7 @@ export function createRecordingStore(
   { clock, database, generateId }: Services,
   { location, notices, tracks }: Dependencies,
 ): RecordingStore {
-  const { attemptSave } = notices.getState();
+  const { attemptSave, saveWithRetry } = notices.getState();
   const interruptedTrackId = findUnsavedTrackId(database);
   const interruptedTrack =
     interruptedTrackId === null ? null : findTrack(database, interruptedTrackId);
@@ -110,8 +110,12 @@ export function createRecordingStore(
     location.getState().setUse('recording', recorder?.track.state === 'recording');
   }
 
+  function writeRecorder(): void {
+    recorder?.save(database);
+  }
+
   function saveProgress(): void {
-    attemptSave(() => recorder?.save(database));
+    saveWithRetry(writeRecorder);
     publishRecorder();
   }
 

@@ -17,9 +17,10 @@ export function createScriptedServer(getTimeMs: () => number) {
   const sockets: ScriptedSocket[] = [];
 
   function storeAlert(body: Body, groupId: string) {
-    const { id, lat, lon, ageMs } = body as Required<Schemas['SosRequest']>;
+    const { id, lat, lon, ageMs, fixAgeMs } = body as Required<Schemas['SosRequest']>;
     const sender = { groupId, userId: USER.id, displayName: USER.displayName };
-    const alert = createAlert(server.getTimeMs() - ageMs!, { id: id!, lat, lon, ...sender });
+    const fixAt = fixAgeMs === null ? null : new Date(server.getTimeMs() - fixAgeMs).toISOString();
+    const alert = createAlert(server.getTimeMs() - ageMs!, { id: id!, lat, lon, fixAt, ...sender });
     server.alerts = [...server.alerts.filter(other => other.id !== id), alert];
     return alert;
   }

@@ -16,6 +16,9 @@ from app.sos.models import SosAlert, SosReceipt
 from app.sos.queries import load_alert
 from app.sos.schemas import Alert, SosRequest
 
+# The same as in the app.
+FIX_STALE_AFTER = timedelta(seconds=30)
+
 
 def build_alert(group_id: UUID, user_id: UUID, request: SosRequest) -> SosAlert:
     now = get_now()
@@ -30,6 +33,16 @@ def build_alert(group_id: UUID, user_id: UUID, request: SosRequest) -> SosAlert:
         at=fix_at if request.age_ms is None else compute_event_time(now, request.age_ms),
         fix_at=None if request.lat is None else fix_at,
     )
+
+
+def has_current_position(alert: SosAlert) -> bool:
+    return alert.fix_at is not None and alert.at - alert.fix_at < FIX_STALE_AFTER
+
+
+def has_gained_position(stored: SosAlert, repeated: SosAlert) -> bool:
+    if stored.lat is None:
+        return repeated.lat is not None
+    return not has_current_position(stored) and has_current_position(repeated)
 
 
 async def commit_alert(
@@ -53,9 +66,8 @@ async def raise_alert(
     if existing := await session.get(SosAlert, (group_id, alert.id)):
         if existing.user_id != user_id:
             raise AlertIdTakenError
-        if existing.lat is not None or alert.lat is None or existing.resolved_at:
+        if existing.resolved_at or not has_gained_position(existing, alert):
             return await load_alert(session, group_id, alert.id)
-        # The phone got its first fix after the SOS was pressed.
         existing.sqlmodel_update(alert.model_dump(include={"lat", "lon", "accuracy_m", "fix_at"}))
         return await commit_alert(resources, session, group_id, alert.id, "sos_updated")
 

@@ -59,6 +59,19 @@ def test_repeat_supplies_a_missing_position(ann, bob, group, sos):
     assert receiver.wait_for("sos_updated")["lat"] == FIX["lat"]
 
 
+@pytest.mark.parametrize(
+    ("stored_fix_age_ms", "repeat_fix_age_ms", "expected_lat"),
+    [(3_600_000, 0, 36), (3_600_000, 3_600_000, FIX["lat"]), (1000, 0, FIX["lat"])],
+)
+def test_repeat_replaces_only_an_outdated_position_with_a_current_one(
+    ann, group, sos, stored_fix_age_ms, repeat_fix_age_ms, expected_lat
+):
+    path = f"{group['path']}/sos"
+    ann.call("POST", path, sos | {"ageMs": 0, "fixAgeMs": stored_fix_age_ms})
+    alert = ann.call("POST", path, sos | {"lat": 36, "ageMs": 0, "fixAgeMs": repeat_fix_age_ms})
+    assert alert["lat"] == expected_lat
+
+
 def test_one_id_over_both_transports_and_workers_is_one_alert(ann, bob, group, sos, second_client):
     receiver = bob.connect(group)
     post = partial(ann.call, "POST", f"{group['path']}/sos", sos, client=second_client)

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '../../utils/formatTime';
-import type { Fix } from '../fix';
+import { FIX_STALE_AFTER_MS, type Fix } from '../fix';
 import type { SharedPosition } from './member';
 
 /** After this, an alert that was left open no longer discloses where a hidden hunter is. */
@@ -27,8 +27,19 @@ export function toSharedPosition({ lat, lon, accuracyM, timeMs }: Fix): SharedPo
   return { lat, lon, accuracyM, timeMs };
 }
 
+/** False without a position, and for one that was already stale when the SOS was pressed. */
+function hasCurrentPosition({ position, timeMs }: SosAlert): boolean {
+  return position !== null && timeMs - position.timeMs < FIX_STALE_AFTER_MS;
+}
+
 export function isAwaitingPosition(alert: SosAlert, nowMs: number): boolean {
-  return alert.position === null && nowMs - alert.timeMs < POSITION_WAIT_MS;
+  return !hasCurrentPosition(alert) && nowMs - alert.timeMs < POSITION_WAIT_MS;
+}
+
+export function hasGainedPosition(previous: SosAlert, current: SosAlert): boolean {
+  return previous.position === null
+    ? current.position !== null
+    : !hasCurrentPosition(previous) && hasCurrentPosition(current);
 }
 
 export function findReceipt(alert: SosAlert, userId: string | undefined): SosReceipt | undefined {

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { findPayload } from '../../domain/buddies/outbox';
-import { findReceipt, type SosAlert } from '../../domain/buddies/sosAlert';
+import { findReceipt, hasGainedPosition, type SosAlert } from '../../domain/buddies/sosAlert';
 import type { Services } from '../../interfaces/Services';
 import { parseAlert } from '../../lib/buddyPayloads';
 import type { Schemas } from '../../lib/channelMessages';
@@ -48,7 +48,7 @@ export function createAlertStore(
     alerts: storedAlerts.read() ?? [],
     applyReply(alert) {
       const known = get().alerts.find(({ id }) => id === alert.id);
-      const addsPosition = known?.position === null && alert.lat !== null;
+      const addsPosition = known && hasGainedPosition(known, parseAlert(alert, parseServerTime));
       if (!known || addsPosition || !isJoined(alert.groupId)) {
         applyAlert(alert);
       }

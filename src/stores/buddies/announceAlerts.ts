@@ -1,5 +1,5 @@
 import { findLatestPosition } from '../../domain/buddies/member';
-import { findReceipt, type SosAlert } from '../../domain/buddies/sosAlert';
+import { findReceipt, hasGainedPosition, type SosAlert } from '../../domain/buddies/sosAlert';
 import { i18n } from '../../i18n/i18n';
 import type { Services } from '../../interfaces/Services';
 import { formatClockTime } from '../../utils/formatTime';
@@ -62,7 +62,7 @@ export function announceAlerts(
       if (!previous && !findReceipt(alert, account.getState().user?.id)) {
         notifyHunter(alert);
       }
-      if (!previous || (alert.position && !previous.position)) {
+      if (!previous || hasGainedPosition(previous, alert)) {
         showAlert(alert);
       }
     }

@@ -3,11 +3,7 @@ import type { OutboxEntry, OutboxKind, OutboxPayloads } from '../../domain/buddi
 import type { Services } from '../../interfaces/Services';
 import { hasErrorCode, type ErrorCode } from '../../lib/apiError';
 import { isAttemptDue, recordAttempt, type RetrySchedule } from '../../lib/retrySchedule';
-import {
-  deleteOutboxEntry,
-  listOutboxEntries,
-  saveOutboxEntry,
-} from '../../offline/outboxRepository';
+import { listOutboxEntries, replaceOutboxEntries } from '../../offline/outboxRepository';
 import type { DeviceStore } from '../deviceStore';
 import type { LocationStore } from '../locationStore';
 import type { NoticeStore } from '../noticeStore';
@@ -45,39 +41,36 @@ export function createOutboxStore(
   { clock, database }: Services,
   { account, device, location, notices }: Dependencies,
 ): OutboxStore {
-  const { attemptSave } = notices.getState();
+  const { saveWithRetry } = notices.getState();
   const senders = new Map<OutboxKind, OutboxSender<OutboxKind>>();
   let schedules = new WeakMap<OutboxEntry, RetrySchedule>();
 
-  const store = createStore<OutboxState>((set, get) => ({
+  const store = createStore<OutboxState>((_, get) => ({
     entries: listOutboxEntries(database),
     registerSender(kind, sender) {
       senders.set(kind, sender);
     },
     enqueue(kind, payload, key = '') {
-      const entry = { kind, key, payload };
-      // With a full disk the entry is still sent, from memory.
-      attemptSave(() => saveOutboxEntry(database, entry));
-      set({
-        entries: [
-          ...get().entries.filter(other => other.kind !== kind || other.key !== key),
-          entry,
-        ],
-      });
+      const others = get().entries.filter(other => other.kind !== kind || other.key !== key);
+      setEntries([...others, { kind, key, payload }]);
       sendDueEntries();
     },
-    discardEntries(isDiscarded) {
-      const { entries } = get();
-      attemptSave(() =>
-        entries.filter(isDiscarded).forEach(entry => deleteOutboxEntry(database, entry)),
-      );
-      set({ entries: entries.filter(entry => !isDiscarded(entry)) });
-    },
+    discardEntries: isDiscarded => setEntries(get().entries.filter(entry => !isDiscarded(entry))),
     flushEntries() {
       schedules = new WeakMap();
       sendDueEntries();
     },
   }));
+
+  function writeEntries(): void {
+    replaceOutboxEntries(database, store.getState().entries);
+  }
+
+  /** With a full disk the entries are still sent, from memory. */
+  function setEntries(entries: OutboxEntry[]): void {
+    store.setState({ entries });
+    saveWithRetry(writeEntries);
+  }
 
   async function sendEntry(entry: OutboxEntry, sender: OutboxSender<OutboxKind>): Promise<void> {
     const schedule = schedules.get(entry);

@@ -94,8 +94,8 @@ export function createSharingStore(
         saveOutboxEntry(database, { kind: 'sharing', key: '', payload });
       }),
     );
-    store.setState(choices);
     outbox.getState().enqueue('sharing', payload);
+    store.setState(choices);
   }
 
   watchStore(

@@ -88,6 +88,53 @@ describe('sending', () => {
     ]);
   });
 
+  test('an SOS with an outdated fix goes at once, and only the first current fix follows it', async () => {
+    const { phone, server, advanceSeconds } = await createBuddyPhone();
+    await advanceSeconds(1, {});
+    await advanceSeconds(120);
+
+    await sendSos(phone);
+    await advanceSeconds(5, { lat: 45.02 });
+
+    const { id } = server.alerts[0]!;
+    expect(server.listFrames('sos').map(({ payload }) => payload)).toMatchObject([
+      { id, ...ORIGIN },
+      { id, lat: 45.02 },
+    ]);
+  });
+
+  test('no later fix follows an SOS that has a current one', async () => {
+    const { phone, server, advanceSeconds } = await createBuddyPhone();
+    await advanceSeconds(1, {});
+
+    await sendSos(phone);
+    await advanceSeconds(60, { lat: 45.02 });
+
+    expect(server.listFrames('sos')).toHaveLength(1);
+  });
+
+  test('an SOS pressed with a full disk is stored once there is room', async () => {
+    const { phone, advanceSeconds, setOnline } = await createBuddyPhone();
+    await setOnline(false);
+    phone.services.database.setDiskFull(true);
+    await sendSos(phone);
+
+    phone.services.database.setDiskFull(false);
+    await advanceSeconds(10);
+    await phone.restartApp();
+
+    expect(phone.stores.sos.getState().ownAlert).not.toBeNull();
+  });
+
+  test('an SOS that the server has stored for the previous account is not retried', async () => {
+    const { phone, server } = await createBuddyPhone();
+    server.handlers.sos = () => new Refusal('alert_id_taken');
+
+    await sendSos(phone);
+
+    expect(phone.stores.outbox.getState().entries).toEqual([]);
+  });
+
   test('an SOS is sent with a full disk', async () => {
     const { phone, server } = await createBuddyPhone();
     phone.services.database.setDiskFull(true);
@@ -187,6 +234,16 @@ describe('receiving', () => {
     await broadcast('position', createPosition(server.getTimeMs(), { lat: 45.03 }));
 
     await broadcast('sos', createAlert(server.getTimeMs() - 10 * MINUTE_MS));
+
+    expect(phone.stores.map.getState().cameraTarget).toMatchObject({ center: { lat: 45.03 } });
+  });
+
+  test('the map follows an SOS whose outdated position is replaced', async () => {
+    const { phone, server, broadcast } = await createBuddyPhone();
+    const fixAt = new Date(server.getTimeMs() - 10 * MINUTE_MS).toISOString();
+    await broadcast('sos', createAlert(server.getTimeMs(), { fixAt }));
+
+    await broadcast('sos_updated', createAlert(server.getTimeMs(), { lat: 45.03 }));
 
     expect(phone.stores.map.getState().cameraTarget).toMatchObject({ center: { lat: 45.03 } });
   });

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { findPayload } from '../../domain/buddies/outbox';
 import {
+  hasGainedPosition,
   isAwaitingPosition,
   listLatestAlerts,
   toSharedPosition,
@@ -98,6 +99,8 @@ export function createSosStore(
   }
 
   registerSender('sos', {
+    // The server has stored it for the account that was signed in before.
+    finalErrorCodes: ['alert_id_taken'],
     async send(alert, attemptIndex) {
       const { isJoined, pushEvent } = connection.getState();
       const { groups: currentGroups, activeGroupId } = groups.getState();
@@ -128,6 +131,7 @@ export function createSosStore(
     if (
       alert &&
       isAwaitingPosition(alert, fix.timeMs) &&
+      hasGainedPosition(alert, { ...alert, position: fix }) &&
       !findPayload(entries, 'sosResolution', alert.id)
     ) {
       enqueue('sos', { ...alert, position: toSharedPosition(fix) });
