@@ -66,7 +66,7 @@ function createStores(services: Services): Stores {
   const points = createPointStore(services, { notices });
   const areas = createAreaStore(services, { notices });
   const routes = createRouteStore(services, { notices });
-  const navigation = createNavigationStore(services, { location, notices, points, routes });
+  const navigation = createNavigationStore(services, { location, map, notices, points, routes });
   const ruler = createRulerStore({ map });
   const backgroundPrompt = createBackgroundPromptStore(services, {
     location,

@@ -19,6 +19,7 @@ import {
   saveNavigationSession,
 } from '../offline/navigationRepository';
 import { watchFixes, type LocationStore } from './locationStore';
+import type { MapStore } from './mapStore';
 import type { NoticeStore } from './noticeStore';
 import type { PointStore } from './pointStore';
 import { resolveNavigationTarget } from './resolveNavigationTarget';
@@ -43,6 +44,7 @@ export type NavigationStore = StoreApi<NavigationState>;
 
 interface Dependencies {
   location: LocationStore;
+  map: MapStore;
   notices: NoticeStore;
   points: PointStore;
   routes: RouteStore;
@@ -50,7 +52,7 @@ interface Dependencies {
 
 export function createNavigationStore(
   { clock, database, device }: Services,
-  { location, notices, points, routes }: Dependencies,
+  { location, map, notices, points, routes }: Dependencies,
 ): NavigationStore {
   const { attemptSave } = notices.getState();
   let recentFixes: Fix[] = [];
@@ -170,5 +172,8 @@ export function createNavigationStore(
   store.setState({
     session: storedSession && restoredTarget && { ...storedSession, ...restoredTarget },
   });
+  if (restoredTarget) {
+    map.getState().startFollowing();
+  }
   return store;
 }

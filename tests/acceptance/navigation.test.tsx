@@ -114,6 +114,15 @@ test('the panel returns after a restart and waits for a fix', async () => {
   expect(screen.getByText('900 m')).toBeOnTheScreen();
 });
 
+test('the map follows the hunter again after a restart in the middle of a navigation', async () => {
+  const phone = await navigateToPoint();
+  await relaunchApp(phone);
+
+  await moveTo(phone, [0, -900]);
+
+  expect(phone.mapRenderer.getMap().camera.center).toEqual(toCoordinate([0, -900]));
+});
+
 test('Skip and Previous change the next waypoint', async () => {
   await navigateRoute();
   await pressButton('Skip this waypoint');
