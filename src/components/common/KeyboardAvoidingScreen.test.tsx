@@ -1,0 +1,14 @@
+import { render, screen } from '@testing-library/react-native';
+import { KeyboardAvoidingView } from 'react-native';
+import { SafeAreaFrameContext } from 'react-native-safe-area-context';
+import { KeyboardAvoidingScreen } from './KeyboardAvoidingScreen';
+
+test("the keyboard offset is the frame's distance from the top of the window", () => {
+  render(
+    <SafeAreaFrameContext value={{ x: 0, y: 120, width: 390, height: 724 }}>
+      <KeyboardAvoidingScreen />
+    </SafeAreaFrameContext>,
+  );
+
+  expect(screen.UNSAFE_getByType(KeyboardAvoidingView).props.keyboardVerticalOffset).toBe(120);
+});
