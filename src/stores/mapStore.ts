@@ -128,7 +128,9 @@ export function createMapStore(
 
   function createCenteredTarget({ lat, lon }: Coordinate, minZoom = MIN_USEFUL_ZOOM): CameraTarget {
     const center = { lat, lon };
-    return store.getState().camera.zoom < minZoom ? { center, zoom: FIELD_ZOOM } : { center };
+    return store.getState().camera.zoom < minZoom
+      ? { center, zoom: Math.max(minZoom, FIELD_ZOOM) }
+      : { center };
   }
 
   let isFirstFix = true;

@@ -1,23 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppStore } from '../../hooks/useAppStore';
 import { ToolTile, type ToolProps } from '../map/ToolTile';
+import { RangeRingsTool } from './RangeRingsTool';
 
 export function CompassTools({ onClose }: ToolProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showRangeRings = useAppStore('settings', state => state.settings.showRangeRings);
-  const updateSettings = useAppStore('settings', state => state.updateSettings);
 
   function openProjection(): void {
     onClose();
     navigation.navigate('ProjectPoint');
-  }
-
-  function toggleRangeRings(): void {
-    onClose();
-    updateSettings({ showRangeRings: !showRangeRings });
   }
 
   return (
@@ -27,11 +20,7 @@ export function CompassTools({ onClose }: ToolProps): ReactElement {
         label={t('compass.projection.title')}
         onPress={openProjection}
       />
-      <ToolTile
-        icon="bullseye"
-        label={t(showRangeRings ? 'compass.rangeRings.hide' : 'compass.rangeRings.show')}
-        onPress={toggleRangeRings}
-      />
+      <RangeRingsTool onClose={onClose} />
     </>
   );
 }

@@ -12,6 +12,8 @@ import { createCasedLineLayers, createLabelLayer } from '../map/overlayLayers';
 
 /** In yards or meters. */
 const RING_RADII = [50, 100, 200, 300];
+/** From further out, the labels would cover the rings. */
+const MIN_LABEL_ZOOM = 14;
 
 export function RangeRingsOverlay(): ReactElement {
   const { mapColors: colors } = useTheme();
@@ -42,7 +44,12 @@ export function RangeRingsOverlay(): ReactElement {
     [colors],
   );
   const labelLayers = useMemo(
-    () => [createLabelLayer({ id: 'range-ring-labels', colors, offsetEm: -0.6 })],
+    () => [
+      {
+        ...createLabelLayer({ id: 'range-ring-labels', colors, offsetEm: -0.6 }),
+        minzoom: MIN_LABEL_ZOOM,
+      },
+    ],
     [colors],
   );
 
