@@ -24,8 +24,9 @@ BASE_COST_SQL = f"""
     ))) END
 """
 # :names is one comma-separated string: psycopg takes milliseconds to adapt a list of 1,000.
+# The subquery hides the names from the planner, which would estimate each and then read every row.
 NAME_FILTER_SQL = """
-    search_name = ANY(string_to_array(:names, ','))
+    search_name = ANY(ARRAY(SELECT string_to_table(:names, ',')))
     AND (cardinality(CAST(:states AS text[])) = 0 OR state = ANY(:states))
 """
 PARTIAL_COST_SQL = f"{BASE_COST_SQL} * (10 + abs(length(search_name) - :query_length))"
