@@ -17,15 +17,23 @@ export interface Scene {
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../artifacts/screenshots');
 const SCENE_PATTERN = new RegExp(process.env.SCENES ?? '');
 /** Covers the layout passes and the fade of a map's labels. */
-const SETTLE_DELAY_MS = 400;
+const SETTLE_DELAY_MS = 250;
 
+/** Overlays reload with each fix, so under load only the base map's sources are ever at rest. */
 async function waitUntilSettled({ page }: Phone): Promise<void> {
   await page.waitForTimeout(SETTLE_DELAY_MS);
   await page.waitForFunction(() =>
     window.mountedMaps
-      .filter(map => map.getContainer().checkVisibility())
-      .every(map => map.loaded() && map.areTilesLoaded() && !map.isMoving()),
+      .filter(map => !map.getContainer().closest('[aria-hidden=true]'))
+      .every(map =>
+        Object.entries(map.getStyle()?.sources ?? {}).every(
+          ([id, { type }]) => type === 'geojson' || map.isSourceLoaded(id),
+        ),
+      ),
+    null,
+    { polling: 100, timeout: 120_000 },
   );
+  await page.waitForTimeout(SETTLE_DELAY_MS);
 }
 
 async function captureScene(phone: Phone, { name, variants = 'themes' }: Scene): Promise<void> {
