@@ -28,3 +28,8 @@ body > div[style*='safe-area-inset-top'] {
 :is([dir='auto'], input, textarea):not([style*='MaterialDesignIcons']) {
   zoom: var(--font-scale);
 }
+
+/* react-native-web ignores `selectionColor`. */
+::selection {
+  background: color-mix(in srgb, currentColor 25%, transparent);
+}

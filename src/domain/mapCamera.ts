@@ -1,4 +1,5 @@
-import type { BoundingBox, Coordinate } from '../utils/geodesy';
+import { clampBox, scaleBox } from '../utils/boundingBox';
+import { getBoundingBox, type BoundingBox, type Coordinate } from '../utils/geodesy';
 
 export interface MapCamera {
   center: Coordinate;
@@ -23,3 +24,10 @@ export const DEFAULT_CAMERA: MapCamera = {
 export const FIELD_ZOOM = 13.5;
 
 export const MAX_MAP_ZOOM = 18;
+
+/** The margin keeps the outermost coordinates clear of the map's controls and scale. */
+const FRAMING_SCALE = 1.5;
+
+export function createFramingTarget(coordinates: Coordinate[]): CameraTarget {
+  return { bounds: clampBox(scaleBox(getBoundingBox(coordinates), FRAMING_SCALE)) };
+}

@@ -61,7 +61,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, name }) => ({
   bar: {
     flexDirection: 'row',
     borderTopWidth: 1,
@@ -84,5 +84,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.pill,
     overflow: 'hidden',
   },
-  selectedIndicator: { backgroundColor: colors.primaryContainer },
+  // At night the fill and the tint are too faint to mark the open tab.
+  selectedIndicator: {
+    borderWidth: name === 'night' ? 1.5 : 0,
+    borderColor: colors.primaryStrong,
+    backgroundColor: colors.primaryContainer,
+  },
 }));

@@ -9,6 +9,7 @@ import { ListRow } from '../components/common/ListRow';
 import { RidgeIllustration } from '../components/common/RidgeIllustration';
 import { Column } from '../components/common/Stack';
 import { useAppStore } from '../hooks/useAppStore';
+import { useIsShortLayout } from '../hooks/useIsShortLayout';
 import { createThemedStyles } from '../hooks/useTheme';
 import { FORM_MAX_WIDTH, SPACING } from '../styles/theme';
 
@@ -21,6 +22,7 @@ const FEATURES = [
 export function IntroductionScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isShortLayout = useIsShortLayout();
   const requestPermission = useAppStore('permissions', state => state.requestPermission);
   const updateSettings = useAppStore('settings', state => state.updateSettings);
 
@@ -30,11 +32,16 @@ export function IntroductionScreen(): ReactElement {
 
   return (
     <SafeAreaView style={styles.screen}>
-      <ScrollView contentContainerStyle={[styles.column, styles.content]}>
-        <RidgeIllustration icon="binoculars" />
-        <AppText role="heading" variant="heading" isCentered>
-          {t('onboarding.title')}
-        </AppText>
+      <ScrollView contentContainerStyle={styles.content}>
+        {!isShortLayout && <RidgeIllustration icon="binoculars" />}
+        <Column gap="xs">
+          <AppText role="heading" variant="title" color="primaryStrong" isCentered>
+            {t('about.appName')}
+          </AppText>
+          <AppText variant="button" isCentered>
+            {t('onboarding.title')}
+          </AppText>
+        </Column>
         <Column>
           {FEATURES.map(({ key, icon }) => (
             <ListRow
@@ -45,24 +52,31 @@ export function IntroductionScreen(): ReactElement {
             />
           ))}
         </Column>
+        <Column gap="sm">
+          <AppText variant="label" color="onSurfaceVariant" isCentered>
+            {t('onboarding.locationReason')}
+          </AppText>
+          <Button
+            icon="crosshairs-gps"
+            label={t('onboarding.allowLocation')}
+            onPress={() => requestPermission('location').then(finishIntroduction)}
+          />
+          <Button variant="text" label={t('onboarding.skip')} onPress={finishIntroduction} />
+        </Column>
       </ScrollView>
-      <Column gap="sm" style={styles.column}>
-        <AppText variant="label" color="onSurfaceVariant" isCentered>
-          {t('onboarding.locationReason')}
-        </AppText>
-        <Button
-          icon="crosshairs-gps"
-          label={t('onboarding.allowLocation')}
-          onPress={() => requestPermission('location').then(finishIntroduction)}
-        />
-        <Button variant="text" label={t('onboarding.skip')} onPress={finishIntroduction} />
-      </Column>
     </SafeAreaView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  column: { width: '100%', maxWidth: FORM_MAX_WIDTH, alignSelf: 'center', padding: SPACING.lg },
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg },
+  content: {
+    width: '100%',
+    maxWidth: FORM_MAX_WIDTH,
+    alignSelf: 'center',
+    padding: SPACING.lg,
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.lg,
+  },
 }));

@@ -11,6 +11,7 @@ import { RidgeIllustration } from '../components/common/RidgeIllustration';
 import { StackScreen } from '../components/common/StackScreen';
 import type { PlanId } from '../domain/entitlement';
 import { useAppStore } from '../hooks/useAppStore';
+import { useIsShortLayout } from '../hooks/useIsShortLayout';
 import { usePaywallExit } from '../hooks/usePaywallExit';
 import { usePlans } from '../hooks/usePlans';
 import { useSignInGate } from '../hooks/useSignInGate';
@@ -24,6 +25,7 @@ export function PaywallScreen(): ReactElement {
   const [preferredPlanId, setPreferredPlanId] = useState<PlanId>('yearly');
   const [status, setStatus] = useState<BillingOutcome | 'purchasing' | 'restoring' | null>(null);
   const runSignedIn = useSignInGate();
+  const isShortLayout = useIsShortLayout();
   usePaywallExit();
 
   const plan = Array.isArray(plans)
@@ -69,7 +71,7 @@ export function PaywallScreen(): ReactElement {
         </>
       }
     >
-      <RidgeIllustration icon="binoculars" />
+      {!isShortLayout && <RidgeIllustration icon="star" />}
       <AppText role="heading" variant="subheading" isCentered>
         {t('paywall.heading')}
       </AppText>

@@ -8,11 +8,10 @@ import { PointsOverlay } from '../components/map/PointsOverlay';
 import { PositionOverlay } from '../components/map/PositionOverlay';
 import { TrackDetailCard } from '../components/tracks/TrackDetailCard';
 import { TrackLineOverlay } from '../components/tracks/TrackLineOverlay';
-import { FIELD_ZOOM } from '../domain/mapCamera';
+import { createFramingTarget, FIELD_ZOOM } from '../domain/mapCamera';
 import { useAppStore, useStores } from '../hooks/useAppStore';
 import { useSavedTracks } from '../hooks/useSavedTracks';
 import type { EdgePadding, MapHandle } from '../interfaces/MapRenderer';
-import { getBoundingBox } from '../utils/geodesy';
 
 export function TrackDetailScreen({
   route,
@@ -31,7 +30,7 @@ export function TrackDetailScreen({
   const fitLine = useCallback(
     (padding: EdgePadding) => {
       if (line.length > 1) {
-        mapRef.current?.moveCamera({ bounds: getBoundingBox(line) }, { padding, durationMs: 0 });
+        mapRef.current?.moveCamera(createFramingTarget(line), { padding, durationMs: 0 });
       }
     },
     [line],

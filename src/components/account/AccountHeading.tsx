@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { AppText } from '../common/AppText';
 import type { IconName } from '../common/Icon';
 import { RidgeIllustration } from '../common/RidgeIllustration';
@@ -13,9 +14,10 @@ export function AccountHeading({
   title?: string;
   message: string;
 }): ReactElement {
+  const isShortLayout = useIsShortLayout();
   return (
-    <Column gap="sm">
-      <RidgeIllustration icon={icon} />
+    <Column gap="md">
+      {!isShortLayout && <RidgeIllustration icon={icon} />}
       {title && (
         <AppText role="heading" variant="subheading" isCentered>
           {title}

@@ -72,7 +72,7 @@ export function ChartDownloadCard({
             onPress={() => setIsRenaming(true)}
           />
         </Row>
-        <Row>
+        <Row style={styles.options}>
           <Row role="radiogroup" aria-label={t('charts.download.layer')}>
             {CHART_LAYERS.map(layer => (
               <Chip
@@ -138,4 +138,8 @@ function formatTileCount(tileCount: number): string {
   return tileCount < 1e6 ? `${Math.floor(tileCount / 1e3)}K` : `${Math.floor(tileCount / 1e6)}M`;
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, zoomRange: { flex: 1, textAlign: 'right' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  options: { flexWrap: 'wrap', rowGap: 0 },
+  zoomRange: { flexGrow: 1, textAlign: 'right' },
+});

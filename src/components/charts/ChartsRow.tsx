@@ -5,7 +5,13 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { LinkRow } from '../common/LinkRow';
 
 /** Opens the chart list. `onOpen` lets a sheet close itself first. */
-export function ChartsRow({ onOpen }: { onOpen?(): void }): ReactElement {
+export function ChartsRow({
+  hasBadge,
+  onOpen,
+}: {
+  hasBadge?: boolean;
+  onOpen?(): void;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const count = useAppStore(
@@ -15,6 +21,7 @@ export function ChartsRow({ onOpen }: { onOpen?(): void }): ReactElement {
   return (
     <LinkRow
       icon="download-circle-outline"
+      hasBadge={hasBadge}
       title={t('charts.title')}
       subtitle={count === 0 ? t('charts.entry.none') : t('charts.entry.ready', { count })}
       onPress={() => {

@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
   },
-  flexible: { flexGrow: 1, flexShrink: 1 },
+  flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
   label: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useIsLandscapePhone } from '../../hooks/useIsShortLayout';
 import { SPACING } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -16,9 +17,10 @@ interface Props {
 
 /** Fills its parent. */
 export function EmptyState({ icon, title, message, action }: Props): ReactElement {
+  const isLandscapePhone = useIsLandscapePhone();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <RidgeIllustration icon={icon} />
+      {!isLandscapePhone && <RidgeIllustration icon={icon} />}
       <Column gap="sm" style={styles.text}>
         {title && (
           <AppText role="heading" variant="subheading" isCentered>
@@ -29,7 +31,11 @@ export function EmptyState({ icon, title, message, action }: Props): ReactElemen
           {message}
         </AppText>
       </Column>
-      {action && <Button {...action} />}
+      {action && (
+        <Column style={styles.action}>
+          <Button {...action} />
+        </Column>
+      )}
     </ScrollView>
   );
 }
@@ -42,5 +48,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xl,
     padding: SPACING.xl,
   },
-  text: { maxWidth: 300 },
+  text: { maxWidth: 280 },
+  action: { minWidth: 180 },
 });

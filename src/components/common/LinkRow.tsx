@@ -1,21 +1,24 @@
 import type { ReactElement } from 'react';
 import { Icon, type IconName } from './Icon';
+import { IconBadge } from './IconBadge';
 import { ListRow } from './ListRow';
 
 interface Props {
   icon: IconName;
   title: string;
   subtitle?: string;
+  /** Aligns the row with neighbors that lead with an IconBadge. */
+  hasBadge?: boolean;
   onPress(): void;
   isDisabled?: boolean;
 }
 
 /** A row in Settings or a sheet that opens something else. */
-export function LinkRow({ icon, ...rowProps }: Props): ReactElement {
+export function LinkRow({ icon, hasBadge, ...rowProps }: Props): ReactElement {
   return (
     <ListRow
       {...rowProps}
-      leading={<Icon name={icon} color="primaryStrong" />}
+      leading={hasBadge ? <IconBadge icon={icon} /> : <Icon name={icon} color="primaryStrong" />}
       trailing={<Icon name="chevron-right" color="onSurfaceVariant" />}
     />
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 
@@ -19,53 +19,46 @@ export function RidgeIllustration({ icon }: { icon: IconName }): ReactElement {
   return (
     <View aria-hidden style={styles.frame}>
       <Svg width={WIDTH} height={HEIGHT}>
-        <Defs>
-          <ClipPath id="frame">
-            <Rect width={WIDTH} height={HEIGHT} rx={28} />
-          </ClipPath>
-        </Defs>
-        <G clipPath="url(#frame)">
-          <Rect width={WIDTH} height={HEIGHT} fill={colors.primaryContainer} />
-          <Circle cx={194} cy={40} r={15} fill={colors.surface} />
+        <Rect width={WIDTH} height={HEIGHT} fill={colors.primaryContainer} />
+        <Circle cx={194} cy={40} r={15} fill={colors.surface} />
+        <Path
+          d="M0 86 34 50 56 70 78 56 124 94 166 58 186 76 204 64 240 90V150H0Z"
+          fill={colors.primary}
+          opacity={0.4}
+        />
+        <Path
+          d="M0 104C36 84 66 96 104 92S190 84 240 102V150H0Z"
+          fill={colors.primary}
+          opacity={0.55}
+        />
+        <Path
+          d="M0 122C50 110 84 122 128 120S200 112 240 120V150H0Z"
+          fill={colors.primaryStrong}
+          opacity={0.3}
+        />
+        <Path
+          d="M84 152C92 134 150 138 142 120S118 108 120 98"
+          fill="none"
+          stroke={colors.primaryStrong}
+          strokeWidth={3}
+          strokeLinecap="round"
+          strokeDasharray="1 7"
+        />
+        {FIR_POSITIONS.map(({ x, y, scale }) => (
           <Path
-            d="M0 86 34 50 56 70 78 56 124 94 166 58 186 76 204 64 240 90V150H0Z"
-            fill={colors.primary}
-            opacity={0.4}
-          />
-          <Path
-            d="M0 104C36 84 66 96 104 92S190 84 240 102V150H0Z"
-            fill={colors.primary}
-            opacity={0.55}
-          />
-          <Path
-            d="M0 122C50 110 84 122 128 120S200 112 240 120V150H0Z"
+            key={x}
+            d="M0-34 8-20H4L12-6H2V0H-2V-6H-12L-4-20H-8Z"
+            transform={`translate(${x} ${y}) scale(${scale})`}
             fill={colors.primaryStrong}
-            opacity={0.3}
           />
-          <Path
-            d="M84 152C92 134 150 138 142 120S118 108 120 98"
-            fill="none"
-            stroke={colors.primaryStrong}
-            strokeWidth={3}
-            strokeLinecap="round"
-            strokeDasharray="1 7"
-          />
-          {FIR_POSITIONS.map(({ x, y, scale }) => (
-            <Path
-              key={x}
-              d="M0-34 8-20H4L12-6H2V0H-2V-6H-12L-4-20H-8Z"
-              transform={`translate(${x} ${y}) scale(${scale})`}
-              fill={colors.primaryStrong}
-            />
-          ))}
-          <Path
-            d="M120 92 101 71A27 27 0 1 1 139 71Z"
-            fill={colors.primaryStrong}
-            stroke={colors.surface}
-            strokeWidth={3}
-            strokeLinejoin="round"
-          />
-        </G>
+        ))}
+        <Path
+          d="M120 92 101 71A27 27 0 1 1 139 71Z"
+          fill={colors.primaryStrong}
+          stroke={colors.surface}
+          strokeWidth={3}
+          strokeLinejoin="round"
+        />
       </Svg>
       <View style={styles.icon}>
         <Icon name={icon} size={28} color="surface" />
@@ -75,6 +68,12 @@ export function RidgeIllustration({ icon }: { icon: IconName }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: WIDTH, height: HEIGHT, alignSelf: 'center' },
+  frame: {
+    width: WIDTH,
+    height: HEIGHT,
+    alignSelf: 'center',
+    borderRadius: 28,
+    overflow: 'hidden',
+  },
   icon: { position: 'absolute', top: 38, left: 0, right: 0, alignItems: 'center' },
 });

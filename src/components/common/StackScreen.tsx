@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLandscapePhone } from '../../hooks/useIsShortLayout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { FORM_MAX_WIDTH, SPACING } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -34,6 +35,8 @@ export function StackScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  // A fixed footer would leave no room for the content.
+  const isFooterScrolled = useIsLandscapePhone() && isScrollable;
   // The native `SafeAreaView` would ignore the insets that `SosBannerLayout` provides.
   const { top, right, bottom, left } = useSafeAreaInsets();
   const edgePadding = {
@@ -68,11 +71,14 @@ export function StackScreen({
             contentContainerStyle={[styles.column, styles.content]}
           >
             {children}
+            {isFooterScrolled && footer}
           </ScrollView>
         ) : (
           <View style={[styles.column, styles.fill]}>{children}</View>
         )}
-        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+        {footer && !isFooterScrolled && (
+          <View style={[styles.column, styles.footer]}>{footer}</View>
+        )}
       </View>
     </KeyboardAvoidingScreen>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getAlmanac } from '../../domain/daylight';
 import { useNowMs } from '../../hooks/useNowMs';
 import { SPACING } from '../../styles/theme';
@@ -27,7 +27,7 @@ export function AlmanacCard({ position }: { position: Coordinate }): ReactElemen
   const almanac = getAlmanac(position, nowMs, -new Date(nowMs).getTimezoneOffset());
   return (
     <Card style={styles.card}>
-      <Row style={styles.grid}>
+      <View style={styles.grid}>
         {EVENTS.map(({ key, icon }) => {
           const timeMs = almanac[key];
           return (
@@ -41,7 +41,7 @@ export function AlmanacCard({ position }: { position: Coordinate }): ReactElemen
             </Row>
           );
         })}
-      </Row>
+      </View>
       <AppText variant="label" color="onSurfaceVariant">
         {t('light.moonIllumination', { percentage: Math.round(almanac.moonIllumination * 100) })}
       </AppText>
@@ -51,6 +51,6 @@ export function AlmanacCard({ position }: { position: Coordinate }): ReactElemen
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.lg, gap: SPACING.lg },
-  grid: { flexWrap: 'wrap', columnGap: 0, rowGap: SPACING.lg },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.lg },
   cell: { width: '50%' },
 });

@@ -16,12 +16,13 @@ export function LightChip(): ReactElement | null {
     duration: formatDuration(change.remainingMs),
     time: formatClockTime(change.timeMs),
   };
+  const text = t(`light.chip.${change.kind}`, values);
   return (
     <MapChip
       icon={change.kind === 'start' ? 'weather-sunset-up' : 'weather-sunset-down'}
       iconColor="onSurface"
-      text={t(`light.chip.${change.kind}`, values)}
-      label={t(`light.countdown.${change.kind}`, values)}
+      text={text}
+      label={`${text}. ${t(`light.countdown.${change.kind}`, values)}`}
       onPress={() => navigation.navigate('SunAndMoon')}
     />
   );

@@ -57,7 +57,7 @@ export function LayerSheet({ onClose }: { onClose(): void }): ReactElement {
           />
         );
       })}
-      <ChartsRow onOpen={onClose} />
+      <ChartsRow hasBadge onOpen={onClose} />
     </Sheet>
   );
 }

@@ -110,6 +110,6 @@ const styles = StyleSheet.create({
   // The controls' own bottom gap would lift them above the card's edge.
   besidePanel: { marginBottom: -SPACING.sm },
   header: { gap: SPACING.sm, paddingBottom: SPACING.sm },
-  sideStatus: { paddingTop: 6 },
+  sideStatus: { maxWidth: 560, paddingTop: 6 },
   card: { flexShrink: 1 },
 });

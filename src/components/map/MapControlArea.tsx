@@ -6,6 +6,8 @@ import { MapScale } from './MapScale';
 import type { ScaleSubject } from './ScaleSubjectContext';
 
 const CONTROL_PITCH = MAP_CONTROL_SIZE + SPACING.sm;
+/** The scale at its widest, with the longest credit. */
+const SCALE_WIDTH = 260;
 
 interface Props {
   scaleSubject?: ScaleSubject;
@@ -14,13 +16,14 @@ interface Props {
 
 /** The uncovered part of the map. Its controls form a column, or a row when a column does not fit. */
 export function MapControlArea({ scaleSubject, children }: Props): ReactElement {
-  const [areaHeight, setAreaHeight] = useState(Infinity);
+  const [area, setArea] = useState({ width: Infinity, height: Infinity });
   const [controlsLength, setControlsLength] = useState(0);
-  const isRow = controlsLength + SPACING.sm > areaHeight;
+  const isRow = controlsLength + SPACING.sm > area.height;
+  const isScaleAboveRow = isRow && controlsLength + SCALE_WIDTH > area.width;
   return (
     <View
       pointerEvents="box-none"
-      onLayout={event => setAreaHeight(event.nativeEvent.layout.height)}
+      onLayout={event => setArea(event.nativeEvent.layout)}
       style={styles.area}
     >
       <View
@@ -33,7 +36,10 @@ export function MapControlArea({ scaleSubject, children }: Props): ReactElement 
       >
         {children}
       </View>
-      <View pointerEvents="box-none" style={[styles.scale, isRow && styles.scaleAboveRow]}>
+      <View
+        pointerEvents="box-none"
+        style={[styles.scale, isScaleAboveRow && styles.scaleAboveRow]}
+      >
         <MapScale {...scaleSubject} />
       </View>
     </View>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { createThemedStyles } from '../../hooks/useTheme';
 import type { ColorToken } from '../../styles/colors';
 import { FLOATING_SHADOW, RADII } from '../../styles/theme';
@@ -26,26 +27,28 @@ export function MapControlButton({
 }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={[styles.button, isActive && styles.active]}
-    >
-      <Icon name={icon} size={26} color={isActive ? 'onPrimary' : iconColor} />
-    </Touchable>
+    // The opaque base keeps the map from showing through a disabled or pressed button.
+    <View style={styles.base}>
+      <Touchable
+        aria-label={label}
+        disabled={isDisabled}
+        onPress={() => onPress()}
+        style={[styles.button, isActive && styles.active]}
+      >
+        <Icon name={icon} size={26} color={isActive ? 'onPrimary' : iconColor} />
+      </Touchable>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  base: { borderRadius: RADII.card, backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
   button: {
     width: MAP_CONTROL_SIZE,
     height: MAP_CONTROL_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.card,
-    backgroundColor: colors.surface,
-    boxShadow: FLOATING_SHADOW,
   },
   active: { backgroundColor: colors.primary },
 }));

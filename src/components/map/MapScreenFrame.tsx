@@ -46,7 +46,7 @@ export function MapScreenFrame({
         insets={useSafeAreaInsets()}
         status={banner}
         header={
-          <Row gap="xs" style={styles.titleBar}>
+          <Row gap="xs" style={[styles.titleBar, !!error && styles.errorBar]}>
             <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
             <AppText role="heading" variant="subheading" numberOfLines={1} style={styles.title}>
               {title}
@@ -75,16 +75,19 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: FLOATING_SHADOW,
   },
   title: { flex: 1 },
+  errorBar: { backgroundColor: colors.errorContainer },
   error: {
     position: 'absolute',
     top: 0,
     right: 0,
-    left: TOUCH_TARGET_SIZE + SPACING.xs,
+    left: TOUCH_TARGET_SIZE,
     minHeight: '100%',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
-    borderRadius: TOUCH_TARGET_SIZE / 2,
+    borderBottomLeftRadius: RADII.card,
+    borderTopRightRadius: TOUCH_TARGET_SIZE / 2,
+    borderBottomRightRadius: TOUCH_TARGET_SIZE / 2,
     backgroundColor: colors.errorContainer,
   },
 }));

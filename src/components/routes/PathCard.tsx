@@ -51,7 +51,7 @@ export function PathCard({
             {children}
           </Row>
           <IconButton
-            icon="form-textbox"
+            icon="pencil-outline"
             color="onSurfaceVariant"
             label={t('routes.renameNamed', { name })}
             onPress={onRenameRequest}

@@ -5,6 +5,7 @@ import type { Track } from '../../domain/track';
 import { useAppStore, useStores } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHasLocationPermission } from '../../hooks/useLocationStatus';
+import { useOpenMap } from '../../hooks/useOpenMap';
 import { useSavedTracks } from '../../hooks/useSavedTracks';
 import { useStartRecording } from '../../hooks/useStartRecording';
 import { formatDate, formatDuration } from '../../utils/formatTime';
@@ -21,6 +22,7 @@ export function TrackList(): ReactElement {
   const { formatDistance } = useFormatters();
   const tracks = useSavedTracks();
   const { deleteTrack, renameTrack } = useStores().tracks.getState();
+  const openMap = useOpenMap();
   const startRecording = useStartRecording();
   const hasLocationPermission = useHasLocationPermission();
   const isRecordingOpen = useAppStore('recording', state => state.track !== null);
@@ -46,7 +48,11 @@ export function TrackList(): ReactElement {
         icon="shoe-print"
         title={t('tracks.emptyTitle')}
         message={t('tracks.emptyMessage')}
-        action={hasLocationPermission && !isRecordingOpen ? action : undefined}
+        action={
+          hasLocationPermission && !isRecordingOpen
+            ? action
+            : { label: t('points.openMap'), icon: 'map-outline', onPress: openMap }
+        }
       />
     );
   }

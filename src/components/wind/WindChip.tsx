@@ -8,17 +8,17 @@ export function WindChip(): ReactElement | null {
   const { t } = useTranslation();
   const wind = useWind();
   const setSelection = useAppStore('map', state => state.setSelection);
+  if (!wind) {
+    return null;
+  }
+  const text = t('wind.chip', wind);
+  const direction = t(`wind.directions.${wind.direction}`);
   return (
-    wind && (
-      <MapChip
-        icon="weather-windy"
-        text={t('wind.chip', wind)}
-        label={t('wind.status', {
-          direction: t(`wind.directions.${wind.direction}`),
-          age: wind.age,
-        })}
-        onPress={() => setSelection({ kind: 'wind' })}
-      />
-    )
+    <MapChip
+      icon="weather-windy"
+      text={text}
+      label={`${text}. ${t('wind.status', { direction, age: wind.age })}`}
+      onPress={() => setSelection({ kind: 'wind' })}
+    />
   );
 }

@@ -32,6 +32,8 @@ export interface MapStyleOptions {
 const LAST_NETWORK_ZOOM = 16;
 
 const NIGHT_RASTER_PAINT = { 'raster-saturation': -1, 'raster-brightness-max': 0.4 };
+/** Dimming and tinting would wash out a chart's thin lines. Imagery is dark already. */
+const NIGHT_TOPO_CONTRAST = 0.3;
 const NIGHT_TINT_LAYER: LayerSpecification = {
   id: 'night-tint',
   type: 'background',
@@ -59,7 +61,9 @@ export function createMapStyle(options: MapStyleOptions): StyleSpecification {
   ];
 
   function addRaster(id: string, source: RasterSourceSpecification): void {
-    const paint: RasterLayerSpecification['paint'] = isNight ? NIGHT_RASTER_PAINT : {};
+    const paint: RasterLayerSpecification['paint'] = isNight
+      ? { ...NIGHT_RASTER_PAINT, 'raster-contrast': baseLayer === 'topo' ? NIGHT_TOPO_CONTRAST : 0 }
+      : {};
     sources[id] = source;
     layers.push({ id, type: 'raster', source: id, paint });
   }
