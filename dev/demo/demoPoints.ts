@@ -20,6 +20,6 @@ export const DEMO_POINTS = [
     preferredWindDirections: ['W', 'NW'],
   }),
   createPoint(235, 680, { name: 'Lower feeder', category: 'feeder', notes: 'Refilled on Friday' }),
-  createPoint(175, 900, { name: 'Creek crossing', category: 'trail', notes: 'Fresh tracks' }),
+  createPoint(203, 1180, { name: 'Creek crossing', category: 'trail', notes: 'Fresh tracks' }),
   createPoint(215, 2400, { name: 'Camp', category: 'camp' }),
 ];

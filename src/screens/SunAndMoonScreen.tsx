@@ -19,8 +19,8 @@ export function SunAndMoonScreen(): ReactElement {
       {change && (
         <Banner
           icon="timer-sand"
+          title={t(`light.chip.${change.kind}`, { duration: formatDuration(change.remainingMs) })}
           message={t(`light.countdown.${change.kind}`, {
-            duration: formatDuration(change.remainingMs),
             time: formatClockTime(change.timeMs),
           })}
         />

@@ -17,7 +17,11 @@ test('charts', async ({ openPhone }) =>
     { name: 'charts-empty', steps: [centerMap(12), press('Map layers'), press(/^Offline charts/)] },
     { name: 'chartDownload-content', variants: 'all', steps: [press('Download a chart')] },
     { name: 'chartDownload-offline', steps: [setOnline(false)] },
-    { name: 'chartDownload-overLimit', variants: 'all', steps: [setOnline(true), ...Array(7).fill(press('Larger area')), showText(/^Over 20,000/)] },
+    {
+      name: 'chartDownload-overLimit',
+      variants: 'all',
+      steps: [setOnline(true), ...Array(7).fill(press('Larger area')), showText(/^Over 20,000/)],
+    },
     {
       name: 'charts-content',
       variants: 'portrait',

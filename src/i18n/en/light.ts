@@ -2,8 +2,8 @@ export const light = {
   title: 'Sun and moon',
   chip: { start: 'Light in {{duration}}', end: '{{duration}} left' },
   countdown: {
-    start: 'Your shooting light starts in {{duration}}, at {{time}}',
-    end: 'Your shooting light ends in {{duration}}, at {{time}}',
+    start: 'Your shooting light starts at {{time}}',
+    end: 'Your shooting light ends at {{time}}',
   },
   events: {
     dawnMs: 'First light',
