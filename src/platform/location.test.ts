@@ -18,11 +18,11 @@ const onFix = jest.fn();
 const onError = jest.fn();
 let stopWatcher;
 
-function emitPosition(changes = {}) {
+function emitPosition(changes = {}, timestamp = 1000.4) {
   const coords = { latitude: 45, longitude: -110, accuracy: 4, altitude: 2100, speed: 1.5 };
   DeviceEventEmitter.emit('geolocationDidChange', {
     coords: { ...coords, heading: 90, ...changes },
-    timestamp: 1000.4,
+    timestamp,
     mocked: true,
   });
 }
@@ -134,4 +134,15 @@ describe('on Android', () => {
     expect(onFix).toHaveBeenCalledTimes(1);
     expect(startObserving).toHaveBeenLastCalledWith(expect.objectContaining({ interval: 10_000 }));
   });
+});
+
+test('iOS, which ignores the interval, reports one fix in each', () => {
+  stopWatcher();
+  stopWatcher = location.watchPosition({ intervalMs: 10_000, onFix, onError });
+
+  for (let timestamp = 0; timestamp <= 25_000; timestamp += 1000) {
+    emitPosition({}, timestamp);
+  }
+
+  expect(onFix.mock.calls.map(([fix]) => fix.timeMs)).toEqual([0, 10_000, 20_000]);
 });
