@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountBanner } from '../components/account/AccountBanner';
-import { AccountHeading } from '../components/account/AccountHeading';
 import { StartSharingButton } from '../components/buddies/StartSharingButton';
 import { AppText } from '../components/common/AppText';
-import { Column } from '../components/common/Stack';
+import { IconBadge } from '../components/common/IconBadge';
+import { Column, Row } from '../components/common/Stack';
 import { StackScreen } from '../components/common/StackScreen';
 import { EmergencyPanel } from '../components/sos/EmergencyPanel';
 import { EndSosButton } from '../components/sos/EndSosButton';
@@ -24,6 +24,7 @@ export function SosScreen(): ReactElement {
   return (
     <StackScreen
       isModal
+      isFooterPinned
       title={t('sos.title')}
       footer={
         ownAlert ? (
@@ -37,11 +38,17 @@ export function SosScreen(): ReactElement {
         <SosStatusCard alert={ownAlert} />
       ) : (
         group && (
-          <AccountHeading
-            icon="alarm-light"
-            title={t('sos.readyTitle', { group: group.name })}
-            message={t('sos.readyMessage')}
-          />
+          <Row gap="md">
+            <IconBadge icon="alarm-light" color="onSafety" fill="safety" />
+            <Column isFlexible gap="xs">
+              <AppText role="heading" variant="subheading">
+                {t('sos.readyTitle', { group: group.name })}
+              </AppText>
+              <AppText variant="label" color="onSurfaceVariant">
+                {t('sos.readyMessage')}
+              </AppText>
+            </Column>
+          </Row>
         )
       )}
       {!isSignedIn && <AccountBanner />}

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import type { Group } from '../../domain/buddies/group';
 import { useAppStore } from '../../hooks/useAppStore';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { SPACING } from '../../styles/theme';
 import { AccountBanner } from '../account/AccountBanner';
 import { AppText } from '../common/AppText';
@@ -23,6 +24,7 @@ import { SharingControls } from './SharingControls';
 
 export function GroupView({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const { isConnected, disconnect } = useAppStore('sharing', state => state);
   const hasOwnAlert = useAppStore('sos', state => state.ownAlert !== null);
@@ -65,7 +67,12 @@ export function GroupView({ group }: { group: Group }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm, gap: SPACING.sm },
-  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-});
+  footer: {
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+}));

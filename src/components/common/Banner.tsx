@@ -41,7 +41,12 @@ export function Banner({
     <Row
       gap="md"
       aria-live="polite"
-      style={[styles.banner, { backgroundColor: colors[fill] }, isFloating && styles.floating]}
+      style={[
+        styles.banner,
+        { backgroundColor: colors[fill] },
+        isFloating && styles.floating,
+        !isFloating && tone === 'neutral' && { borderWidth: 1, borderColor: colors.divider },
+      ]}
     >
       <Icon name={icon} color={accent} />
       <Column isFlexible style={isFloating ? styles.floatingText : styles.text}>

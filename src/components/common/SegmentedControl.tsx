@@ -29,7 +29,11 @@ export function SegmentedControl<Value extends string>({
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={[styles.segment, option === value && styles.selected]}
+          style={[
+            styles.segment,
+            options.length === 2 && styles.half,
+            option === value && styles.selected,
+          ]}
         >
           <AppText
             variant="labelStrong"
@@ -56,5 +60,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  half: { flexBasis: 0 },
   selected: { borderColor: colors.primaryStrong, backgroundColor: colors.primaryContainer },
 }));

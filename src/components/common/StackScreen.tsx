@@ -18,6 +18,8 @@ interface Props {
   action?: ReactNode;
   /** Buttons that stay in view above the keyboard. */
   footer?: ReactNode;
+  /** Keeps the footer in view on a phone in landscape too, where it otherwise scrolls. */
+  isFooterPinned?: boolean;
   /** Turn it off when the children hold a list of their own. */
   isScrollable?: boolean;
   children: ReactNode;
@@ -29,14 +31,14 @@ export function StackScreen({
   isModal,
   action,
   footer,
+  isFooterPinned,
   isScrollable = true,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  // A fixed footer would leave no room for the content.
-  const isFooterScrolled = useIsLandscapePhone() && isScrollable;
+  const isFooterScrolled = useIsLandscapePhone() && isScrollable && !isFooterPinned;
   // The native `SafeAreaView` would ignore the insets that `SosBannerLayout` provides.
   const { top, right, bottom, left } = useSafeAreaInsets();
   const edgePadding = {
@@ -90,5 +92,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   column: { width: '100%', maxWidth: FORM_MAX_WIDTH, alignSelf: 'center' },
   header: { padding: SPACING.xs },
   content: { flexGrow: 1, padding: SPACING.lg, paddingTop: SPACING.sm, gap: SPACING.lg },
-  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.sm },
+  footer: {
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    gap: SPACING.sm,
+  },
 }));

@@ -8,6 +8,9 @@ import { AppText } from './AppText';
 import { KeyboardAvoidingScreen } from './KeyboardAvoidingScreen';
 import { Column, Row } from './Stack';
 
+/** A longer title, such as a group's name, would be cut off at the large size. */
+const MAX_LARGE_TITLE_LENGTH = 16;
+
 interface Props {
   title: string;
   subtitle?: ReactNode;
@@ -34,7 +37,12 @@ export function TabScreen({
       <View style={[styles.screen, { paddingTop: insets.top }, edgePadding]}>
         <Row style={styles.header}>
           <Column isFlexible>
-            <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.15}>
+            <AppText
+              role="heading"
+              variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'subheading' : 'title'}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.15}
+            >
               {title}
             </AppText>
             {subtitle}

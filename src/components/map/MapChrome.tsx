@@ -39,6 +39,7 @@ export function MapChrome({
   const [width, setWidth] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [cardHeight, setCardHeight] = useState(0);
+  const [controlRowHeight, setControlRowHeight] = useState(0);
   const hasSidePanel = width >= SIDE_PANEL_MIN_MAP_WIDTH;
   const panelWidth = Math.min(
     SIDE_PANEL_WIDTH,
@@ -46,7 +47,7 @@ export function MapChrome({
   );
 
   const top = insets.top + (hasSidePanel ? 0 : headerHeight) + 2 * MARGIN;
-  const bottom = insets.bottom + (hasSidePanel ? 0 : cardHeight) + 2 * MARGIN;
+  const bottom = insets.bottom + (hasSidePanel ? 0 : cardHeight) + controlRowHeight + 2 * MARGIN;
   const left = insets.left + (hasSidePanel && cardHeight > 0 ? panelWidth : 0) + 2 * MARGIN;
   const right = insets.right + 2 * MARGIN;
   useEffect(
@@ -54,7 +55,11 @@ export function MapChrome({
     [bottom, left, onPaddingChange, right, top],
   );
 
-  const controlArea = <MapControlArea scaleSubject={scaleSubject}>{controls}</MapControlArea>;
+  const controlArea = (
+    <MapControlArea scaleSubject={scaleSubject} onRowHeightChange={setControlRowHeight}>
+      {controls}
+    </MapControlArea>
+  );
   return (
     <View
       pointerEvents="box-none"

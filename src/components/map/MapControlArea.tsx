@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../styles/theme';
 import { MAP_CONTROL_SIZE } from './MapControlButton';
@@ -6,20 +6,27 @@ import { MapScale } from './MapScale';
 import type { ScaleSubject } from './ScaleSubjectContext';
 
 const CONTROL_PITCH = MAP_CONTROL_SIZE + SPACING.sm;
+/** A row of controls with the scale above it. */
+const MIN_HEIGHT = CONTROL_PITCH + SPACING.xl;
 /** The scale at its widest, with the longest credit. */
 const SCALE_WIDTH = 260;
 
 interface Props {
   scaleSubject?: ScaleSubject;
+  /** Reports how much of the area's bottom a row of controls covers. */
+  onRowHeightChange(height: number): void;
   children?: ReactNode;
 }
 
 /** The uncovered part of the map. Its controls form a column, or a row when a column does not fit. */
-export function MapControlArea({ scaleSubject, children }: Props): ReactElement {
+export function MapControlArea({ scaleSubject, onRowHeightChange, children }: Props): ReactElement {
   const [area, setArea] = useState({ width: Infinity, height: Infinity });
   const [controlsLength, setControlsLength] = useState(0);
   const isRow = controlsLength + SPACING.sm > area.height;
   const isScaleAboveRow = isRow && controlsLength + SCALE_WIDTH > area.width;
+  // The limit leaves the camera some room when the area is hardly taller than the row.
+  const rowHeight = isRow ? Math.min(MIN_HEIGHT, area.height / 3) : 0;
+  useEffect(() => onRowHeightChange(rowHeight), [onRowHeightChange, rowHeight]);
   return (
     <View
       pointerEvents="box-none"
@@ -47,7 +54,7 @@ export function MapControlArea({ scaleSubject, children }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, minHeight: CONTROL_PITCH + SPACING.xl },
+  area: { flex: 1, minHeight: MIN_HEIGHT },
   controls: { position: 'absolute', right: 0, bottom: SPACING.sm, gap: SPACING.sm },
   row: { flexDirection: 'row' },
   scale: { position: 'absolute', left: 0, bottom: SPACING.sm },

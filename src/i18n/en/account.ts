@@ -87,7 +87,7 @@ export const serverErrors = {
   plan_not_found: 'This plan was already deleted.',
   rate_limited: 'Too many tries. Wait 10 minutes and try again.',
   sender_or_leader_required: 'Only its sender or the group’s leader can do that.',
-  too_many_groups: 'You are in 20 groups already. Leave one first.',
+  too_many_groups: 'You’re in 20 groups already. Leave one first.',
   too_many_plans:
     'This group has the limit of 50 plans. Delete one, or replace one of yours by using its name.',
   unknown: 'That didn’t work. Try again.',

@@ -63,9 +63,9 @@ export const gpsSource = {
   summary: 'This device, or a Bluetooth receiver once it’s paired.',
   status: 'Live status',
   receiving: 'Receiving a position',
-  accuracy: 'Accuracy',
-  fixAge: 'Last fix',
-  elevation: 'Elevation',
+  accuracy: 'accuracy',
+  fixAge: 'since last fix',
+  elevation: 'elevation',
   lastPosition: 'Last known position',
   pairing: 'Use a Bluetooth receiver',
   steps: {

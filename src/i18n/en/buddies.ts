@@ -48,7 +48,7 @@ export const groups = {
   you: '{{name}} (you)',
   yourGroups: 'Your groups',
   activeHint: 'You see and share with this group.',
-  inactiveHint: 'You are hidden here, and still get its SOS alerts.',
+  inactiveHint: 'You’re hidden here, and still get its SOS alerts.',
   replaceCode: {
     action: 'Replace the code',
     title: 'Replace the join code?',
@@ -66,7 +66,7 @@ export const groups = {
     title: 'Leave “{{name}}”?',
     message: 'You stop seeing its members and their SOS alerts.',
     leaderMessage: 'The longest-standing member becomes the leader.',
-    lastMessage: 'You are the last member, so the group is deleted.',
+    lastMessage: 'You’re the last member, so the group is deleted.',
     confirm: 'Leave',
   },
   removedNotice: 'You are no longer in “{{name}}”.',

@@ -5,19 +5,18 @@ export const sos = {
   disclaimer: 'Alerts your group, not emergency services.',
   confirmation: {
     title: 'Send an SOS?',
-    message: 'Your group gets an alert with your position, even if you are hidden.',
+    message: 'Your group gets an alert with your position, even if you’re hidden.',
     confirm: 'Send SOS',
   },
   readyTitle: 'Call {{group}} for help',
-  readyMessage: 'Your buddies get an alarm and your position, even if you are hidden.',
+  readyMessage: 'Your buddies get an alarm and your position, even if you’re hidden.',
   notEmergencyServices:
-    'This doesn’t reach emergency services. Buddies whose app is closed are reached by email only.',
+    'An SOS doesn’t reach emergency services. Buddies whose app is closed are reached by email only.',
   notSent: 'Not sent yet',
   notSentMessage:
     'Ridgetine keeps trying. Leave it open, and get to higher ground if you safely can.',
   notSentSignedOut: 'Sign in again to send it.',
-  notSentNoGroup:
-    'You are no longer in a group. Call or text for help, or join a group to send it.',
+  notSentNoGroup: 'You’re no longer in a group. Call or text for help, or join a group to send it.',
   delivered: 'Reached the server',
   notSeen: 'No one has seen it yet.',
   seenBy: 'Seen by {{names}}',
@@ -38,7 +37,7 @@ export const sos = {
   cannotOpen: 'This device can’t do that. Use another phone if you can.',
   textMessage: 'SOS. {{name}} needs help.',
   textPosition: 'Position at {{time}}: {{coordinates}}',
-  shareOffer: 'Your buddies got only this one position. Share so they can follow you if you move.',
+  shareOffer: 'Your buddies get only this one position. Share so they can follow you if you move.',
   cancel: {
     action: 'I’m safe, end the SOS',
     title: 'End your SOS?',
