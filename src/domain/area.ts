@@ -1,4 +1,5 @@
-import { type BoundingBox, type Coordinate, getBoundingBox } from '../utils/geodesy';
+import { getBoundingBox, getBoxCenter } from '../utils/boundingBox';
+import type { BoundingBox, Coordinate } from '../utils/geodesy';
 import { getRingPerimeterM, isInsideRing, type Ring } from '../utils/polygon';
 import { getRingAreaM2 } from '../utils/ringArea';
 
@@ -47,6 +48,5 @@ export function getAreaBounds({ rings }: Pick<Area, 'rings'>): BoundingBox {
 
 /** The center of the bounding box. */
 export function getAreaCenter(area: Pick<Area, 'rings'>): Coordinate {
-  const [minLon, minLat, maxLon, maxLat] = getAreaBounds(area);
-  return { lat: (minLat + maxLat) / 2, lon: (minLon + maxLon) / 2 };
+  return getBoxCenter(getAreaBounds(area));
 }

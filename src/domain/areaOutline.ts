@@ -1,4 +1,5 @@
-import { type BoundingBox, type Coordinate, isInBoundingBox } from '../utils/geodesy';
+import { isInsideBox } from '../utils/boundingBox';
+import type { BoundingBox, Coordinate } from '../utils/geodesy';
 import { doEdgesCross, listEdges, type Ring } from '../utils/polygon';
 import { type AreaRing, MIN_RING_VERTEX_COUNT } from './area';
 
@@ -113,7 +114,7 @@ export function listVertexHandles(
     return handles;
   }
   const visibleHandles = handles.filter(
-    handle => !bounds || isInBoundingBox(handle.coordinate, bounds),
+    handle => !bounds || isInsideBox(handle.coordinate, bounds),
   );
   return visibleHandles.length <= MAX_HANDLE_COUNT ? visibleHandles : null;
 }

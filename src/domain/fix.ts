@@ -14,3 +14,7 @@ export const FIX_STALE_AFTER_MS = 30_000;
 
 /** A fix that is less accurate is shown on the map but not recorded. */
 export const MAX_RECORDED_ACCURACY_M = 50;
+
+export function isRecordable({ accuracyM }: Fix): boolean {
+  return (accuracyM ?? 0) <= MAX_RECORDED_ACCURACY_M;
+}

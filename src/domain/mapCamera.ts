@@ -1,5 +1,5 @@
-import { clampBox, scaleBox } from '../utils/boundingBox';
-import { getBoundingBox, type BoundingBox, type Coordinate } from '../utils/geodesy';
+import { clampBox, getBoundingBox, scaleBox } from '../utils/boundingBox';
+import type { BoundingBox, Coordinate } from '../utils/geodesy';
 
 export interface MapCamera {
   center: Coordinate;

@@ -1,5 +1,5 @@
 import { getDistanceM } from '../utils/geodesy';
-import { MAX_RECORDED_ACCURACY_M, type Fix } from './fix';
+import { isRecordable, type Fix } from './fix';
 import type { TrackSample } from './track';
 
 const SAMPLE_DISTANCE_M = 5;
@@ -55,7 +55,7 @@ export function createTrackSampler(lastStoredSample: TrackSample | null = null):
 
   return {
     addFix(fix) {
-      if ((fix.accuracyM ?? 0) > MAX_RECORDED_ACCURACY_M) {
+      if (!isRecordable(fix)) {
         return [];
       }
       const previousHeldFix = heldFix;

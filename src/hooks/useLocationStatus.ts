@@ -1,3 +1,4 @@
+import { selectCurrentFix } from '../stores/locationStore';
 import { useAppStore } from './useAppStore';
 
 export type LocationStatus =
@@ -6,7 +7,7 @@ export type LocationStatus =
 export function useLocationStatus(): LocationStatus {
   const statuses = useAppStore('permissions', state => state.statuses);
   const areServicesOff = useAppStore('location', state => state.error === 'servicesOff');
-  const hasCurrentFix = useAppStore('location', state => state.fix !== null && !state.isFixStale);
+  const hasCurrentFix = useAppStore('location', state => selectCurrentFix(state) !== null);
   if (statuses && statuses.location !== 'granted') {
     return statuses.areLocationServicesOff ? 'servicesOff' : statuses.location;
   }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { trimToFirstPass } from '../domain/guidance/trimToFirstPass';
 import { getAllVertices } from '../domain/liveTrackLine';
+import { selectCurrentFix } from '../stores/locationStore';
 import { useStores } from './useAppStore';
 import { useTrackGuidance } from './useTrackGuidance';
 
@@ -11,12 +12,12 @@ export function useRecordingBacktrack(): () => void {
   const { followTrack } = useTrackGuidance();
   return () => {
     const { line, track } = recording.getState();
-    const { fix, isFixStale } = location.getState();
+    const fix = selectCurrentFix(location.getState());
     const vertices = getAllVertices(line);
     if (track) {
       followTrack(
         { id: track.id, name: t('tracks.currentTrack') },
-        fix && !isFixStale ? trimToFirstPass(vertices, fix) : vertices,
+        fix ? trimToFirstPass(vertices, fix) : vertices,
         'back',
       );
     }

@@ -1,5 +1,6 @@
 import { findPayload } from '../domain/buddies/outbox';
 import { selectVisibleGroupId } from '../stores/buddies/sharingStore';
+import { selectCurrentFix } from '../stores/locationStore';
 import { useAppStore } from './useAppStore';
 import { useIsLive } from './useBuddies';
 
@@ -24,7 +25,7 @@ export function useSharingStatus(): SharingStatus {
     'outbox',
     state => findPayload(state.entries, 'sharing') !== undefined,
   );
-  const hasCurrentFix = useAppStore('location', state => state.fix !== null && !state.isFixStale);
+  const hasCurrentFix = useAppStore('location', state => selectCurrentFix(state) !== null);
   if (isPending) {
     return isSharing ? 'showPending' : 'hidePending';
   }

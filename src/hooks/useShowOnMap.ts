@@ -4,12 +4,14 @@ import { useStores } from './useAppStore';
 import { useOpenMap } from './useOpenMap';
 
 /** Returns a function that centers the main map on `coordinate` and opens the card of `selection`. */
-export function useShowOnMap(): (selection: MapSelection, coordinate: Coordinate) => void {
+export function useShowOnMap(): (selection: MapSelection, coordinate: Coordinate | null) => void {
   const { map } = useStores();
   const openMap = useOpenMap();
   return (selection, coordinate) => {
     map.getState().setSelection(selection);
-    map.getState().centerOn(coordinate);
+    if (coordinate) {
+      map.getState().centerOn(coordinate);
+    }
     openMap();
   };
 }

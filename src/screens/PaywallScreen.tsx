@@ -32,12 +32,12 @@ export function PaywallScreen(): ReactElement {
     ? (plans.find(({ id }) => id === preferredPlanId) ?? plans[0])
     : undefined;
 
-  async function purchase(planId: PlanId): Promise<void> {
+  async function startPurchase(planId: PlanId): Promise<void> {
     setStatus('purchasing');
     setStatus(await purchasePlan(planId));
   }
 
-  async function restore(): Promise<void> {
+  async function startRestore(): Promise<void> {
     setStatus('restoring');
     setStatus(await restorePurchase());
   }
@@ -59,14 +59,14 @@ export function PaywallScreen(): ReactElement {
             label={t('paywall.subscribe')}
             isDisabled={!plan || status === 'restoring'}
             isLoading={status === 'purchasing'}
-            onPress={() => plan && purchase(plan.id)}
+            onPress={() => plan && startPurchase(plan.id)}
           />
           <Button
             variant="text"
             label={t('paywall.restore')}
             isDisabled={status === 'purchasing'}
             isLoading={status === 'restoring'}
-            onPress={() => runSignedIn(restore)}
+            onPress={() => runSignedIn(startRestore)}
           />
         </>
       }

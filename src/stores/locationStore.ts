@@ -37,6 +37,11 @@ interface Dependencies {
   settings: SettingsStore;
 }
 
+/** Null once the last fix is stale. */
+export function selectCurrentFix({ fix, isFixStale }: LocationState): Fix | null {
+  return isFixStale ? null : fix;
+}
+
 export function watchFixes(store: LocationStore, listener: (fix: Fix) => void): Unsubscribe {
   return watchStore(
     store,

@@ -9,7 +9,8 @@ import {
 import type { MapSelection } from '../domain/mapSelection';
 import type { Services } from '../interfaces/Services';
 import { createStoredValue } from '../offline/storedValueRepository';
-import { getDistanceM, isInBoundingBox, type BoundingBox, type Coordinate } from '../utils/geodesy';
+import { isInsideBox } from '../utils/boundingBox';
+import { getDistanceM, type BoundingBox, type Coordinate } from '../utils/geodesy';
 import { watchFixes, type LocationStore } from './locationStore';
 import type { NoticeStore } from './noticeStore';
 
@@ -76,7 +77,7 @@ export function createMapStore(
       get().moveCamera(createCenteredTarget(coordinate));
     },
     revealCoordinate(coordinate) {
-      if (!visibleBounds || !isInBoundingBox(coordinate, visibleBounds)) {
+      if (!visibleBounds || !isInsideBox(coordinate, visibleBounds)) {
         get().centerOn(coordinate);
       }
     },

@@ -18,7 +18,7 @@ import {
   saveNavigationProgress,
   saveNavigationSession,
 } from '../offline/navigationRepository';
-import { watchFixes, type LocationStore } from './locationStore';
+import { selectCurrentFix, watchFixes, type LocationStore } from './locationStore';
 import type { MapStore } from './mapStore';
 import type { NoticeStore } from './noticeStore';
 import type { PointStore } from './pointStore';
@@ -115,9 +115,8 @@ export function createNavigationStore(
   }
 
   function applyCurrentFix(session: NavigationSession, previous = session.progress): void {
-    const { fix, isFixStale } = location.getState();
-    const progress =
-      session.plan && fix && !isFixStale ? advanceProgress(session.plan, previous, fix) : previous;
+    const fix = selectCurrentFix(location.getState());
+    const progress = session.plan && fix ? advanceProgress(session.plan, previous, fix) : previous;
     if (
       progress.waypointIndex > previous.waypointIndex ||
       (progress.hasArrived && !session.progress.hasArrived)

@@ -6,7 +6,7 @@ import type { Services } from '../interfaces/Services';
 import { TrackRecorder } from '../offline/TrackRecorder';
 import { deleteTrack, findTrack, findUnsavedTrackId } from '../offline/trackRepository';
 import { formatClockTime } from '../utils/formatTime';
-import { watchFixes, type LocationStore } from './locationStore';
+import { selectCurrentFix, watchFixes, type LocationStore } from './locationStore';
 import type { NoticeStore } from './noticeStore';
 import type { TrackStore } from './trackStore';
 
@@ -75,8 +75,8 @@ export function createRecordingStore(
     },
     resumeRecording() {
       recorder?.resume(clock.getTimeMs());
-      const { fix, isFixStale } = location.getState();
-      if (fix && !isFixStale) {
+      const fix = selectCurrentFix(location.getState());
+      if (fix) {
         recorder?.addFix(fix, clock.getTimeMs());
       }
       saveProgress();

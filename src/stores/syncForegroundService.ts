@@ -1,5 +1,6 @@
 import { i18n } from '../i18n/i18n';
 import type { Services } from '../interfaces/Services';
+import { createTaskQueue } from '../utils/createTaskQueue';
 import { selectVisibleGroupId, type SharingStore } from './buddies/sharingStore';
 import type { DeviceStore } from './deviceStore';
 import type { LocationStore } from './locationStore';
@@ -20,7 +21,6 @@ export function syncForegroundService(
 ): void {
   /** The running service's notification text; empty while it is stopped. */
   let currentBody = '';
-  let updateQueue = Promise.resolve();
 
   async function updateService(): Promise<void> {
     const { isBackgroundAllowed, uses } = location.getState();
@@ -40,15 +40,16 @@ export function syncForegroundService(
     currentBody = body;
   }
 
-  /** One update at a time, so that a stop cannot overtake the start before it. */
-  function enqueueUpdate(): void {
-    updateQueue = updateQueue.then(updateService).catch(error => {
-      crashReporter.reportError(error);
-      if (currentBody === '') {
-        notices.getState().showNotice(i18n.t('background.serviceFailed'));
-      }
-    });
+  function reportFailure(error: unknown): void {
+    crashReporter.reportError(error);
+    if (currentBody === '') {
+      notices.getState().showNotice(i18n.t('background.serviceFailed'));
+    }
   }
+
+  // One update at a time, so that a stop cannot overtake the start before it.
+  const enqueueTask = createTaskQueue(reportFailure);
+  const enqueueUpdate = (): void => enqueueTask(updateService);
 
   watchStore(location, state => state.uses, enqueueUpdate);
   watchStore(location, state => state.isBackgroundAllowed, enqueueUpdate);

@@ -1,4 +1,17 @@
+import { clamp } from './clamp';
 import { getDistanceM, type BoundingBox, type Coordinate } from './geodesy';
+
+/** `coordinates` must not be empty. */
+export function getBoundingBox(coordinates: readonly Coordinate[]): BoundingBox {
+  const box: BoundingBox = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { lat, lon } of coordinates) {
+    box[0] = Math.min(box[0], lon);
+    box[1] = Math.min(box[1], lat);
+    box[2] = Math.max(box[2], lon);
+    box[3] = Math.max(box[3], lat);
+  }
+  return box;
+}
 
 export function getBoxCenter([minLon, minLat, maxLon, maxLat]: BoundingBox): Coordinate {
   return { lat: (minLat + maxLat) / 2, lon: (minLon + maxLon) / 2 };
@@ -40,6 +53,5 @@ export function scaleBox(bbox: BoundingBox, factor: number): BoundingBox {
 
 /** Cuts off what lies beyond the antimeridian. */
 export function clampBox([minLon, minLat, maxLon, maxLat]: BoundingBox): BoundingBox {
-  const clampLon = (lon: number): number => Math.max(-180, Math.min(180, lon));
-  return [clampLon(minLon), minLat, clampLon(maxLon), maxLat];
+  return [clamp(minLon, -180, 180), minLat, clamp(maxLon, -180, 180), maxLat];
 }

@@ -23,10 +23,10 @@ test('distance and bearing invert a projection', () => {
   const inRange = (min: number, max: number) => fc.double({ min, max, noNaN: true });
   fc.assert(
     fc.property(
-      inRange(-80, 80),
-      inRange(-180, 180),
-      inRange(0, 359),
-      inRange(10, 500_000),
+      createRangeArbitrary(-80, 80),
+      createRangeArbitrary(-180, 180),
+      createRangeArbitrary(0, 359),
+      createRangeArbitrary(10, 500_000),
       (lat, lon, bearingDeg, distanceM) => {
         const target = projectCoordinate({ lat, lon }, bearingDeg, distanceM);
         expect(getDistanceM({ lat, lon }, target)).toBeCloseTo(distanceM, 2);

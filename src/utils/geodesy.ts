@@ -21,6 +21,11 @@ export function normalizeBearing(bearingDeg: number): number {
   return ((bearingDeg % 360) + 360) % 360;
 }
 
+/** Into -180 ≤ result < 180, so that a line across the antimeridian stays short. */
+export function normalizeLongitude(lonDeg: number): number {
+  return lonDeg >= -180 && lonDeg < 180 ? lonDeg : ((lonDeg + 540) % 360) - 180;
+}
+
 /** Haversine distance. */
 export function getDistanceM(from: Coordinate, to: Coordinate): number {
   const latTerm = Math.sin(toRadians(to.lat - from.lat) / 2) ** 2;
@@ -56,7 +61,7 @@ export function projectCoordinate(
     Math.sin(bearing) * Math.sin(angle) * Math.cos(originLat),
     Math.cos(angle) - Math.sin(originLat) * Math.sin(lat),
   );
-  return { lat: toDegrees(lat), lon: ((origin.lon + toDegrees(lonDelta) + 540) % 360) - 180 };
+  return { lat: toDegrees(lat), lon: normalizeLongitude(origin.lon + toDegrees(lonDelta)) };
 }
 
 export function getPathLengthM(path: readonly Coordinate[]): number {
@@ -67,23 +72,4 @@ export function getPathLengthM(path: readonly Coordinate[]): number {
     previous = coordinate;
   }
   return lengthM;
-}
-
-/** `coordinates` must not be empty. */
-export function getBoundingBox(coordinates: readonly Coordinate[]): BoundingBox {
-  const box: BoundingBox = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const { lat, lon } of coordinates) {
-    box[0] = Math.min(box[0], lon);
-    box[1] = Math.min(box[1], lat);
-    box[2] = Math.max(box[2], lon);
-    box[3] = Math.max(box[3], lat);
-  }
-  return box;
-}
-
-export function isInBoundingBox(
-  { lat, lon }: Coordinate,
-  [minLon, minLat, maxLon, maxLat]: BoundingBox,
-): boolean {
-  return lat >= minLat && lat <= maxLat && lon >= minLon && lon <= maxLon;
 }

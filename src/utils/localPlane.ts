@@ -1,14 +1,9 @@
-import { type Coordinate, EARTH_RADIUS_M, toRadians } from './geodesy';
+import { EARTH_RADIUS_M, normalizeLongitude, toRadians, type Coordinate } from './geodesy';
 
 /** Meters east (`x`) and north (`y`) of an origin. */
 export interface PlanePoint {
   x: number;
   y: number;
-}
-
-/** Into -180 ≤ result < 180, so that a line across the antimeridian stays short. */
-export function normalizeLongitude(lonDeg: number): number {
-  return lonDeg >= -180 && lonDeg < 180 ? lonDeg : ((lonDeg + 540) % 360) - 180;
 }
 
 /** An equirectangular projection: accurate within some tens of kilometers of `origin`. */

@@ -1,5 +1,4 @@
-import { type Coordinate, getDistanceM } from './geodesy';
-import { normalizeLongitude } from './localPlane';
+import { getDistanceM, normalizeLongitude, type Coordinate } from './geodesy';
 
 export interface PathVertex extends Coordinate {
   /** The distance along the path from its first vertex. */

@@ -1,3 +1,4 @@
+import { clamp } from './clamp';
 import { EARTH_RADIUS_M, toDegrees, toRadians, type BoundingBox, type Coordinate } from './geodesy';
 import type { PixelRectangle, PixelSize } from './pixelRectangle';
 
@@ -19,7 +20,7 @@ const WORLD_SIZE_PX = 512;
 const MAX_FIT_ZOOM = 16;
 
 export function toWorldPoint({ lat, lon }: Coordinate): WorldPoint {
-  const latitude = toRadians(Math.max(-MAX_LATITUDE_DEG, Math.min(MAX_LATITUDE_DEG, lat)));
+  const latitude = toRadians(clamp(lat, -MAX_LATITUDE_DEG, MAX_LATITUDE_DEG));
   return { x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latitude)) / (2 * Math.PI) };
 }
 
@@ -40,13 +41,13 @@ export function getVisibleBounds(
 ): BoundingBox {
   const center = toWorldPoint(camera.center);
   const worldSizePx = WORLD_SIZE_PX * 2 ** camera.zoom;
-  const unproject = (xPx: number, yPx: number): Coordinate =>
+  const unprojectPixel = (xPx: number, yPx: number): Coordinate =>
     fromWorldPoint({
       x: center.x + (xPx - size.width / 2) / worldSizePx,
       y: center.y + (yPx - size.height / 2) / worldSizePx,
     });
-  const southWest = unproject(rectangle.left, rectangle.bottom);
-  const northEast = unproject(rectangle.right, rectangle.top);
+  const southWest = unprojectPixel(rectangle.left, rectangle.bottom);
+  const northEast = unprojectPixel(rectangle.right, rectangle.top);
   return [southWest.lon, southWest.lat, northEast.lon, northEast.lat];
 }
 

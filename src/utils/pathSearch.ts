@@ -1,3 +1,4 @@
+import { clamp } from './clamp';
 import { type Coordinate, getDistanceM } from './geodesy';
 import { projectToPlane } from './localPlane';
 import {
@@ -27,7 +28,7 @@ function projectOntoSegment(position: Coordinate, start: PathVertex, end: PathVe
   const squaredLength = segment.x ** 2 + segment.y ** 2;
   const fraction =
     squaredLength === 0 ? 0 : (offset.x * segment.x + offset.y * segment.y) / squaredLength;
-  return start.alongM + Math.min(1, Math.max(0, fraction)) * (end.alongM - start.alongM);
+  return start.alongM + clamp(fraction, 0, 1) * (end.alongM - start.alongM);
 }
 
 /**

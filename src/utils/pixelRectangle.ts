@@ -1,3 +1,5 @@
+import { clamp } from './clamp';
+
 export interface PixelSize {
   width: number;
   height: number;
@@ -18,10 +20,6 @@ export interface Corner {
 
 /** Leaves room for a handle at each corner and the size label between two of them. */
 const MIN_SIZE = { width: 120, height: 64 };
-
-function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.max(minimum, Math.min(maximum, value));
-}
 
 export function getRectangleSize({ left, top, right, bottom }: PixelRectangle): PixelSize {
   return { width: right - left, height: bottom - top };

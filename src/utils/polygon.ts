@@ -1,5 +1,5 @@
-import { type Coordinate, getPathLengthM } from './geodesy';
-import { normalizeLongitude, type PlanePoint, projectToPlane } from './localPlane';
+import { getPathLengthM, normalizeLongitude, type Coordinate } from './geodesy';
+import { type PlanePoint, projectToPlane } from './localPlane';
 
 /** A closed outline whose first vertex is not repeated at the end. */
 export type Ring = Coordinate[];

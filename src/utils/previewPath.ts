@@ -1,5 +1,6 @@
 import simplify from 'simplify-js';
-import { type Coordinate, getBoundingBox, getDistanceM } from './geodesy';
+import { getBoundingBox } from './boundingBox';
+import { type Coordinate, getDistanceM } from './geodesy';
 import { projectToPlane } from './localPlane';
 
 const MAX_VERTEX_COUNT = 64;

@@ -1,5 +1,5 @@
-import { EARTH_RADIUS_M, toRadians } from './geodesy';
-import { normalizeLongitude, type PlanePoint } from './localPlane';
+import { EARTH_RADIUS_M, normalizeLongitude, toRadians } from './geodesy';
+import type { PlanePoint } from './localPlane';
 import type { Ring } from './polygon';
 
 /** Bounds the error in a strip where two edges cross. Every other strip is exact. */

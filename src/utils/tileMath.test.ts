@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { getBoundingBox } from './geodesy';
+import { getBoundingBox } from './boundingBox';
 import { countTiles, getTileRange, getTileRanges, isTileCovered, listTiles } from './tileMath';
 
 const SEEDED = { seed: 1 };

@@ -1,3 +1,4 @@
+import { clamp } from './clamp';
 import type { BoundingBox } from './geodesy';
 import { toWorldPoint } from './mercator';
 
@@ -25,8 +26,7 @@ export interface TilePyramid {
 
 /** Every tile at zoom `z` that touches the box. */
 export function getTileRange([minLon, minLat, maxLon, maxLat]: BoundingBox, z: number): TileRange {
-  const toIndex = (position: number): number =>
-    Math.max(0, Math.min(2 ** z - 1, Math.floor(position * 2 ** z)));
+  const toIndex = (position: number): number => clamp(Math.floor(position * 2 ** z), 0, 2 ** z - 1);
   const topLeft = toWorldPoint({ lat: maxLat, lon: minLon });
   const bottomRight = toWorldPoint({ lat: minLat, lon: maxLon });
   return {

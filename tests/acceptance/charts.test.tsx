@@ -60,7 +60,7 @@ async function openDownloadScreen() {
   await pressButton('Download a chart');
 }
 
-function goOffline(phone: TestPhone) {
+function disableNetwork(phone: TestPhone) {
   return runAndSettle(() => phone.services.network.setOnline(false));
 }
 
@@ -82,7 +82,7 @@ function getDiskSource(phone: TestPhone) {
 
 test('acceptance 6: offline, a region is drawn from disk within its bounds, over grey squares', async () => {
   const { phone } = await launchWithRegion();
-  await goOffline(phone);
+  await disableNetwork(phone);
   phone.mapRenderer.getMap().pan({ center: { lat: 45.01, lon: -109.99 } });
 
   expect(getDrawnContent(phone)).toEqual(['not-downloaded', 'file']);
@@ -95,7 +95,7 @@ test('acceptance 6: offline, a region is drawn from disk within its bounds, over
 
 test('acceptance 7: offline, a download is refused and no region is created', async () => {
   const { phone } = await launchAtOrigin();
-  await goOffline(phone);
+  await disableNetwork(phone);
   await openDownloadScreen();
   await pressButton('Download');
 
@@ -106,7 +106,7 @@ test('acceptance 7: offline, a download is refused and no region is created', as
 describe('the map', () => {
   test('draws downloaded tiles on a cold start in airplane mode', async () => {
     const { phone } = await launchWithRegion();
-    await goOffline(phone);
+    await disableNetwork(phone);
     await relaunchApp(phone);
     expect(getDrawnContent(phone)).toEqual(['not-downloaded', 'file']);
   });
@@ -148,7 +148,7 @@ describe('the map', () => {
 
   test('offers the downloaded layer when offline on another', async () => {
     const { phone } = await launchWithRegion('hybrid');
-    await goOffline(phone);
+    await disableNetwork(phone);
     await pressButton('Show Topo');
     expect(getDrawnContent(phone)).toEqual(['not-downloaded', 'file']);
     expect(screen.queryByText('Show Topo')).toBeNull();
@@ -156,7 +156,7 @@ describe('the map', () => {
 
   test('says why a downloaded chart is not drawn once the subscription runs out offline', async () => {
     const { phone } = await launchWithRegion();
-    await goOffline(phone);
+    await disableNetwork(phone);
     await relaunchApp(phone, 369 * DAY_MS);
     expect(screen.getByText(/is downloaded, but topo needs a subscription/)).toBeOnTheScreen();
   });
@@ -164,7 +164,7 @@ describe('the map', () => {
   test('moves to the offered region if it is elsewhere', async () => {
     const { phone } = await launchWithRegion('hybrid');
     phone.mapRenderer.getMap().pan({ center: OUTSIDE });
-    await goOffline(phone);
+    await disableNetwork(phone);
     await pressButton('Show Topo');
     expect(phone.mapRenderer.getMap().camera.center.lat).toBeCloseTo(45);
   });
@@ -172,7 +172,7 @@ describe('the map', () => {
   test('shows a download’s progress, and draws what it has once paused offline', async () => {
     const phone = await launchWithStalledDownload();
     expect(screen.getByText(/^Chart \d\d%$/)).toBeOnTheScreen();
-    await goOffline(phone);
+    await disableNetwork(phone);
     expect(screen.getByText('Chart paused')).toBeOnTheScreen();
     expect(getDrawnContent(phone)).toEqual(['not-downloaded', 'file']);
   });

@@ -42,7 +42,7 @@ class Receiver:
         self._hunter, self._group = hunter, group
         self._sockets = [hunter.connect(group, max_size=None)]
 
-    def catch_up(self):
+    def read_pending_events(self):
         try:
             self._sockets[-1].list_events("sos")
         except WebSocketException:
@@ -81,7 +81,7 @@ def test_each_of_1000_alerts_arrives_exactly_once(
             if index == 0 and alert_index in faults:
                 faults[alert_index]()
                 for receiver in receivers:
-                    receiver.catch_up()
+                    receiver.read_pending_events()
             send_until_stored(
                 senders[index], groups[index], clients, random_source, {"id": alert_id}
             )
@@ -93,7 +93,7 @@ def test_each_of_1000_alerts_arrives_exactly_once(
 
     assert execute_sql(engine, "SELECT count(*) FROM sos_alerts") == [(1000,)]
     for receiver, expected_ids in zip(receivers, sent_ids, strict=True):
-        receiver.catch_up()
+        receiver.read_pending_events()
         live_ids = receiver.list_live_ids()
         assert len(live_ids) == len(set(live_ids))
         assert {*live_ids, *receiver.list_replayed_ids()} == set(expected_ids)

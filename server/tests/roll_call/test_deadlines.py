@@ -18,7 +18,7 @@ def set_deadline(ann, group):
 
 
 @pytest.fixture
-def announce(settings):
+def run_overdue_jobs(settings):
     return partial(run_jobs, settings, announce_overdue_members, send_due_emails)
 
 
@@ -28,9 +28,9 @@ def receiver(bob, group):
     return bob.connect(group)
 
 
-def test_future_deadline_is_shown_and_not_overdue(ann, receiver, set_deadline, announce):
+def test_future_deadline_is_shown_and_not_overdue(ann, receiver, set_deadline, run_overdue_jobs):
     set_deadline(format_time(hours=1))
-    announce()
+    run_overdue_jobs()
     assert receiver.list_events("return_overdue") == []
     assert receiver.list_events("presence")[-1]["members"][0]["returnDeadline"] is not None
 
@@ -46,38 +46,38 @@ def test_deadline_beyond_30_days_is_refused(set_deadline):
 
 
 def test_overdue_event_and_email_carry_the_last_position(
-    ann, bob, group, receiver, set_deadline, announce, smtp
+    ann, bob, group, receiver, set_deadline, run_overdue_jobs, smtp
 ):
     set_deadline(format_time(seconds=-1))
     ann.connect(group).push("position", build_position(lat=35.12345))
-    announce()
+    run_overdue_jobs()
     event = receiver.wait_for("return_overdue")
     assert (event["userId"], event["position"]["lat"]) == (ann.id, 35.12345)
     assert "35.12345, -111.63211" in smtp.take_message(bob.email).get_content()
 
 
 def test_concurrent_workers_and_a_repeated_request_alert_once(
-    bob, receiver, set_deadline, announce, smtp
+    bob, receiver, set_deadline, run_overdue_jobs, smtp
 ):
     deadline = format_time(seconds=-1)
     set_deadline(deadline)
-    run_concurrently([announce] * 3)
+    run_concurrently([run_overdue_jobs] * 3)
     set_deadline(deadline)
-    announce()
+    run_overdue_jobs()
     assert len(receiver.list_events("return_overdue")) == 1
     assert len(smtp.list_messages(bob.email)) == 1
 
 
-def test_new_deadline_can_become_overdue_again(receiver, set_deadline, announce):
+def test_new_deadline_can_become_overdue_again(receiver, set_deadline, run_overdue_jobs):
     for _ in range(2):
         set_deadline(format_time(seconds=-1))
-        announce()
+        run_overdue_jobs()
     assert len(receiver.list_events("return_overdue")) == 2
 
 
-def test_open_overdue_alert_is_replayed_on_join(ann, bob, group, set_deadline, announce):
+def test_open_overdue_alert_is_replayed_on_join(ann, bob, group, set_deadline, run_overdue_jobs):
     set_deadline(format_time(seconds=-1))
-    announce()
+    run_overdue_jobs()
     assert bob.connect(group).wait_for("return_overdue")["userId"] == ann.id
 
 
@@ -95,13 +95,13 @@ def test_clearing_the_deadline_closes_the_alert(
 
 
 def test_hide_deletes_the_saved_position_and_keeps_the_deadline(
-    ann, bob, group, receiver, set_deadline, announce, settings, smtp
+    ann, bob, group, receiver, set_deadline, run_overdue_jobs, settings, smtp
 ):
     set_deadline(format_time(seconds=-1))
     ann.connect(group).push("position", build_position())
     run_jobs(settings, save_deadline_positions)
     ann.call("PUT", "/sharing", {"groupId": None})
-    announce()
+    run_overdue_jobs()
     assert receiver.wait_for("return_overdue")["position"] is None
     assert "35.28473" not in smtp.take_message(bob.email).get_content()
 

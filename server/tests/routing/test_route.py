@@ -12,7 +12,7 @@ def add_trails(engine, tmp_path):
     return lambda *lines: import_lines(engine, tmp_path / "trails.geojson", *lines)
 
 
-def approx_steps(step_count):
+def approximate_length_m(step_count):
     return pytest.approx(step_count * STEP_M, abs=0.5)
 
 
@@ -22,7 +22,7 @@ def test_leg_follows_the_trail_between_mid_edge_positions(client, add_trails):
     assert request_leg(client, (0.004, 0), (0.01, 0.005)) == {
         "snapped": True,
         "unsnappedReason": None,
-        "distanceM": approx_steps(11),
+        "distanceM": approximate_length_m(11),
         "geometry": [[0.004, 0], [0.01, 0], [0.01, 0.005]],
     }
 
@@ -41,32 +41,32 @@ def test_leg_includes_the_walk_from_a_waypoint_to_the_trail(client, add_trails):
     leg = request_leg(client, (0.004, -0.001), (0.01, 0.01))
 
     assert leg["geometry"][:2] == [[0.004, -0.001], [0.004, 0]]
-    assert leg["distanceM"] == approx_steps(17)
+    assert leg["distanceM"] == approximate_length_m(17)
 
 
 def test_lines_join_at_a_shared_middle_vertex(client, add_trails):
     add_trails(CORNER, [(0.02, 0), (0.01, 0)])
 
-    assert request_leg(client, (0.02, 0), (0.01, 0.01))["distanceM"] == approx_steps(20)
+    assert request_leg(client, (0.02, 0), (0.01, 0.01))["distanceM"] == approximate_length_m(20)
 
 
 def test_shorter_of_two_parallel_edges_is_used(client, add_trails):
     detour = [(0, 0.01), (0.01, 0.01), (0.01, 0.02), (0, 0.02)]
     add_trails([(0, 0), (0, 0.01)], detour, [(0, 0.01), (0, 0.02)], [(0, 0.02), (0, 0.03)])
 
-    assert request_leg(client, (0, 0), (0, 0.03))["distanceM"] == approx_steps(30)
+    assert request_leg(client, (0, 0), (0, 0.03))["distanceM"] == approximate_length_m(30)
 
 
 def test_loop_is_walked_the_shorter_way(client, add_trails):
     add_trails([*CORNER, (0, 0.01), (0, 0)])
 
-    assert request_leg(client, (0.004, 0), (0, 0.004))["distanceM"] == approx_steps(8)
+    assert request_leg(client, (0.004, 0), (0, 0.004))["distanceM"] == approximate_length_m(8)
 
 
 def test_detour_far_outside_the_first_corridor_is_found(client, add_trails):
     add_trails([(0, 0), (0.1, 0), (0.3, 0), (0.3, 0.01), (0.1, 0.01), (0, 0.01)])
 
-    assert request_leg(client, (0, 0), (0, 0.01))["distanceM"] == approx_steps(610)
+    assert request_leg(client, (0, 0), (0, 0.01))["distanceM"] == approximate_length_m(610)
 
 
 def test_shorter_path_outside_the_first_corridor_beats_switchbacks_inside(client, add_trails):
@@ -78,13 +78,15 @@ def test_shorter_path_outside_the_first_corridor_beats_switchbacks_inside(client
     ]
     add_trails([(0.01, 0.01), *switchbacks, (0.01, 0.02)], *outside)
 
-    assert request_leg(client, (0.01, 0.01), (0.01, 0.02))["distanceM"] == approx_steps(110)
+    assert request_leg(client, (0.01, 0.01), (0.01, 0.02))["distanceM"] == approximate_length_m(110)
 
 
 def test_disconnected_fragment_gives_way_to_a_connected_trail_beside_it(client, add_trails):
     add_trails(CORNER, [(0.003, 0.0003), (0.005, 0.0003)])
 
-    assert request_leg(client, (0.004, 0.0003), (0.01, 0.01))["distanceM"] == approx_steps(16.3)
+    assert request_leg(client, (0.004, 0.0003), (0.01, 0.01))["distanceM"] == approximate_length_m(
+        16.3
+    )
 
 
 def test_leg_far_from_every_trail_is_straight(client, add_trails):
@@ -93,7 +95,7 @@ def test_leg_far_from_every_trail_is_straight(client, add_trails):
     assert request_leg(client, (0, 0), (0, 0.02)) == {
         "snapped": False,
         "unsnappedReason": "no_trail_nearby",
-        "distanceM": approx_steps(20),
+        "distanceM": approximate_length_m(20),
         "geometry": [[0, 0], [0, 0.02]],
     }
 
@@ -117,7 +119,7 @@ def test_lines_that_cross_without_a_shared_vertex_are_not_connected(client, add_
 def test_repeated_waypoint_is_a_leg_of_no_length(client, add_trails):
     add_trails(CORNER)
 
-    assert request_leg(client, (0.004, 0), (0.004, 0))["distanceM"] == approx_steps(0)
+    assert request_leg(client, (0.004, 0), (0.004, 0))["distanceM"] == approximate_length_m(0)
 
 
 def test_route_sums_snapped_and_straight_legs(client, add_trails):
@@ -126,7 +128,7 @@ def test_route_sums_snapped_and_straight_legs(client, add_trails):
     route = request_route(client, (0, 0), (0.01, 0.01), (0.01, 0.03)).json()
 
     assert [leg["snapped"] for leg in route["legs"]] == [True, False]
-    assert route["distanceM"] == approx_steps(40)
+    assert route["distanceM"] == approximate_length_m(40)
     assert "OpenStreetMap" in route["attribution"]
 
 

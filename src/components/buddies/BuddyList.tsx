@@ -6,7 +6,7 @@ import type { Member } from '../../domain/buddies/member';
 import { useBuddies, useMembers } from '../../hooks/useBuddies';
 import { useListOrigin } from '../../hooks/useListOrigin';
 import { useNowMs } from '../../hooks/useNowMs';
-import { useShowHunter } from '../../hooks/useShowHunter';
+import { useShowOnMap } from '../../hooks/useShowOnMap';
 import { HOUR_MS, SECOND_MS } from '../../utils/formatTime';
 import type { Coordinate } from '../../utils/geodesy';
 import { Banner } from '../common/Banner';
@@ -23,7 +23,7 @@ interface RowProps {
 }
 
 function BuddyRow({ buddy, origin, nowMs }: RowProps): ReactElement {
-  const showHunter = useShowHunter();
+  const showOnMap = useShowOnMap();
   const { position, state, text } = useBuddyStatus(buddy, nowMs);
   return (
     <Card>
@@ -32,7 +32,9 @@ function BuddyRow({ buddy, origin, nowMs }: RowProps): ReactElement {
         subtitle={text}
         leading={<BuddyAvatar name={buddy.displayName} state={state} />}
         trailing={origin && position && <DirectionLabel from={origin} to={position} />}
-        onPress={position ? () => showHunter('buddy', buddy.userId, position) : undefined}
+        onPress={
+          position ? () => showOnMap({ kind: 'buddy', id: buddy.userId }, position) : undefined
+        }
       />
     </Card>
   );

@@ -5,6 +5,7 @@ import { MAX_CHART_ZOOM, MIN_CHART_ZOOM } from '../../domain/chartRegion';
 import { useDragResponder } from '../../hooks/useDragResponder';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { RADII, TOUCH_TARGET_SIZE } from '../../styles/theme';
+import { clamp } from '../../utils/clamp';
 
 const THUMB_SIZE = 24;
 const STEP_COUNT = MAX_CHART_ZOOM - MIN_CHART_ZOOM;
@@ -26,7 +27,7 @@ export function ZoomRangeSlider({ minZoom, maxZoom, onChange }: Props): ReactEle
   const [width, setWidth] = useState(0);
 
   function changeRange(fixedZoom: number, movedZoom: number): void {
-    const zoom = Math.max(MIN_CHART_ZOOM, Math.min(MAX_CHART_ZOOM, Math.round(movedZoom)));
+    const zoom = clamp(Math.round(movedZoom), MIN_CHART_ZOOM, MAX_CHART_ZOOM);
     onChange({ minZoom: Math.min(fixedZoom, zoom), maxZoom: Math.max(fixedZoom, zoom) });
   }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { RADII } from '../../styles/theme';
+import { clamp } from '../../utils/clamp';
 
 /** `progress` is 0 to 1. */
 export function ProgressBar({
@@ -12,7 +13,7 @@ export function ProgressBar({
   progress: number;
 }): ReactElement {
   const styles = useStyles();
-  const percentage = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+  const percentage = Math.round(clamp(progress, 0, 1) * 100);
   return (
     <View
       accessible

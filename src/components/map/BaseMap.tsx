@@ -6,7 +6,7 @@ import { useMapStyle } from '../../hooks/useMapStyle';
 import { useServices } from '../../hooks/useServices';
 import { useVisibleBaseLayer } from '../../hooks/useVisibleBaseLayer';
 import type { MapViewProps } from '../../interfaces/MapRenderer';
-import { getBoundingBox } from '../../utils/geodesy';
+import { getBoundingBox } from '../../utils/boundingBox';
 import { ChartOutlines } from '../charts/ChartOutlines';
 import { ScaleSubjectContext } from './ScaleSubjectContext';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { findLatestPosition } from '../../domain/buddies/member';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useNowMs } from '../../hooks/useNowMs';
-import { useShowHunter } from '../../hooks/useShowHunter';
+import { useShowOnMap } from '../../hooks/useShowOnMap';
 import type { OverdueHunter } from '../../stores/buddies/overdueStore';
 import { formatDeadline } from '../../utils/formatDeadline';
 import { formatAge, SECOND_MS } from '../../utils/formatTime';
@@ -32,7 +32,7 @@ function BuddyBanner({
   nowMs: number;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const showHunter = useShowHunter();
+  const showOnMap = useShowOnMap();
   const members = Object.values(useAppStore('members', state => state.membersByGroupId)).flat();
   const selectedIndex = useAppStore('map', ({ selection }) =>
     buddies.findIndex(({ userId }) => selection?.kind === 'buddy' && userId === selection.id),
@@ -56,7 +56,10 @@ function BuddyBanner({
       title={t('overdue.buddy.title', { name: buddy.displayName })}
       details={details.filter(Boolean).join(' · ')}
       onPress={() =>
-        showHunter('buddy', nextId, findLatestPosition(members, { userId: nextId }, nowMs))
+        showOnMap(
+          { kind: 'buddy', id: nextId },
+          findLatestPosition(members, { userId: nextId }, nowMs),
+        )
       }
     />
   );

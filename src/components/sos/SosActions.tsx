@@ -34,19 +34,19 @@ export function SosActions({ alert }: { alert: SosAlert }): ReactElement {
   const { displayName: name, position, userId } = alert;
   const isOnTheWay = queuedReply ?? findReceipt(alert, ownId)?.isOnTheWay;
 
-  function respond(): void {
+  function reportOnTheWay(): void {
     setOnTheWay(alert, true);
     if (canNavigate && position) {
       startNavigation({ type: 'sos', id: userId, name, position });
     }
   }
 
-  function withdraw(): void {
+  function withdrawResponse(): void {
     setOnTheWay(alert, false);
     navigation.getState().endNavigationTo('sos', userId);
   }
 
-  function resolve(): void {
+  function confirmResolution(): void {
     setIsConfirming(false);
     resolveAlert(alert);
   }
@@ -66,14 +66,19 @@ export function SosActions({ alert }: { alert: SosAlert }): ReactElement {
           variant="safety"
           icon="near-me"
           label={t(isOnTheWay ? 'common.navigate' : 'sos.onMyWay')}
-          onPress={respond}
+          onPress={reportOnTheWay}
         />
         <Button variant="outlined" icon="phone" label={t('sos.call911')} onPress={call911} />
       </Row>
       {(isOnTheWay || isLeader) && (
         <Row>
           {isOnTheWay && (
-            <Button isFlexible variant="text" label={t('sos.notComing')} onPress={withdraw} />
+            <Button
+              isFlexible
+              variant="text"
+              label={t('sos.notComing')}
+              onPress={withdrawResponse}
+            />
           )}
           {isLeader && (
             <Button
@@ -91,7 +96,7 @@ export function SosActions({ alert }: { alert: SosAlert }): ReactElement {
           title={t('sos.resolve.title', { name })}
           message={t('sos.resolve.message')}
           confirmLabel={t('sos.resolve.confirm')}
-          onConfirm={resolve}
+          onConfirm={confirmResolution}
           onCancel={() => setIsConfirming(false)}
         />
       )}

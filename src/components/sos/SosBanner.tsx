@@ -6,7 +6,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocatedAlerts } from '../../hooks/useLocatedAlerts';
 import { useNowMs } from '../../hooks/useNowMs';
-import { useShowHunter } from '../../hooks/useShowHunter';
+import { useShowOnMap } from '../../hooks/useShowOnMap';
 import { formatClockTime, formatDate, HOUR_MS, MINUTE_MS } from '../../utils/formatTime';
 import { AlertBanner } from './AlertBanner';
 import { describeReceipts } from './describeReceipts';
@@ -31,7 +31,7 @@ export function OwnSosBanner({ alert }: { alert: SosAlert }): ReactElement {
 export function BuddySosBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { formatHeight } = useFormatters();
-  const showHunter = useShowHunter();
+  const showOnMap = useShowOnMap();
   const nowMs = useNowMs(MINUTE_MS);
   const alerts = useLocatedAlerts();
   const selectedIndex = useAppStore('map', ({ selection }) =>
@@ -58,7 +58,7 @@ export function BuddySosBanner(): ReactElement | null {
       kind="sos"
       title={t('sos.needsHelp', { name: displayName })}
       details={details.filter(Boolean).join(' · ')}
-      onPress={() => showHunter('sos', nextAlert.userId, nextAlert.position)}
+      onPress={() => showOnMap({ kind: 'sos', id: nextAlert.userId }, nextAlert.position)}
     />
   );
 }

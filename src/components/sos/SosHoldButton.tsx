@@ -29,7 +29,7 @@ export function SosHoldButton({ label, onSent }: { label: string; onSent?(): voi
     }).start();
   }
 
-  function send(): void {
+  function raiseSos(): void {
     setIsConfirming(false);
     progress.setValue(0);
     sendSos();
@@ -42,7 +42,7 @@ export function SosHoldButton({ label, onSent }: { label: string; onSent?(): voi
         delayLongPress={HOLD_DURATION_MS}
         onPressIn={startProgress}
         onPressOut={() => progress.setValue(0)}
-        onLongPress={send}
+        onLongPress={raiseSos}
         onPress={() => setIsConfirming(true)}
         style={styles.button}
       >
@@ -66,7 +66,7 @@ export function SosHoldButton({ label, onSent }: { label: string; onSent?(): voi
           title={t('sos.confirmation.title')}
           message={t('sos.confirmation.message')}
           confirmLabel={t('sos.confirmation.confirm')}
-          onConfirm={send}
+          onConfirm={raiseSos}
           onCancel={() => setIsConfirming(false)}
         />
       )}

@@ -19,7 +19,7 @@ export function BacktrackTool({ onClose }: ToolProps): ReactElement | null {
     return null;
   }
 
-  function backtrack(): void {
+  function startBacktrack(): void {
     onClose();
     if (savedTrack) {
       followTrack(savedTrack, loadTrackLine(savedTrack.id), 'back');
@@ -35,7 +35,7 @@ export function BacktrackTool({ onClose }: ToolProps): ReactElement | null {
         savedTrack ? t('tracks.backtrackNamed', { name: savedTrack.name }) : t('tracks.backtrack')
       }
       isDisabled={!canNavigate}
-      onPress={backtrack}
+      onPress={startBacktrack}
     />
   );
 }

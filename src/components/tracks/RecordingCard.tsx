@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_RECORDED_ACCURACY_M } from '../../domain/fix';
+import { isRecordable } from '../../domain/fix';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useElapsedTime } from '../../hooks/useElapsedTime';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -19,8 +19,7 @@ export function RecordingCard(): ReactElement {
   const setSelection = useAppStore('map', state => state.setSelection);
   const hasUsableFix = useAppStore(
     'location',
-    ({ fix, isFixStale }) =>
-      fix !== null && !isFixStale && (fix.accuracyM ?? 0) <= MAX_RECORDED_ACCURACY_M,
+    ({ fix, isFixStale }) => fix !== null && !isFixStale && isRecordable(fix),
   );
   if (!track) {
     return <BatteryWarningCard />;

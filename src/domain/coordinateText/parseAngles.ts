@@ -1,4 +1,5 @@
-import { isInBoundingBox, type BoundingBox, type Coordinate } from '../../utils/geodesy';
+import { isInsideBox } from '../../utils/boundingBox';
+import type { BoundingBox, Coordinate } from '../../utils/geodesy';
 import { readAngles, type Angle } from './readAngles';
 import { checkRange, type CoordinateResult } from './result';
 
@@ -7,7 +8,7 @@ const NORTH_AMERICA: BoundingBox = [-180, 14, -52, 72];
 const WESTERN_ALEUTIANS: BoundingBox = [172, 51, 180, 54];
 
 function isPlausible(coordinate: Coordinate): boolean {
-  return [NORTH_AMERICA, WESTERN_ALEUTIANS].some(bounds => isInBoundingBox(coordinate, bounds));
+  return [NORTH_AMERICA, WESTERN_ALEUTIANS].some(bounds => isInsideBox(coordinate, bounds));
 }
 
 function getAxis({ hemisphere, label }: Angle): string | undefined {

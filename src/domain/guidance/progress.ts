@@ -1,5 +1,5 @@
 export interface GuidanceProgress {
-  /** The next waypoint: the spec's leg index. */
+  /** The next waypoint. */
   waypointIndex: number;
   /** The walked length of the path. Only Previous decreases it. */
   alongM: number;

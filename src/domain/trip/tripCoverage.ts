@@ -1,5 +1,5 @@
-import { getBoxCorners } from '../../utils/boundingBox';
-import { type BoundingBox, getBoundingBox } from '../../utils/geodesy';
+import { getBoundingBox, getBoxCorners } from '../../utils/boundingBox';
+import type { BoundingBox } from '../../utils/geodesy';
 import { isPathInsideBoxes } from '../../utils/pathClipping';
 import { type ChartRegion, isPending } from '../chartRegion';
 import type { Outcome } from './outcomes';

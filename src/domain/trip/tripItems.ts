@@ -1,10 +1,5 @@
-import { isInsideBox } from '../../utils/boundingBox';
-import {
-  type BoundingBox,
-  type Coordinate,
-  getBoundingBox,
-  projectCoordinate,
-} from '../../utils/geodesy';
+import { getBoundingBox, isInsideBox } from '../../utils/boundingBox';
+import { type BoundingBox, type Coordinate, projectCoordinate } from '../../utils/geodesy';
 import { clipSegment, listSegments } from '../../utils/pathClipping';
 import type { Point } from '../point';
 import type { Route } from '../route';

@@ -11,5 +11,4 @@ export const location = {
   allow: 'Allow',
   openSettings: 'Open settings',
   accuracy: 'GPS accuracy {{accuracy}}',
-  noPosition: 'No GPS position yet.',
 } as const;

@@ -1,5 +1,6 @@
 import type { Clock } from '../../interfaces/Clock';
 import type { NetworkService } from '../../interfaces/NetworkService';
+import { clamp } from '../../utils/clamp';
 import { isWholeImage } from '../../utils/isWholeImage';
 
 const REQUEST_TIMEOUT_MS = 20_000;
@@ -23,20 +24,20 @@ function startAbortableTimeout(
   delayMs: number,
   callback: () => void,
 ): () => void {
-  const cancelTimeout = clock.startTimeout(finish, delayMs);
-  signal.addEventListener('abort', finish);
+  const cancelTimeout = clock.startTimeout(finishWait, delayMs);
+  signal.addEventListener('abort', finishWait);
 
-  function cancel(): void {
+  function cancelWait(): void {
     cancelTimeout();
-    signal.removeEventListener('abort', finish);
+    signal.removeEventListener('abort', finishWait);
   }
 
-  function finish(): void {
-    cancel();
+  function finishWait(): void {
+    cancelWait();
     callback();
   }
 
-  return cancel;
+  return cancelWait;
 }
 
 async function requestTile(
@@ -80,7 +81,7 @@ export async function fetchTile(
     if (response.status !== 'failed' || signal.aborted) {
       break;
     }
-    const delayMs = Math.max(backoffMs, Math.min(response.retryAfterMs, MAX_RETRY_AFTER_MS));
+    const delayMs = clamp(response.retryAfterMs, backoffMs, MAX_RETRY_AFTER_MS);
     await new Promise<void>(resolve =>
       startAbortableTimeout(client.clock, signal, delayMs, resolve),
     );

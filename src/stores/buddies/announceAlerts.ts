@@ -7,7 +7,7 @@ import type { MapStore } from '../mapStore';
 import type { NoticeStore } from '../noticeStore';
 import type { AccountStore } from './accountStore';
 import type { GroupStore } from './groupStore';
-import type { MemberStore } from './memberStore';
+import { listAllMembers, type MemberStore } from './memberStore';
 import type { SosStore } from './sosStore';
 
 interface Dependencies {
@@ -38,7 +38,7 @@ export function announceAlerts(
   }
 
   function showAlert(alert: SosAlert): void {
-    const allMembers = Object.values(members.getState().membersByGroupId).flat();
+    const allMembers = listAllMembers(members.getState());
     const position = findLatestPosition(allMembers, alert, clock.getTimeMs());
     map.getState().setSelection({ kind: 'sos', id: alert.userId });
     if (position) {

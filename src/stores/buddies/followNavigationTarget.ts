@@ -1,7 +1,7 @@
 import { findLatestPosition, type SharedPosition } from '../../domain/buddies/member';
 import type { Services } from '../../interfaces/Services';
 import type { NavigationStore } from '../navigationStore';
-import type { MemberStore } from './memberStore';
+import { listAllMembers, type MemberStore } from './memberStore';
 import type { SosStore } from './sosStore';
 
 /** Keeps a navigation to a buddy or an SOS on the latest position. The target's `id` is a user id. */
@@ -15,7 +15,7 @@ export function followNavigationTarget(
 ): void {
   /** Undefined when the buddy has left or the SOS is resolved. */
   function findPosition(type: 'buddy' | 'sos', userId: string): SharedPosition | null | undefined {
-    const allMembers = Object.values(members.getState().membersByGroupId).flat();
+    const allMembers = listAllMembers(members.getState());
     const hunters = type === 'sos' ? sos.getState().buddyAlerts : allMembers;
     const hunter = hunters.find(other => other.userId === userId);
     const position = type === 'sos' ? hunter?.position : null;

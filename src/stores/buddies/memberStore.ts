@@ -34,6 +34,11 @@ export function selectMembers(state: MemberState, groupId: string | null): Membe
   return state.membersByGroupId[groupId ?? ''] ?? NO_MEMBERS;
 }
 
+/** A hunter is listed once for each shared group. */
+export function listAllMembers({ membersByGroupId }: MemberState): Member[] {
+  return Object.values(membersByGroupId).flat();
+}
+
 export function selectMember(
   state: MemberState,
   groupId: string | null,

@@ -7,7 +7,7 @@ import { createStoredValue } from '../../offline/storedValueRepository';
 import { formatDeadline } from '../../utils/formatDeadline';
 import type { NoticeStore } from '../noticeStore';
 import type { AccountStore } from './accountStore';
-import type { MemberStore } from './memberStore';
+import { listAllMembers, type MemberStore } from './memberStore';
 import type { ReturnStore } from './returnStore';
 
 export type OverdueHunter = Member & { deadlineMs: number };
@@ -48,8 +48,7 @@ export function createOverdueStore(
   }
 
   function listHunters(): OverdueHunter[] {
-    return Object.values(members.getState().membersByGroupId)
-      .flat()
+    return listAllMembers(members.getState())
       .filter(isOverdueHunter)
       .filter(hunter => !isOwn(hunter) || !ownReturn.getState().queuedChange);
   }

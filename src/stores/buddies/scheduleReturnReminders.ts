@@ -1,6 +1,7 @@
 import { i18n } from '../../i18n/i18n';
 import type { LocalNotification } from '../../interfaces/NotificationService';
 import type { Services } from '../../interfaces/Services';
+import { createTaskQueue } from '../../utils/createTaskQueue';
 import { formatClockTime, MINUTE_MS } from '../../utils/formatTime';
 import { watchStore } from '../watchStore';
 import type { ReturnStore } from './returnStore';
@@ -17,7 +18,7 @@ export function scheduleReturnReminders(
   { ownReturn }: { ownReturn: ReturnStore },
 ): void {
   // In sequence: a cancellation must not overtake the slower call that schedules.
-  let lastUpdate = Promise.resolve();
+  const enqueueTask = createTaskQueue(crashReporter.reportError);
 
   async function updateReminders(shouldCancel: boolean): Promise<void> {
     const { clockOffsetMs, deadlineMs, isOverdue, queuedChange } = ownReturn.getState();
@@ -41,20 +42,14 @@ export function scheduleReturnReminders(
     }
   }
 
-  function enqueueUpdate(shouldCancel: boolean): void {
-    lastUpdate = lastUpdate
-      .then(() => updateReminders(shouldCancel))
-      .catch(crashReporter.reportError);
-  }
-
   watchStore(
     ownReturn,
     ({ deadlineMs, isOverdue }) => `${deadlineMs}:${isOverdue}`,
-    () => enqueueUpdate(true),
+    () => enqueueTask(() => updateReminders(true)),
   );
   watchStore(
     ownReturn,
     state => state.clockOffsetMs,
-    () => enqueueUpdate(false),
+    () => enqueueTask(() => updateReminders(false)),
   );
 }

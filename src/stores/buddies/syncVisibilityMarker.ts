@@ -1,5 +1,6 @@
 import { i18n } from '../../i18n/i18n';
 import type { Services } from '../../interfaces/Services';
+import { createTaskQueue } from '../../utils/createTaskQueue';
 import type { NoticeStore } from '../noticeStore';
 import { watchStore } from '../watchStore';
 import { selectVisibleGroupId, type SharingState, type SharingStore } from './sharingStore';
@@ -19,11 +20,7 @@ export function syncVisibilityMarker(
   { crashReporter, fileSystem }: Services,
   { notices, sharing }: { notices: NoticeStore; sharing: SharingStore },
 ): void {
-  let lastOperation = Promise.resolve();
-
-  function enqueueOperation(operation: () => Promise<void>): void {
-    lastOperation = lastOperation.then(operation).catch(crashReporter.reportError);
-  }
+  const enqueueTask = createTaskQueue(crashReporter.reportError);
 
   async function writeMarker(): Promise<void> {
     await fileSystem.createDirectory(MARKER_DIRECTORY);
@@ -38,9 +35,9 @@ export function syncVisibilityMarker(
   }
 
   if (selectIsVisible(sharing.getState())) {
-    enqueueOperation(hideWithoutMarker);
+    enqueueTask(hideWithoutMarker);
   }
   watchStore(sharing, selectIsVisible, isVisible =>
-    enqueueOperation(isVisible ? writeMarker : () => fileSystem.deletePath(MARKER_PATH)),
+    enqueueTask(isVisible ? writeMarker : () => fileSystem.deletePath(MARKER_PATH)),
   );
 }

@@ -14,12 +14,12 @@ function interceptStorage({ database, fileSystem }: FakeServices, onOperation: (
     };
   }
 
-  const writeFile = intercept(fileSystem.writeFile);
-  database.executeScript = intercept(database.executeScript);
-  database.runStatement = intercept(database.runStatement);
-  fileSystem.createDirectory = intercept(fileSystem.createDirectory);
-  fileSystem.deletePath = intercept(fileSystem.deletePath);
-  fileSystem.moveFile = intercept(fileSystem.moveFile);
+  const writeFile = interceptOperation(fileSystem.writeFile);
+  database.executeScript = interceptOperation(database.executeScript);
+  database.runStatement = interceptOperation(database.runStatement);
+  fileSystem.createDirectory = interceptOperation(fileSystem.createDirectory);
+  fileSystem.deletePath = interceptOperation(fileSystem.deletePath);
+  fileSystem.moveFile = interceptOperation(fileSystem.moveFile);
   // A write has two steps, so that a fault can leave half a file.
   fileSystem.writeFile = async (path, bytes) => {
     await Promise.all([writeFile(path, bytes.slice(0, bytes.length / 2)), writeFile(path, bytes)]);
