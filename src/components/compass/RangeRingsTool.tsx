@@ -5,7 +5,7 @@ import { useStandOrPosition } from '../../hooks/useStandOrPosition';
 import { ToolTile, type ToolProps } from '../map/ToolTile';
 
 /** The outer ring then spans most of a phone's width. */
-const RING_ZOOM = 14.5;
+const RING_ZOOM = 15.25;
 
 export function RangeRingsTool({ onClose }: ToolProps): ReactElement {
   const { t } = useTranslation();
