@@ -3,6 +3,7 @@ import { signInUser } from '../../dev/demo/apiUsers';
 import { TEST_PASSWORD } from '../../dev/demo/demoAccounts';
 import type { Mail } from '../../dev/stack/mailSink';
 import { expect, test } from './support/fixtures';
+import { fillField } from './support/huntSteps';
 import type { Phone } from './support/Phone';
 
 const CODE_PATTERN = /^\d{6}/m;
@@ -12,10 +13,6 @@ async function readSecondMail(getMail: () => Mail[], pattern: RegExp) {
   // The first one came with the registration.
   await expect.poll(getMail).toHaveLength(2);
   return getMail()[1]!.text.match(pattern)![0];
-}
-
-async function fillField(phone: Phone, label: string, text: string) {
-  await phone.page.getByLabel(label, { exact: true }).last().fill(text);
 }
 
 async function openSignIn(phone: Phone) {

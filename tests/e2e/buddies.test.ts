@@ -2,6 +2,7 @@ import { createGroup } from '../../dev/demo/apiUsers';
 import { DEMO_CENTER } from '../../dev/demo/demoArea';
 import { getDistanceM, projectCoordinate } from '../../src/utils/geodesy';
 import { expect, test as baseTest } from './support/fixtures';
+import { holdSosButton } from './support/huntSteps';
 import type { Phone } from './support/Phone';
 
 const SOS_POSITION = projectCoordinate(DEMO_CENTER, 30, 3000);
@@ -28,16 +29,6 @@ async function getBuddyMarkerCount(phone: Phone) {
 async function hideLocation(phone: Phone) {
   await phone.openTab('Buddies');
   await phone.page.getByRole('switch', { name: /Hide my location/ }).click();
-}
-
-async function holdSosButton(phone: Phone) {
-  await phone.page.getByRole('button', { name: 'Hold for SOS' }).hover();
-  await phone.page.mouse.down();
-  await phone.page
-    .getByText(/Not sent yet|Reached the server/)
-    .first()
-    .waitFor();
-  await phone.page.mouse.up();
 }
 
 test('acceptance 9: when A hides, the marker leaves B’s map within 5 s', async ({

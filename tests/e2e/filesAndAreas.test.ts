@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { DEMO_CENTER } from '../../dev/demo/demoArea';
 import { projectCoordinate } from '../../src/utils/geodesy';
 import { expect, test } from './support/fixtures';
-import type { Phone } from './support/Phone';
+import { importFile, openTool } from './support/huntSteps';
 
 const KML = `<kml><Document>
   <Placemark><name>Tom &amp; Al &lt;2&gt;</name><Point><coordinates>-111.632,35.285</coordinates></Point></Placemark>
@@ -10,19 +10,6 @@ const KML = `<kml><Document>
     <coordinates>-111.636,35.28 -111.636,35.283 -111.63,35.28 -111.636,35.28</coordinates>
   </LinearRing></outerBoundaryIs></Polygon></Placemark>
 </Document></kml>`;
-
-async function openTool(phone: Phone, name: string) {
-  await phone.pressButton('Tools');
-  await phone.pressButton(name);
-}
-
-async function importFile(phone: Phone, name: string, buffer: Buffer) {
-  await openTool(phone, 'Import a file');
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton('Choose a file');
-  await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
-  await phone.pressButton('Import 2 items');
-}
 
 test('offline, an imported KML is exported and restored on another phone', async ({
   openPhone,
