@@ -1,46 +1,34 @@
-import { useMemo, useState } from 'react';
-import type { AreaRing } from '../domain/area';
-import {
-  type AreaOutline,
-  createOutline,
-  findOutlineProblem,
-  type OutlineProblem,
-  type VertexAddress,
-} from '../domain/areaOutline';
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import type { Area } from '../domain/area';
+import { findOutlineProblem, type OutlineProblem } from '../domain/areaOutline';
+import { type AreaEditorState, createAreaEditorStore } from '../stores/areaEditorStore';
+import { useStores } from './useAppStore';
+import { useServices } from './useServices';
 
-export interface AreaOutlineEditor {
-  outline: AreaOutline;
+export interface AreaOutlineEditor extends Omit<AreaEditorState, 'history' | 'isRestored'> {
   problem: OutlineProblem | null;
   hasChanges: boolean;
-  applyEdit(edit: (outline: AreaOutline) => AreaOutline): void;
-  selectVertex(selection: VertexAddress): void;
-  undoEdit(): void;
 }
 
-export function useAreaOutline(savedRings: AreaRing[] | undefined): AreaOutlineEditor {
-  const [{ outline, history }, setState] = useState({
-    outline: createOutline(savedRings),
-    history: [] as AreaOutline[],
-  });
+export function useAreaOutline(savedArea: Area | undefined): AreaOutlineEditor {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { notices } = useStores();
+  const [store] = useState(() => createAreaEditorStore(services, { notices }, savedArea));
+  const { history, isRestored, ...editor } = useStore(store);
+  const { rings } = editor.outline;
   const problem = useMemo(
-    () => findOutlineProblem(outline.rings, savedRings ?? []),
-    [outline.rings, savedRings],
+    () => findOutlineProblem(rings, savedArea?.rings ?? []),
+    [rings, savedArea],
   );
-  return {
-    outline,
-    problem,
-    hasChanges: history.length > 0,
-    applyEdit: edit =>
-      setState(state => ({
-        outline: edit(state.outline),
-        history: [...state.history, state.outline],
-      })),
-    selectVertex: selection =>
-      setState(state => ({ ...state, outline: { ...state.outline, selection } })),
-    undoEdit: () =>
-      setState(state => ({
-        outline: state.history.at(-1) ?? state.outline,
-        history: state.history.slice(0, -1),
-      })),
-  };
+
+  useEffect(() => {
+    if (isRestored) {
+      notices.getState().showNotice(t('areas.editor.draftRestored'));
+    }
+  }, [isRestored, notices, t]);
+
+  return { ...editor, problem, hasChanges: history.length > 0 };
 }

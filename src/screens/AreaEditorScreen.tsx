@@ -32,8 +32,8 @@ export function AreaEditorScreen({
   const [initialCamera] = useState(map.getState().camera);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [isNaming, setIsNaming] = useState(false);
-  const editor = useAreaOutline(savedArea?.rings);
-  const { allowLeaving, discardDialog } = useDiscardGuard(editor.hasChanges);
+  const editor = useAreaOutline(savedArea);
+  const { allowLeaving, discardDialog } = useDiscardGuard(editor.hasChanges, editor.closeDraft);
   const { rings } = editor.outline;
   const shapes = useMemo(() => [{ id: areaId, rings }], [areaId, rings]);
   const handles = listVertexHandles(rings, viewport?.bounds ?? null);
@@ -47,6 +47,7 @@ export function AreaEditorScreen({
   function saveArea(values: Pick<Area, 'name' | 'notes'>): boolean {
     const area = areas.getState().saveArea({ ...values, rings }, areaId);
     if (area) {
+      editor.closeDraft();
       allowLeaving();
       showArea(area);
     }

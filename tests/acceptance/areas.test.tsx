@@ -56,6 +56,27 @@ test('a drawn area is listed with its acreage after a restart', async () => {
   expect(screen.getByText('Area · 40.0 acres')).toBeOnTheScreen();
 });
 
+async function reopenEditor(phone: TestPhone) {
+  await relaunchApp(phone);
+  await pressButton('Tools');
+  await pressButton('Draw an area');
+}
+
+test('an unsaved area is restored after a kill', async () => {
+  await reopenEditor(await drawCorners(SQUARE));
+  expect(screen.getByText('Your unsaved area is back.')).toBeOnTheScreen();
+  expect(screen.getByText(/^40\.0\sacres$/)).toBeOnTheScreen();
+});
+
+test('a saved area is not restored as a draft', async () => {
+  const phone = await drawCorners(SQUARE);
+  await pressButton('Name and save');
+  await fillField('Name', 'Back forty');
+  await pressDialogButton('Save');
+  await reopenEditor(phone);
+  expect(screen.getByText(/^Tap the map at each corner/)).toBeOnTheScreen();
+});
+
 test('two corners cannot be saved', async () => {
   await drawCorners(SQUARE.slice(0, 2));
   expect(screen.getByRole('button', { name: 'Name and save' })).toBeDisabled();

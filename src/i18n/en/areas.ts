@@ -12,6 +12,7 @@ export const areas = {
     unknown: 'No GPS, so can’t tell if you’re inside',
   },
   editor: {
+    draftRestored: 'Your unsaved area is back.',
     editTitle: 'Edit area',
     tooFewVertices: 'Tap the map at each corner, in order. An area needs at least three.',
     edgesCross: 'The line crosses itself. Move or remove a corner.',
