@@ -42,12 +42,13 @@ test('marking this spot takes 2 taps', async () => {
   });
 });
 
-test('starting a recording takes 1 tap', async () => {
+test('starting a recording takes 1 tap, and leaves the navigation in view', async () => {
   const { phone } = await launchOnTheWay();
 
   await pressButton('Record track');
 
   expect(phone.stores.recording.getState().track?.state).toBe('recording');
+  expect(screen.getByText('Navigating to')).toBeOnTheScreen();
 });
 
 test.each(['Open the recording', 'Tools'])(
