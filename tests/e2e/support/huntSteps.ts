@@ -10,7 +10,9 @@ export function runStep(title: string, phones: Phone[], body: () => Promise<void
   return test.step(title, async () => {
     await body();
     for (const { map, page } of phones) {
-      await map.waitUntilIdle();
+      if (await page.getByRole('button', { name: 'Map layers' }).isVisible()) {
+        await map.waitUntilIdle();
+      }
       const testInfo = test.info();
       const index = String(testInfo.attachments.length).padStart(2, '0');
       const path = testInfo.outputPath(`${index}-${title.replace(/\W+/g, '-')}.png`);
