@@ -10,7 +10,8 @@ import { FormTextField } from '../components/common/FormTextField';
 import { StackScreen } from '../components/common/StackScreen';
 import { CompassReadingButton } from '../components/compass/CompassReadingButton';
 import { parseTypedNumber, projectionFormSchema } from '../domain/projectionForm';
-import { useAppStore, useStores } from '../hooks/useAppStore';
+import { useAppStore } from '../hooks/useAppStore';
+import { useGpsFix } from '../hooks/useGpsFix';
 import { useLocationStatus } from '../hooks/useLocationStatus';
 import { useNorthOffsetDeg } from '../hooks/useNorthOffsetDeg';
 import { roundBearing } from '../utils/formatBearing';
@@ -21,7 +22,7 @@ import { projectCoordinate } from '../utils/geodesy';
 export function ProjectPointScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { location } = useStores();
+  const readGpsFix = useGpsFix();
   const { northReference, units } = useAppStore('settings', state => state.settings);
   const northOffsetDeg = useNorthOffsetDeg();
   const hasPosition = useLocationStatus() === 'ready';
@@ -31,7 +32,7 @@ export function ProjectPointScreen(): ReactElement {
   });
 
   const submitForm = handleSubmit(({ bearing, range }) => {
-    const { fix } = location.getState();
+    const fix = readGpsFix();
     if (fix) {
       navigation.navigate('PointForm', {
         coordinate: projectCoordinate(

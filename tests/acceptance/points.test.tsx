@@ -97,6 +97,14 @@ test('Mark here saves the current position in two taps, and it survives a restar
   ]);
 });
 
+test('Mark here refuses a cell-tower position, and says why', async () => {
+  const phone = await launchApp();
+  await runAndSettle(() => phone.emitFix({ ...ORIGIN, accuracyM: 1500 }));
+  await pressButton('Mark here');
+  expect(screen.getByText(/^Your position may be 4,921\sft off/)).toBeOnTheScreen();
+  expect(screen.queryByText('New point')).toBeNull();
+});
+
 test('the list is ordered by distance', async () => {
   await openPointList();
   expect(getListedNames()).toEqual(['Truck', 'Bob’s stand', 'Far feeder']);

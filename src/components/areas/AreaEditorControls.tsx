@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppStore } from '../../hooks/useAppStore';
+import { useGpsFix } from '../../hooks/useGpsFix';
+import { useLocationStatus } from '../../hooks/useLocationStatus';
 import type { Coordinate } from '../../utils/geodesy';
 import { LayerControl } from '../map/LayerControl';
 import { MapControlButton } from '../map/MapControlButton';
@@ -12,7 +13,16 @@ interface Props {
 
 export function AreaEditorControls({ mapCenter, onAddVertex }: Props): ReactElement {
   const { t } = useTranslation();
-  const fix = useAppStore('location', state => (state.isFixStale ? null : state.fix));
+  const hasFix = useLocationStatus() === 'ready';
+  const readGpsFix = useGpsFix();
+
+  function addVertexAtPosition(): void {
+    const fix = readGpsFix();
+    if (fix) {
+      onAddVertex(fix);
+    }
+  }
+
   return (
     <>
       <LayerControl />
@@ -24,8 +34,8 @@ export function AreaEditorControls({ mapCenter, onAddVertex }: Props): ReactElem
       <MapControlButton
         icon="walk"
         label={t('areas.editor.addAtPosition')}
-        isDisabled={!fix}
-        onPress={() => fix && onAddVertex(fix)}
+        isDisabled={!hasFix}
+        onPress={addVertexAtPosition}
       />
     </>
   );

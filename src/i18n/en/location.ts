@@ -10,5 +10,7 @@ export const location = {
   },
   allow: 'Allow',
   openSettings: 'Open settings',
+  tooRough:
+    'Your position may be {{accuracy}} off. Give GPS a moment under open sky, then try again.',
   accuracy: 'GPS accuracy {{accuracy}}',
 } as const;
