@@ -8,7 +8,7 @@ export function useShowArea(): (area: Area) => void {
   const openMap = useOpenMap();
   return area => {
     map.getState().setSelection({ kind: 'area', id: area.id });
-    map.getState().moveCamera({ bounds: getAreaBounds(area) });
+    map.getState().moveCamera(createFramingTarget(area.rings.flatMap(ring => ring.vertices)));
     openMap();
   };
 }

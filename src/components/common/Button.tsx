@@ -60,7 +60,13 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={20} color={content} />
       )}
-      <AppText variant="button" color={content} isCentered style={styles.label}>
+      <AppText
+        variant="button"
+        color={content}
+        isCentered
+        maxFontSizeMultiplier={isFlexible ? 1.3 : 2}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -9,6 +9,17 @@ import { createLabelLayer } from './overlayLayers';
 
 /** Below this zoom there are no labels, and a pin that would overlap another is drawn as its dot alone. */
 const DETAIL_ZOOM = 12;
+/** A longer label wraps, collides with its neighbors and is then not drawn at all. */
+const MAX_LABEL_LENGTH = 24;
+
+function shortenLabel(name: string): string {
+  return name.length > MAX_LABEL_LENGTH
+    ? `${[...name]
+        .slice(0, MAX_LABEL_LENGTH - 3)
+        .join('')
+        .trimEnd()}...`
+    : name;
+}
 
 function createPinLayers(colors: MapColors): OverlayLayer[] {
   return [
@@ -50,7 +61,7 @@ export function PointsOverlay({ onPointPress }: { onPointPress?(id: string): voi
         points.map(point =>
           createPointFeature(point, {
             id: point.id,
-            label: point.name,
+            label: shortenLabel(point.name),
             icon: `pin-${point.category}`,
           }),
         ),

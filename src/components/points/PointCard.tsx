@@ -58,7 +58,7 @@ export function PointCard({ pointId }: { pointId: string }): ReactElement | null
         </AppText>
       )}
       {point.category === 'stand' && <StandCheckIn point={point} />}
-      <Row>
+      <Row gap="xs">
         <NavigateButton target={{ type: 'point', id: pointId }} />
         <IconButton
           isOutlined
