@@ -54,18 +54,17 @@ export interface FakeServices extends Services {
   killApp(): void;
 }
 
-/** The services of one run of the app's process. */
-export function createFakeServices(options: FakeServicesOptions): FakeServices {
-  const { sqlJs, state, config, mapRenderer, transport, launchUrl } = options;
+export type FakeDeviceServices = Omit<FakeServices, 'database' | 'saveDatabase'>;
+
+/** Every service but the database. */
+export function createFakeDeviceServices(
+  options: Omit<FakeServicesOptions, 'sqlJs'>,
+): FakeDeviceServices {
+  const { state, config, mapRenderer, transport, launchUrl } = options;
   const clock = createProcessClock(options.clock);
   const appState = createFakeAppState();
-  const database = createFakeDatabase(sqlJs, state.databaseBytes);
   const fileSystem = createFakeFileSystem(state.filesByPath);
   const network = createFakeNetwork(state, transport);
-
-  function saveDatabase(): void {
-    state.databaseBytes = database.exportBytes();
-  }
 
   return {
     appState,
@@ -74,7 +73,6 @@ export function createFakeServices(options: FakeServicesOptions): FakeServices {
     compass: createFakeCompass(),
     config,
     crashReporter: createFakeCrashReporter(),
-    database,
     device: createFakeDevice(state.device),
     documents: createFakeDocuments(),
     fileSystem,
@@ -87,11 +85,30 @@ export function createFakeServices(options: FakeServicesOptions): FakeServices {
     notifications: createFakeNotifications(clock, state.notificationsById),
     permissions: createFakePermissions(state.permissions),
     tokenStorage: createFakeTokenStorage(state),
-    saveDatabase,
     killApp() {
       clock.terminate();
       fileSystem.terminate();
       network.terminate();
+    },
+  };
+}
+
+/** The services of one run of the app's process. */
+export function createFakeServices({ sqlJs, ...options }: FakeServicesOptions): FakeServices {
+  const { state } = options;
+  const deviceServices = createFakeDeviceServices(options);
+  const database = createFakeDatabase(sqlJs, state.databaseBytes);
+
+  function saveDatabase(): void {
+    state.databaseBytes = database.exportBytes();
+  }
+
+  return {
+    ...deviceServices,
+    database,
+    saveDatabase,
+    killApp() {
+      deviceServices.killApp();
       saveDatabase();
     },
   };

@@ -8,19 +8,9 @@ import type { Fix } from '../../src/domain/fix';
 import { getStores } from '../../src/stores/createStores';
 import { DAY_MS } from '../../src/utils/formatTime';
 import type { Coordinate } from '../../src/utils/geodesy';
+import { TEST_CONFIG } from './testConfig';
 
 const sqlJsPromise = initSqlJs();
-
-export const TEST_CONFIG = {
-  apiUrl: 'http://api.test',
-  version: '1.0.0',
-  tileSources: {
-    topo: 'http://tiles.test/topo/{z}/{y}/{x}',
-    satellite: 'http://tiles.test/satellite/{z}/{y}/{x}',
-    hybrid: 'http://tiles.test/hybrid/{z}/{y}/{x}',
-    road: 'http://tiles.test/road.json',
-  },
-};
 
 export interface TestPhoneOptions {
   isSubscriber?: boolean;
