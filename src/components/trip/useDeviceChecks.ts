@@ -6,7 +6,7 @@ import {
   checkNotifications,
   checkStorage,
   MIN_FREE_STORAGE_BYTES,
-} from '../../domain/trip/checks';
+} from './deviceChecks';
 import type { CheckResult } from '../../domain/trip/outcomes';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFreeStorageBytes } from '../../hooks/useFreeStorageBytes';

@@ -1,5 +1,5 @@
 import { getOfflineLimitMs } from '../../domain/entitlement';
-import { checkSubscription } from '../../domain/trip/checks';
+import { checkSubscription } from '../../domain/trip/checkSubscription';
 import type { CheckResult } from '../../domain/trip/outcomes';
 import { useAppStore } from '../../hooks/useAppStore';
 import { formatDayAndTime } from '../../utils/formatTime';

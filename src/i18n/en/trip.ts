@@ -19,8 +19,8 @@ export const trip = {
     everywhere: 'Check everywhere',
     near: 'Around {{name}}',
     nearHint: 'Only spots within about {{radius}} are checked for charts.',
-    itemCount_one: '{{number}} point or route',
-    itemCount_other: '{{number}} points and routes',
+    itemCount_one: '{{number}} spot',
+    itemCount_other: '{{number}} spots',
     distance: '{{distance}} away',
   },
   statuses: {

@@ -1,28 +1,9 @@
+import type { Outcome } from '../../domain/trip/outcomes';
 import type { BatteryState } from '../../interfaces/DeviceService';
 import type { PermissionStatuses } from '../../interfaces/PermissionService';
-import { type Entitlement, getOfflineLimitMs, isEntitled } from '../entitlement';
-import type { Outcome } from './outcomes';
 
 const MIN_BATTERY_LEVEL = 0.8;
 export const MIN_FREE_STORAGE_BYTES = 500_000_000;
-
-export function checkSubscription(
-  entitlement: Entitlement,
-  tripEndMs: number | null,
-  nowMs: number,
-): Outcome {
-  if (!isEntitled(entitlement, nowMs)) {
-    return entitlement.active ? 'renewalUnconfirmed' : 'notSubscribed';
-  }
-  if (tripEndMs === null) {
-    return 'endDateMissing';
-  }
-  const expiresAt = entitlement.expiresAt ?? Infinity;
-  if (getOfflineLimitMs(entitlement) >= tripEndMs) {
-    return expiresAt >= tripEndMs ? 'subscriptionLasts' : 'allowanceLasts';
-  }
-  return expiresAt > nowMs ? 'renewalDuringTrip' : 'renewalUnconfirmed';
-}
 
 export function checkLocation(statuses: PermissionStatuses, areServicesOff: boolean): Outcome {
   if (areServicesOff) {
