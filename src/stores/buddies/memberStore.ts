@@ -10,6 +10,7 @@ import type { Services } from '../../interfaces/Services';
 import { parseMember, parsePosition } from '../../lib/buddyPayloads';
 import type { Schemas } from '../../lib/channelMessages';
 import { listMembersByGroupId, replaceMembers, saveMember } from '../../offline/memberRepository';
+import { runWithoutDiskSync } from '../../offline/runWithoutDiskSync';
 import type { NoticeStore } from '../noticeStore';
 import { watchStore } from '../watchStore';
 import type { ConnectionStore } from './connectionStore';
@@ -91,8 +92,11 @@ export function createMemberStore(
   }
 
   function updatePosition(position: Schemas['PositionEvent'], groupId: string): void {
-    updateMember(groupId, position.userId, member =>
-      applyPosition(member, parsePosition(position, parseServerTime)),
+    // A full group sends more than one a second, and each sync would block the JavaScript thread.
+    runWithoutDiskSync(database, () =>
+      updateMember(groupId, position.userId, member =>
+        applyPosition(member, parsePosition(position, parseServerTime)),
+      ),
     );
   }
 
