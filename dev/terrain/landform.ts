@@ -1,3 +1,4 @@
+import { createRandom } from '../createRandom';
 import {
   CELL_COUNT,
   findCheapestPaths,
@@ -6,7 +7,7 @@ import {
   GRID_SIZE,
   visitNeighbors,
 } from './grid';
-import { createRandom, getRamp, sampleNoise } from './noise';
+import { getRamp, sampleNoise } from './noise';
 
 /** Mountains that rivers have eroded. Each array has one value a grid cell. */
 export interface Landform {

@@ -1,10 +1,5 @@
 import { createNoise2D } from 'simplex-noise';
-
-/** The Park-Miller generator: the terrain is the same at every start. */
-export function createRandom(seed: number): () => number {
-  let state = seed;
-  return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
-}
+import { createRandom } from '../createRandom';
 
 const sampleSimplex = createNoise2D(createRandom(1889));
 

@@ -1,7 +1,11 @@
 import fc from 'fast-check';
-import { createTestPhone } from '../../tests/support/createTestPhone';
 import {
-  createTileProvider,
+  createChartPhone,
+  ONE_TILE_PATH,
+  ONE_TILE_URL,
+  startStalledDownload,
+} from '../../tests/support/createChartPhone';
+import {
   downloadRegion,
   finishDownloads,
   HUNDRED_TILE_PLAN,
@@ -10,40 +14,10 @@ import {
   SMALL_PLAN,
 } from '../../tests/support/tileProvider';
 import { estimateBytes } from '../domain/chartPlan';
-import type { ChartPlan } from '../domain/chartRegion';
-import { countTiles } from '../utils/tileMath';
-
-const OVERLAPPING_PLAN: ChartPlan = { ...SMALL_PLAN, bbox: [-110, 45, -109.9, 45.08] };
-const ONE_TILE_URL = 'http://tiles.test/topo/16/23574/12743';
-const ONE_TILE_PATH = 'charts/topo/16/12743/23574.tile';
-
-async function setUp() {
-  const provider = createTileProvider();
-  const phone = await createTestPhone({ isSubscriber: true, transport: provider.transport });
-  const getCharts = () => phone.stores.charts.getState();
-  return {
-    phone,
-    provider,
-    files: phone.state.filesByPath,
-    getCharts,
-    getRegion: () => getCharts().regions[0]!,
-  };
-}
-
-/** A download of 100 tiles whose requests stall after `tileCount`. Later requests succeed. */
-async function setUpStalledDownload(tileCount = 40) {
-  const context = await setUp();
-  context.provider.respond = (_, requestIndex) => (requestIndex < tileCount ? undefined : 'stall');
-  await context.getCharts().startDownload('Elk basin', HUNDRED_TILE_PLAN);
-  await settleCharts();
-  context.provider.respond = () => undefined;
-  context.provider.requestedUrls.length = 0;
-  return context;
-}
 
 describe('downloading', () => {
   test('stores each tile under z/x/y from its z/y/x address', async () => {
-    const { phone, provider, files } = await setUp();
+    const { phone, provider, files } = await createChartPhone();
     const region = await downloadRegion(phone, HUNDRED_TILE_PLAN);
     expect(region).toMatchObject({
       state: 'complete',
@@ -57,14 +31,14 @@ describe('downloading', () => {
   });
 
   test('requests low zooms first', async () => {
-    const { phone, provider } = await setUp();
+    const { phone, provider } = await createChartPhone();
     await downloadRegion(phone);
     const zooms = provider.requestedUrls.map(url => Number(url.split('/')[4]));
     expect(zooms).toEqual([...zooms].sort((a, b) => a - b));
   });
 
   test('keeps four requests in flight', async () => {
-    const { provider, getCharts } = await setUp();
+    const { provider, getCharts } = await createChartPhone();
     provider.respond = () => 'stall';
     await getCharts().startDownload('Elk basin', SMALL_PLAN);
     await settleCharts();
@@ -75,20 +49,20 @@ describe('downloading', () => {
     [1.19, 'lowStorage'],
     [1.2, 'started'],
   ])('with %p times the estimate free, the outcome is %s', async (factor, outcome) => {
-    const { phone, getCharts } = await setUp();
+    const { phone, getCharts } = await createChartPhone();
     phone.services.device.setFreeStorageBytes(estimateBytes(SMALL_PLAN) * factor);
     expect(await getCharts().startDownload('Elk basin', SMALL_PLAN)).toBe(outcome);
   });
 
   test('is refused offline, with no region created', async () => {
-    const { phone, getCharts } = await setUp();
+    const { phone, getCharts } = await createChartPhone();
     phone.services.network.setOnline(false);
     expect(await getCharts().startDownload('Elk basin', SMALL_PLAN)).toBe('offline');
     expect(getCharts().regions).toEqual([]);
   });
 
   test('is not complete if a file vanishes before the end', async () => {
-    const { phone, provider, files } = await setUp();
+    const { phone, provider, files } = await createChartPhone();
     provider.respond = (_, requestIndex) =>
       void (requestIndex === 99 && files.delete(ONE_TILE_PATH));
     expect((await downloadRegion(phone, HUNDRED_TILE_PLAN)).state).toBe('failed');
@@ -101,7 +75,7 @@ describe('bad answers', () => {
     ['an empty body', ''],
     ['a truncated image', JPEG_BYTES.slice(0, 6)],
   ])('%s is not stored, and the region is not complete', async (_, body) => {
-    const { phone, provider, files } = await setUp();
+    const { phone, provider, files } = await createChartPhone();
     provider.respond = () => new Response(body);
     expect(await downloadRegion(phone)).toMatchObject({ state: 'failed', failure: 'network' });
     expect(files.size).toBe(0);
@@ -110,7 +84,7 @@ describe('bad answers', () => {
   test.each([429, 500, 503, 'stall'] as const)(
     '%s is retried 3 times, then the region fails with its other tiles kept',
     async answer => {
-      const { phone, provider, files } = await setUp();
+      const { phone, provider, files } = await createChartPhone();
       provider.respond = url =>
         url !== ONE_TILE_URL
           ? undefined
@@ -127,7 +101,7 @@ describe('bad answers', () => {
     [{}, [1000, 3000, 9000]],
     [{ 'Retry-After': '5' }, [5000, 5000, 9000]],
   ])('with headers %p, retries wait %p ms', async (headers, expectedDelaysMs) => {
-    const { phone, provider } = await setUp();
+    const { phone, provider } = await createChartPhone();
     const timesMs: number[] = [];
     provider.respond = url => {
       if (url === ONE_TILE_URL) {
@@ -142,14 +116,14 @@ describe('bad answers', () => {
   });
 
   test('a dead provider is not asked for every tile', async () => {
-    const { phone, provider } = await setUp();
+    const { phone, provider } = await createChartPhone();
     provider.respond = () => new Response('', { status: 503 });
     await downloadRegion(phone, HUNDRED_TILE_PLAN);
     expect(new Set(provider.requestedUrls).size).toBeLessThan(10);
   });
 
   test('one 404 is a gap in a complete region, also after a restart', async () => {
-    const { phone, provider, getCharts, getRegion } = await setUp();
+    const { phone, provider, getCharts, getRegion } = await createChartPhone();
     provider.respond = url =>
       url === ONE_TILE_URL ? new Response('', { status: 404 }) : undefined;
     const { id } = await downloadRegion(phone, HUNDRED_TILE_PLAN);
@@ -159,7 +133,7 @@ describe('bad answers', () => {
   });
 
   test('all 404 means that no charts cover the area', async () => {
-    const { phone, provider } = await setUp();
+    const { phone, provider } = await createChartPhone();
     provider.respond = () => new Response('', { status: 404 });
     expect(await downloadRegion(phone)).toMatchObject({ state: 'failed', failure: 'noCoverage' });
     expect(phone.stores.notices.getState().text).toBe('Elk basin: No charts cover this area');
@@ -168,7 +142,7 @@ describe('bad answers', () => {
 
 describe('interruptions', () => {
   test('killed at 40 of 100 tiles, it resumes with 60 requests', async () => {
-    const { phone, provider, getRegion } = await setUpStalledDownload();
+    const { phone, provider, getRegion } = await startStalledDownload();
     await phone.restartApp();
     await finishDownloads(phone);
     expect(provider.requestedUrls).toHaveLength(60);
@@ -178,7 +152,7 @@ describe('interruptions', () => {
   test('killed at any moment, it leaves only whole tiles and completes after the restart', () =>
     fc.assert(
       fc.asyncProperty(fc.nat(3000), async microtaskCount => {
-        const { phone, files, getCharts, getRegion } = await setUp();
+        const { phone, files, getCharts, getRegion } = await createChartPhone();
         await getCharts().startDownload('Elk basin', HUNDRED_TILE_PLAN);
         for (let turn = 0; turn < microtaskCount; turn++) {
           await Promise.resolve();
@@ -192,7 +166,7 @@ describe('interruptions', () => {
     ));
 
   test('losing the network pauses it, and its return continues it', async () => {
-    const { phone, provider, getRegion } = await setUpStalledDownload();
+    const { phone, provider, getRegion } = await startStalledDownload();
     phone.services.network.setOnline(false);
     await settleCharts();
     expect(getRegion()).toMatchObject({ state: 'queued', progress: 0.4 });
@@ -203,7 +177,7 @@ describe('interruptions', () => {
   });
 
   test('a cancelled download stays cancelled after a restart', async () => {
-    const { phone, provider, getCharts, getRegion } = await setUpStalledDownload();
+    const { phone, provider, getCharts, getRegion } = await startStalledDownload();
     getCharts().cancelDownload(getRegion().id);
     await settleCharts();
     await phone.restartApp();
@@ -212,7 +186,7 @@ describe('interruptions', () => {
   });
 
   test('a full disk fails the download and leaves no partial file', async () => {
-    const { phone, provider, files } = await setUp();
+    const { phone, provider, files } = await createChartPhone();
     provider.respond = (_, requestIndex) =>
       void (requestIndex === 50 && phone.services.fileSystem.setDiskFull(true));
     expect(await downloadRegion(phone, HUNDRED_TILE_PLAN)).toMatchObject({
@@ -224,102 +198,8 @@ describe('interruptions', () => {
   });
 
   test('it stops before it takes the last of the storage', async () => {
-    const { phone, provider } = await setUp();
+    const { phone, provider } = await createChartPhone();
     provider.respond = () => void phone.services.device.setFreeStorageBytes(5e6);
     expect((await downloadRegion(phone, { ...SMALL_PLAN, maxZoom: 16 })).failure).toBe('storage');
-  });
-});
-
-describe('overlapping regions', () => {
-  test('request and store a shared tile once', async () => {
-    const { phone, provider, files } = await setUp();
-    await downloadRegion(phone);
-    await downloadRegion(phone, OVERLAPPING_PLAN);
-    expect(provider.requestedUrls).toHaveLength(files.size);
-    expect(files.size).toBeLessThan(countTiles(SMALL_PLAN) + countTiles(OVERLAPPING_PLAN));
-  });
-
-  test('deleting one leaves exactly the other', async () => {
-    const { phone, files, getCharts } = await setUp();
-    const first = await downloadRegion(phone);
-    const second = await downloadRegion(phone, OVERLAPPING_PLAN);
-    getCharts().deleteRegion(first.id);
-    await settleCharts();
-    expect(await getCharts().verifyRegion(second.id)).toBe(true);
-    expect(files.size).toBe(second.tileCount);
-  });
-
-  test('a download that starts during a deletion ends up whole', async () => {
-    const { phone, files, getCharts } = await setUp();
-    getCharts().deleteRegion((await downloadRegion(phone)).id);
-    const second = await downloadRegion(phone, OVERLAPPING_PLAN);
-    expect(second.state).toBe('complete');
-    expect(files.size).toBe(second.tileCount);
-  });
-});
-
-describe('deleting', () => {
-  test('a running download leaves no file', async () => {
-    const { files, getCharts, getRegion } = await setUpStalledDownload();
-    getCharts().deleteRegion(getRegion().id);
-    await settleCharts();
-    expect(files.size).toBe(0);
-  });
-
-  test('continues after a kill', async () => {
-    const { phone, files, getCharts } = await setUp();
-    const { id } = await downloadRegion(phone);
-    getCharts().deleteRegion(id);
-    await phone.restartApp();
-    await settleCharts();
-    expect(getCharts().regions).toEqual([]);
-    expect(files.size).toBe(0);
-  });
-
-  test('frees the storage even when the database cannot be written', async () => {
-    const { phone, files, getCharts } = await setUp();
-    const { id } = await downloadRegion(phone);
-    phone.services.database.setDiskFull(true);
-    getCharts().deleteRegion(id);
-    await settleCharts();
-    expect(files.size).toBe(0);
-  });
-});
-
-describe('verifying', () => {
-  test('finds a file that a power loss emptied, and one request repairs it', async () => {
-    const { phone, provider, files, getCharts } = await setUp();
-    const { id } = await downloadRegion(phone, HUNDRED_TILE_PLAN);
-    files.set(ONE_TILE_PATH, new Uint8Array());
-    expect(await getCharts().verifyRegion(id)).toBe(false);
-    await getCharts().resumeDownload(id);
-    await finishDownloads(phone);
-    expect(provider.requestedUrls.slice(100)).toEqual([ONE_TILE_URL]);
-    expect(await getCharts().verifyRegion(id)).toBe(true);
-  });
-
-  test('finds a truncated file by its size', async () => {
-    const { phone, files, getCharts } = await setUp();
-    const { id } = await downloadRegion(phone, HUNDRED_TILE_PLAN);
-    files.set(ONE_TILE_PATH, files.get(ONE_TILE_PATH)!.slice(0, 5));
-    expect(await getCharts().verifyRegion(id)).toBe(false);
-  });
-
-  test('reading finds a zero-filled file of the right size, and one request repairs it', async () => {
-    const { phone, provider, files, getCharts } = await setUp();
-    const { id } = await downloadRegion(phone, HUNDRED_TILE_PLAN);
-    files.set(ONE_TILE_PATH, new Uint8Array(files.get(ONE_TILE_PATH)!.length));
-    expect(await getCharts().verifyRegion(id, { shouldReadFiles: true })).toBe(false);
-    await getCharts().resumeDownload(id);
-    await finishDownloads(phone);
-    expect(provider.requestedUrls.slice(100)).toEqual([ONE_TILE_URL]);
-  });
-
-  test('a backup restored without its tiles is found out at launch', async () => {
-    const { phone, files, getRegion } = await setUp();
-    await downloadRegion(phone);
-    files.clear();
-    await phone.restartApp();
-    expect(getRegion()).toMatchObject({ state: 'failed', failure: 'missingFiles' });
   });
 });

@@ -28,13 +28,13 @@ async function startNavigation(createTarget: (phone: TestPhone) => NavigationTar
   return { phone, id: target.id };
 }
 
-const startToPoint = () => startNavigation(phone => ({ type: 'point', id: addPoint(phone).id }));
-const startRoute = () => startNavigation(phone => ({ type: 'route', id: addRoute(phone) }));
-const startToBuddy = () =>
+const navigateToPoint = () => startNavigation(phone => ({ type: 'point', id: addPoint(phone).id }));
+const navigateAlongRoute = () => startNavigation(phone => ({ type: 'route', id: addRoute(phone) }));
+const navigateToBuddy = () =>
   startNavigation(() => ({ type: 'buddy', id: 'jo', name: 'Jo', position: BUDDY_POSITION }));
 
 test('arrival vibrates once and keeps the navigation', async () => {
-  const { phone } = await startToPoint();
+  const { phone } = await navigateToPoint();
 
   walkThrough(phone, [
     [0, -100],
@@ -47,7 +47,7 @@ test('arrival vibrates once and keeps the navigation', async () => {
 });
 
 test('the travel time uses the average speed above the floor', async () => {
-  const { phone } = await startToPoint();
+  const { phone } = await navigateToPoint();
 
   phone.emitFix({ ...toCoordinate([0, -600]), speedMps: 6 }, 61_000);
 
@@ -55,7 +55,7 @@ test('the travel time uses the average speed above the floor', async () => {
 });
 
 test('a route resumes after a restart with its progress', async () => {
-  const { phone } = await startRoute();
+  const { phone } = await navigateAlongRoute();
   walkThrough(phone, [
     [0, -100],
     [0, 705],
@@ -96,7 +96,7 @@ test('a backtrack resumes after a restart', async () => {
 });
 
 test('an ended navigation needs no location and does not resume', async () => {
-  const { phone } = await startToPoint();
+  const { phone } = await navigateToPoint();
 
   getNavigation(phone).endNavigation();
   expect(phone.stores.location.getState().uses).toEqual([]);
@@ -106,7 +106,7 @@ test('an ended navigation needs no location and does not resume', async () => {
 });
 
 test('navigation goes on when the disk is full', async () => {
-  const { phone } = await startRoute();
+  const { phone } = await navigateAlongRoute();
   phone.services.database.setDiskFull(true);
 
   walkThrough(phone, [
@@ -118,7 +118,7 @@ test('navigation goes on when the disk is full', async () => {
 });
 
 test('deleting the point ends the navigation', async () => {
-  const { phone, id } = await startToPoint();
+  const { phone, id } = await navigateToPoint();
 
   phone.stores.points.getState().deletePoint(id);
 
@@ -126,7 +126,7 @@ test('deleting the point ends the navigation', async () => {
 });
 
 test('deleting the route ends the navigation', async () => {
-  const { phone, id } = await startRoute();
+  const { phone, id } = await navigateAlongRoute();
 
   phone.stores.routes.getState().deleteRoute(id);
 
@@ -134,7 +134,7 @@ test('deleting the route ends the navigation', async () => {
 });
 
 test('renaming the route keeps the progress', async () => {
-  const { phone, id } = await startRoute();
+  const { phone, id } = await navigateAlongRoute();
   walkThrough(phone, [
     [0, -100],
     [0, 700],
@@ -149,7 +149,7 @@ test('renaming the route keeps the progress', async () => {
 });
 
 test('changing the shape of the route restarts its progress', async () => {
-  const { phone, id } = await startRoute();
+  const { phone, id } = await navigateAlongRoute();
   walkThrough(phone, [
     [0, -100],
     [0, 700],
@@ -179,7 +179,7 @@ test('a track without coordinates starts nothing', async () => {
 });
 
 test('guidance follows a buddy who moves', async () => {
-  const { phone } = await startToBuddy();
+  const { phone } = await navigateToBuddy();
 
   getNavigation(phone).moveTarget({ ...toCoordinate([300, -100]), timeMs: 0 });
 
@@ -190,7 +190,7 @@ test('guidance follows a buddy who moves', async () => {
 });
 
 test('a buddy who hides leaves no position in the navigation', async () => {
-  const { phone } = await startToBuddy();
+  const { phone } = await navigateToBuddy();
 
   getNavigation(phone).moveTarget(null);
 
@@ -201,7 +201,7 @@ test('a buddy who hides leaves no position in the navigation', async () => {
 });
 
 test('a buddy’s position is not stored with the navigation', async () => {
-  const { phone } = await startToBuddy();
+  const { phone } = await navigateToBuddy();
 
   const { target } = readNavigationSession(phone.services.database)!;
 
@@ -209,7 +209,7 @@ test('a buddy’s position is not stored with the navigation', async () => {
 });
 
 test('endNavigationTo ignores another target', async () => {
-  const { phone } = await startToBuddy();
+  const { phone } = await navigateToBuddy();
 
   getNavigation(phone).endNavigationTo('buddy', 'max');
 

@@ -6,12 +6,13 @@ import type { Route } from '../../src/domain/route';
 import { joinLegs } from '../../src/domain/routeLegs';
 import { type Coordinate, projectCoordinate } from '../../src/utils/geodesy';
 import { getVertex, interpolatePath, measurePath } from '../../src/utils/measuredPath';
+import { ORIGIN } from './records';
 
 /** Meters east and north of (45, -110). */
 export type Offset = [eastM: number, northM: number];
 
 export function toCoordinate([eastM, northM]: Offset): Coordinate {
-  return projectCoordinate(projectCoordinate({ lat: 45, lon: -110 }, 0, northM), 90, eastM);
+  return projectCoordinate(projectCoordinate(ORIGIN, 0, northM), 90, eastM);
 }
 
 /** The line through `corners`, with a vertex about every `stepM`. */

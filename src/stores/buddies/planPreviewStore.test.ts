@@ -18,7 +18,7 @@ function renamePoint(phone: TestPhone, id: string, name: string, delayMs = 1000)
 }
 
 /** The sender has the points Camp and Stand, and the receiver has none. */
-async function setUp() {
+async function createPreviewPhone() {
   const [sender, receiver] = [await createPlanPhone(), await createPlanPhone()];
   const campId = addPoint(sender.phone, { name: 'Camp' }).id;
   const standId = addPoint(sender.phone, { name: 'Stand' }).id;
@@ -29,14 +29,14 @@ async function setUp() {
 
 /** The receiver has added version 1, with both points. */
 async function setUpAddedPlan() {
-  const context = await setUp();
+  const context = await createPreviewPhone();
   await context.receiver.addPlan(await context.sharePoints(context.campId, context.standId));
   return context;
 }
 
 describe('adding', () => {
   test('a preview stores no item', async () => {
-    const { receiver, campId, sharePoints } = await setUp();
+    const { receiver, campId, sharePoints } = await createPreviewPhone();
     const preview = await receiver.openPlan(await sharePoints(campId));
     expect(preview).toMatchObject({ merge: { plannedItems: [{ isUpdate: false }] } });
     expect(listPointNames(receiver.phone)).toEqual([]);
@@ -50,7 +50,7 @@ describe('adding', () => {
   });
 
   test('a full disk adds nothing and leaves the plan unadded', async () => {
-    const { receiver, campId, sharePoints } = await setUp();
+    const { receiver, campId, sharePoints } = await createPreviewPhone();
     await receiver.openPlan(await sharePoints(campId));
     receiver.phone.services.database.setDiskFull(true);
 

@@ -1,13 +1,15 @@
 import type { FakeServices } from '../../../dev/createFakeServices';
+import { createRandom } from '../../../dev/createRandom';
 import { createBuddyPhone } from '../../support/createBuddyPhone';
 import { createTileProvider } from '../../support/tileProvider';
-import { createRandom } from '../../support/walks';
 
 export type FaultKind = 'kill' | 'fullDisk';
 
 /** Calls `onOperation` before each SQL write and each file operation. */
 function interceptStorage({ database, fileSystem }: FakeServices, onOperation: () => void) {
-  function intercept<Args extends unknown[], Result>(operation: (...args: Args) => Result) {
+  function interceptOperation<Args extends unknown[], Result>(
+    operation: (...args: Args) => Result,
+  ) {
     return (...args: Args) => {
       onOperation();
       return operation(...args);
