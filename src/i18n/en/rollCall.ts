@@ -69,7 +69,7 @@ export const rollCall = {
 export const overdue = {
   own: {
     title: 'You are overdue',
-    details: 'Due back {{time}} · your buddies were alerted',
+    details: 'Due back {{time}} · buddies alerted',
     notification:
       'You were due back at {{time}}, and your buddies were alerted. Tap “I’m out” or set a later time.',
   },
