@@ -35,8 +35,8 @@ export function GroupView({ group }: { group: Group }): ReactElement {
         <ConnectionBanner />
         <AccountBanner />
         <SharingControls />
-        <BuddyList group={group} />
         <ReturnCard />
+        <BuddyList group={group} />
         <StandCard />
         <RollCallCard />
         <Section>
