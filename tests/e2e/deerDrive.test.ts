@@ -110,7 +110,10 @@ test('a six-person deer drive before dawn, with a lost signal and an SOS', async
     await ann.pressButton('Close');
     await ben.openTab('Map');
     await ben.walk([DRIVE_START]);
-    await ann.map.moveCamera(TRUCK, 13);
+    await ann.page.evaluate(
+      center => window.preview.stores.map.getState().moveCamera({ center, zoom: 12.5 }),
+      TRUCK,
+    );
     await expectText(ann, '5 of 5 visible');
     await expect.poll(() => countBuddyMarkers(ann)).toBe(5);
   });

@@ -19,6 +19,21 @@ export class MapDriver {
     );
   }
 
+  /** Waits for the base layer alone. With buddies on the move, a busy machine never gets the map idle. */
+  async waitForBaseTiles() {
+    await this.page.waitForFunction(
+      () => {
+        const map = window.mountedMaps.at(-1);
+        const layers = map?.getLayersOrder().map(id => map.getLayer(id)!);
+        return layers?.every(
+          ({ type, source }) => type !== 'raster' || map!.isSourceLoaded(source),
+        );
+      },
+      null,
+      { timeout: 120_000, polling: 500 },
+    );
+  }
+
   /** Moves the camera, and stops following the user as a pan does. */
   async moveCamera(center: Coordinate, zoom: number) {
     await this.page.evaluate(

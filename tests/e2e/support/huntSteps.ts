@@ -11,7 +11,7 @@ export function runStep(title: string, phones: Phone[], body: () => Promise<void
     await body();
     for (const { map, page } of phones) {
       if (await page.getByRole('button', { name: 'Map layers' }).isVisible()) {
-        await map.waitUntilIdle();
+        await map.waitForBaseTiles();
       }
       const testInfo = test.info();
       const index = String(testInfo.attachments.length).padStart(2, '0');
