@@ -1,4 +1,5 @@
-import { type Area, getAreaBounds } from '../domain/area';
+import type { Area } from '../domain/area';
+import { createFramingTarget } from '../domain/mapCamera';
 import { useStores } from './useAppStore';
 import { useOpenMap } from './useOpenMap';
 
