@@ -7,10 +7,9 @@ import { HOUR_MS, MINUTE_MS } from '../../utils/formatTime';
 const PUT_DEADLINE = 'PUT /groups/:id/return-deadline';
 const CHECK_OUT = 'POST /groups/:id/check-out';
 
-async function createPhoneWithDeadline({
-  isOnline = true,
-  prepareServer = (_server): unknown => null,
-} = {}) {
+type Options = Parameters<typeof createBuddyPhone>[0] & { isOnline?: boolean };
+
+async function createPhoneWithDeadline({ isOnline = true, prepareServer }: Options = {}) {
   const setup = await createBuddyPhone({ stage: 'sharing', prepareServer });
   const { phone, server, setOnline } = setup;
   const getReturn = () => phone.stores.ownReturn.getState();
