@@ -28,6 +28,7 @@ export function ImportReview({
   const emptySummary = skippedFeatures.length > 0 ? 'nothingNew' : 'nothingFound';
   return (
     <CardList
+      tabIndex={0}
       data={rows}
       renderItem={({ item }) => <PlannedItemRow {...item.planned} />}
       ListHeaderComponent={

@@ -17,10 +17,12 @@ import { MapChipRow } from './MapChipRow';
 /** The chips come first, so that a banner never moves the one that hides the hunter. */
 export function MainMapStatus(): ReactElement | null {
   const isSosSelected = useAppStore('map', state => state.selection?.kind === 'sos');
+  const hasSelection = useAppStore('map', state => state.selection !== null);
+  const isNavigating = useAppStore('navigation', state => state.session !== null);
   const hasGroup = useAppStore('groups', state => state.activeGroupId !== null);
   return isSosSelected ? null : (
     <>
-      <MapChipRow>
+      <MapChipRow hasCard={hasSelection || isNavigating}>
         {hasGroup && <SharingChip />}
         <OffRouteChip />
         <RecordingChip />

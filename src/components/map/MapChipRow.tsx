@@ -3,9 +3,15 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { SPACING } from '../../styles/theme';
 
-/** Chips wrap where there is room, and otherwise scroll in one line. Put the most urgent first. */
-export function MapChipRow({ children }: { children: ReactNode }): ReactElement {
-  return useIsShortLayout() ? (
+/** Chips wrap, or scroll in one line on a short screen or above a card. Put the most urgent first. */
+export function MapChipRow({
+  hasCard,
+  children,
+}: {
+  hasCard: boolean;
+  children: ReactNode;
+}): ReactElement {
+  return useIsShortLayout() || hasCard ? (
     <View pointerEvents="box-none" style={styles.bleed}>
       <ScrollView
         horizontal

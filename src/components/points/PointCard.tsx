@@ -38,6 +38,11 @@ export function PointCard({ pointId }: { pointId: string }): ReactElement | null
   const direction = fix
     ? [formatDistance(getDistanceM(fix, point)), formatBearing(getBearingDeg(fix, point))]
     : [];
+  const isStand = point.category === 'stand';
+  const directions = isStand ? point.preferredWindDirections.join(', ') : '';
+  const details = [directions && t('wind.goodWindList', { directions }), point.notes].filter(
+    Boolean,
+  );
   return (
     <MapCard>
       <MapCardHeader
@@ -47,17 +52,11 @@ export function PointCard({ pointId }: { pointId: string }): ReactElement | null
         onClose={() => setSelection(null)}
       />
       <CoordinatesRow coordinate={point} name={point.name} elevationM={point.elevationM} />
-      {point.category === 'stand' && point.preferredWindDirections.length > 0 && (
-        <AppText variant="label">
-          {t('wind.goodWindList', { directions: point.preferredWindDirections.join(', ') })}
-        </AppText>
-      )}
-      {point.notes && (
+      {details.length > 0 && (
         <AppText variant="label" numberOfLines={3}>
-          {point.notes}
+          {details.join(' · ')}
         </AppText>
       )}
-      {point.category === 'stand' && <StandCheckIn point={point} />}
       <Row gap="xs">
         <NavigateButton target={{ type: 'point', id: pointId }} />
         <IconButton
@@ -71,6 +70,7 @@ export function PointCard({ pointId }: { pointId: string }): ReactElement | null
           renderDialog={onClose => <DeletePointDialog point={point} onClose={onClose} />}
         />
       </Row>
+      {isStand && <StandCheckIn point={point} />}
     </MapCard>
   );
 }
