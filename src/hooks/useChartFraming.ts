@@ -77,8 +77,13 @@ export function useChartFraming(initialBox?: BoundingBox): ChartFraming {
 
   useEffect(() => {
     const target = getDefaultRectangle(limits);
+    const size = getRectangleSize(target);
+    // During a rotation the old padding can exceed the new size, and no zoom fits that.
+    if (size.width <= 0 || size.height <= 0) {
+      return;
+    }
     const box = chosenBox.current ?? initialBox;
-    const fitted = box ? fitCamera(box, getRectangleSize(target)) : initialCamera;
+    const fitted = box ? fitCamera(box, size) : initialCamera;
     const limited = { center: fitted.center, zoom: Math.min(fitted.zoom, MAX_FIT_ZOOM) };
     mapRef.current?.moveCamera(offsetCamera(limited, { width, height }, target), JUMP_OPTIONS);
   }, [height, initialBox, initialCamera, limits, width]);

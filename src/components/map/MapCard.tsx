@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useIsLandscapePhone } from '../../hooks/useIsShortLayout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { FLOATING_SHADOW, RADII, SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
@@ -11,12 +12,13 @@ import { Column, Row } from '../common/Stack';
 /** The floating card at the bottom of a map. It scrolls when the screen is too short for it. */
 export function MapCard({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const isLandscapePhone = useIsLandscapePhone();
   return (
     <SlideInView style={styles.card}>
       <ScrollView
         bounces={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, isLandscapePhone && styles.compactContent]}
       >
         {children}
       </ScrollView>
@@ -72,5 +74,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: FLOATING_SHADOW,
   },
   content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.sm },
+  compactContent: { paddingVertical: SPACING.sm },
   close: { marginHorizontal: -SPACING.sm },
 }));

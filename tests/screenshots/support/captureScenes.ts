@@ -19,20 +19,26 @@ const SCENE_PATTERN = new RegExp(process.env.SCENES ?? '');
 /** Covers the layout passes and the fade of a map's labels. */
 const SETTLE_DELAY_MS = 250;
 
-/** Overlays reload with each fix, so under load only the base map's sources are ever at rest. */
+/** Overlays reload with each fix, so under load a map is never idle: each source is awaited alone. */
 async function waitUntilSettled({ page }: Phone): Promise<void> {
   await page.waitForTimeout(SETTLE_DELAY_MS);
-  await page.waitForFunction(() =>
-    window.mountedMaps
-      .filter(map => !map.getContainer().closest('[aria-hidden=true]'))
-      .every(map =>
-        Object.entries(map.getStyle()?.sources ?? {}).every(
-          ([id, { type }]) => type === 'geojson' || map.isSourceLoaded(id),
-        ),
-      ),
-    null,
-    { polling: 100, timeout: 120_000 },
-  );
+  await page.evaluate(async () => {
+    const waitUntil = async (isDone: () => unknown) => {
+      while (!isDone()) {
+        await new Promise(resolve => setTimeout(resolve, 20));
+      }
+    };
+    for (const map of window.mountedMaps) {
+      if (!map.getContainer().closest('[aria-hidden=true]')) {
+        await waitUntil(() => !window.mountedMaps.includes(map) || map.getStyle());
+        await Promise.all(
+          Object.keys(map.getStyle()?.sources ?? {}).map(id =>
+            waitUntil(() => !map.style?.getSource(id) || map.isSourceLoaded(id)),
+          ),
+        );
+      }
+    }
+  });
   await page.waitForTimeout(SETTLE_DELAY_MS);
 }
 
@@ -43,6 +49,8 @@ async function captureScene(phone: Phone, { name, variants = 'themes' }: Scene):
     await applyVariant(phone, variant);
     await waitUntilSettled(phone);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+    // The error boundary keeps a render error out of `phone.errors`.
+    expect(await page.getByText('Something went wrong').count(), fileName).toBe(0);
     expect.soft(await findSmallTargets(page), fileName).toEqual([]);
     if (variant === BASE_VARIANT) {
       expect.soft(await findSeriousViolations(page), fileName).toEqual([]);
