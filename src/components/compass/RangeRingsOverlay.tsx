@@ -31,9 +31,11 @@ export function RangeRingsOverlay(): ReactElement {
         circles.map(circle => createCircleFeature(circle.center, circle.radiusM)),
       ),
       labels: createFeatureCollection(
-        circles.map(circle =>
+        circles.map((circle, index) =>
           createPointFeature(projectCoordinate(circle.center, 0, circle.radiusM), {
             label: formatDistance(circle.radiusM),
+            // Further out, the position marker covers the innermost ring.
+            minZoom: index === 0 ? MIN_LABEL_ZOOM + 1 : MIN_LABEL_ZOOM,
           }),
         ),
       ),
@@ -45,10 +47,12 @@ export function RangeRingsOverlay(): ReactElement {
   );
   const labelLayers = useMemo(
     () => [
-      {
-        ...createLabelLayer({ id: 'range-ring-labels', colors, offsetEm: -0.6 }),
-        minzoom: MIN_LABEL_ZOOM,
-      },
+      createLabelLayer({
+        id: 'range-ring-labels',
+        colors,
+        offsetEm: -0.6,
+        filter: ['>=', ['zoom'], ['get', 'minZoom']],
+      }),
     ],
     [colors],
   );

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
+import { useLocationStatus } from '../../hooks/useLocationStatus';
 import { SharingChip } from '../buddies/SharingChip';
 import { VisibleCountChip } from '../buddies/VisibleCountChip';
 import { ChartChip } from '../charts/ChartChip';
@@ -20,6 +22,9 @@ export function MainMapStatus(): ReactElement | null {
   const hasSelection = useAppStore('map', state => state.selection !== null);
   const isNavigating = useAppStore('navigation', state => state.session !== null);
   const hasGroup = useAppStore('groups', state => state.activeGroupId !== null);
+  // A short screen has no room for both banners; the record control also shows a pause.
+  const hasLocationBanner = useLocationStatus() !== 'ready';
+  const isBannerSlotTaken = useIsShortLayout() && hasLocationBanner;
   return isSosSelected ? null : (
     <>
       <MapChipRow hasCard={hasSelection || isNavigating}>
@@ -35,7 +40,7 @@ export function MainMapStatus(): ReactElement | null {
       </MapChipRow>
       <LocationBanner />
       <ChartOfferBanner />
-      <RecordingBanner />
+      {!isBannerSlotTaken && <RecordingBanner />}
     </>
   );
 }
