@@ -15,7 +15,7 @@ const CONTROL_SELECTOR = [
 ].join();
 
 /** A phone detaches a closed tab; the browser build leaves it in the page, under the open one. */
-const COVERED_SCREEN_SELECTOR = '[aria-hidden=true]:has([role=heading], canvas)';
+const COVERED_SCREEN_SELECTOR = '[aria-hidden=true]:has(h1, canvas)';
 
 /** Describes each axe violation of serious or critical impact. */
 export async function findSeriousViolations(page: Page): Promise<string[]> {
