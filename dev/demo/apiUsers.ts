@@ -39,17 +39,24 @@ export async function signInUser(apiUrl: string, email: string): Promise<ApiUser
   );
 }
 
+export async function registerUnconfirmedUser(
+  apiUrl: string,
+  account: TestAccount,
+): Promise<ApiUser> {
+  const body = { ...account, password: TEST_PASSWORD };
+  return createUser(
+    apiUrl,
+    await createClient(apiUrl)(api => api.POST('/auth/register', { body })),
+  );
+}
+
 /** Registers the account, and confirms its address with the link that the mail sink receives. */
 export async function registerUser(
   apiUrl: string,
   account: TestAccount,
   getMail: (recipient: string) => Mail[],
 ): Promise<ApiUser> {
-  const body = { ...account, password: TEST_PASSWORD };
-  const { callApi } = createUser(
-    apiUrl,
-    await createClient(apiUrl)(api => api.POST('/auth/register', { body })),
-  );
+  const { callApi } = await registerUnconfirmedUser(apiUrl, account);
   const token = await waitFor(
     `the confirmation email to ${account.email}`,
     () => getMail(account.email)[0]?.text.match(/token=(\S+)/)?.[1],
