@@ -3,7 +3,7 @@ import initSqlJs from 'sql.js';
 import { createGroup, registerUnconfirmedUser, type ApiUser } from '../../dev/demo/apiUsers';
 import { HOST } from '../../dev/stack/listen';
 import { waitFor } from '../../dev/stack/waitFor';
-import { createRandom } from '../support/walks';
+import { createRandom } from '../../dev/createRandom';
 import { createSosDrill } from './support/createSosDrill';
 import { decodeMessages } from './support/decodeMessages';
 import { createRestartableServer } from './support/restartableServer';
