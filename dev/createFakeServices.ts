@@ -21,7 +21,7 @@ import type { PhoneState } from './phoneState';
 import { createProcessClock } from './processClock';
 import { createFakeTokenStorage } from './tokenStorage.fake';
 
-export interface FakeServicesOptions {
+interface FakeServicesOptions {
   /** The result of sql.js's `initSqlJs()`. */
   sqlJs: SqlJsStatic;
   state: PhoneState;

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../src/interfaces/Clock';
 
-export interface Listeners<Value> {
+interface Listeners<Value> {
   add(listener: (value: Value) => void): Unsubscribe;
   emit(value: Value): void;
 }

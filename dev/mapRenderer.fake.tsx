@@ -16,7 +16,7 @@ import type {
 } from '../src/interfaces/MapRenderer';
 import { FakeMap } from './map/FakeMap';
 
-export interface FakeMapRenderer extends MapRenderer {
+interface FakeMapRenderer extends MapRenderer {
   /** The map that was mounted last, which is the one on top. */
   getMap(): FakeMap;
 }

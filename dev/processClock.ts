@@ -1,6 +1,6 @@
 import type { Clock } from '../src/interfaces/Clock';
 
-export interface ProcessClock extends Clock {
+interface ProcessClock extends Clock {
   /** From now on no timer runs, as when the app's process ends. */
   terminate(): void;
 }

@@ -5,7 +5,7 @@ import {
   projectCoordinate,
 } from '../../src/utils/geodesy';
 
-export type PathSample = Coordinate & { courseDeg: number };
+type PathSample = Coordinate & { courseDeg: number };
 
 /** Positions at most `stepM` apart, from one step after the start of `path` to its end. */
 export function samplePath(path: Coordinate[], stepM: number): PathSample[] {

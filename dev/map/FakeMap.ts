@@ -11,7 +11,7 @@ import type {
 import type { Coordinate } from '../../src/utils/geodesy';
 import { fitCamera, getVisibleBounds } from '../../src/utils/mercator';
 
-export const FAKE_MAP_SIZE = { width: 390, height: 760 };
+const FAKE_MAP_SIZE = { width: 390, height: 760 };
 
 function getRegistered<Props>(registry: Map<string, Props>, id: string): Props {
   const props = registry.get(id);

@@ -1,7 +1,7 @@
 import type { Clock } from '../../src/interfaces/Clock';
 import { createFakeClock } from '../clock.fake';
 
-export interface BrowserClock extends Clock {
+interface BrowserClock extends Clock {
   /** Runs the timers of the next `durationMs` at once, GPS fixes included. */
   skipTime(durationMs: number): void;
 }

@@ -8,7 +8,7 @@ import {
 } from './processGroup';
 import { waitFor } from './waitFor';
 
-export interface BackendOptions {
+interface BackendOptions {
   databaseUrl: string;
   redisKeyPrefix: string;
   /** One API process a port. */

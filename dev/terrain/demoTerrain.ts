@@ -2,7 +2,7 @@ import type { Feature, LineString, Point } from 'geojson';
 import { createLandform, type Landform } from './landform';
 import { findPeaks, traceStreams, traceTrails } from './terrainFeatures';
 
-export interface DemoTerrain {
+interface DemoTerrain {
   landform: Landform;
   streams: Feature<LineString>[];
   trails: Feature<LineString>[];

@@ -5,7 +5,7 @@ import { openMbtiles, type TileReader } from './mbtiles';
 import { removeLabels } from './removeLabels';
 import { type RasterLayer, TILE_SIZE_PX, type TileAddress } from './tileAddress';
 
-export interface SampleTiles {
+interface SampleTiles {
   /** Undefined outside the samples' coverage. */
   readRasterTile(layer: RasterLayer, address: TileAddress): Promise<Uint8Array | undefined>;
   readRoadTile: TileReader;

@@ -8,7 +8,7 @@ import { openSampleTiles } from './sampleTiles';
 import type { RasterLayer, TileAddress } from './tileAddress';
 import { createVectorTiler, VECTOR_EXTENT } from './vectorLayers';
 
-export interface TileProvider {
+interface TileProvider {
   /** Replaces the real provider's credit. */
   credit?: string;
   /** Undefined where USGS has no tile. */

@@ -9,7 +9,7 @@ import { readOcean, readStates } from './worldOutlines';
 /** Layers by their names in the OpenMapTiles schema. */
 export type VectorTile = Record<string, GeoJSONVTTile>;
 
-export interface LocalFeatures {
+interface LocalFeatures {
   trails: Feature[];
   streams?: Feature[];
   peaks?: Feature[];

@@ -4,7 +4,7 @@ import { closeRing } from '../utils/polygon';
 import { type Area, isInsideArea } from './area';
 import type { Fix } from './fix';
 
-export interface AreaPresence {
+interface AreaPresence {
   /** `uncertain` when the boundary is within the fix's accuracy. */
   status: 'inside' | 'outside' | 'uncertain';
   boundaryDistanceM: number;

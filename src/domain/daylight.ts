@@ -3,7 +3,7 @@ import { DAY_MS, MINUTE_MS } from '../utils/formatTime';
 import type { Coordinate } from '../utils/geodesy';
 
 /** A time is null on a day without that event. */
-export interface Almanac {
+interface Almanac {
   dawnMs: number | null;
   sunriseMs: number | null;
   sunsetMs: number | null;
@@ -20,7 +20,7 @@ export interface ShootingLightOffsets {
   afterSunsetMin: number;
 }
 
-export interface ShootingLightChange {
+interface ShootingLightChange {
   kind: 'start' | 'end';
   timeMs: number;
 }

@@ -16,7 +16,7 @@ const DRIFT_PERIOD_MS = 60_000;
 /** Samples come every 10 s, so this long a silence is a loss of signal. */
 const GAP_DURATION_MS = 120_000;
 
-export interface DriftFilter {
+interface DriftFilter {
   /** Each method returns the vertices that it adds to the line. */
   addSample(sample: TrackSample): TrackVertex[];
   endSegment(): TrackVertex[];

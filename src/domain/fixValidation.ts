@@ -7,7 +7,7 @@ const WEEK_ROLLOVER_MS = 1024 * 7 * DAY_MS;
 const MAX_CLOCK_ERROR_MS = 14 * HOUR_MS;
 const CLOCK_ERROR_TOLERANCE_MS = 5000;
 
-export type FixValidator = (fix: Fix, nowMs: number) => Fix | null;
+type FixValidator = (fix: Fix, nowMs: number) => Fix | null;
 
 function hasValidCoordinate({ lat, lon }: Fix): boolean {
   // Receivers report (0, 0) before they have a solution.

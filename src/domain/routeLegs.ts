@@ -8,7 +8,7 @@ export interface RouteLeg {
   isFallback: boolean;
 }
 
-export type RouteShape = Pick<Route, 'waypoints' | 'geometry' | 'distanceM'>;
+type RouteShape = Pick<Route, 'waypoints' | 'geometry' | 'distanceM'>;
 
 /** `legs[i]` joins `waypoints[i]` to `waypoints[i + 1]`. */
 export function joinLegs(waypoints: readonly Waypoint[], legs: readonly RouteLeg[]): RouteShape {
@@ -34,7 +34,7 @@ export function splitLegs({ waypoints, geometry }: RouteShape): RouteLeg[] {
 const DETOUR_RATIO = 3;
 const MIN_DETOUR_EXCESS_M = 800;
 
-export interface Detour {
+interface Detour {
   legIndex: number;
   lengthM: number;
   straightM: number;

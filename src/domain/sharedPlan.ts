@@ -22,7 +22,7 @@ export interface PlanVersions {
   addedVersions: Record<string, number>;
 }
 
-export type PlanStatus = 'own' | 'added' | 'updateAvailable' | 'new' | 'notAdded';
+type PlanStatus = 'own' | 'added' | 'updateAvailable' | 'new' | 'notAdded';
 
 export function isPlanUnseen(
   { id, userId, version }: SharedPlan,

@@ -2,7 +2,7 @@ import { getDistanceM, type Coordinate } from '../utils/geodesy';
 import { createDriftFilter } from './driftFilter';
 import type { TrackVertex, TrackWithSamples } from './track';
 
-export interface TrackLeg {
+interface TrackLeg {
   path: Coordinate[];
   isGap: boolean;
 }

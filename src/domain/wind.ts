@@ -2,7 +2,7 @@ import { HOUR_MS } from '../utils/formatTime';
 import { projectCoordinate, type Coordinate } from '../utils/geodesy';
 import { WIND_DIRECTIONS, type WindDirection } from './point';
 
-export const SCENT_CONE_LENGTH_M = 400;
+const SCENT_CONE_LENGTH_M = 400;
 const SCENT_CONE_ARC_OFFSETS_DEG = [-24, -16, -8, 0, 8, 16, 24];
 
 /** An older entry says nothing about the present wind. */

@@ -12,7 +12,7 @@ import type { Coordinate } from '../utils/geodesy';
 import { useAppStore } from './useAppStore';
 import { useNorthOffsetDeg } from './useNorthOffsetDeg';
 
-export interface Formatters {
+interface Formatters {
   units: UnitSystem;
   /** "0.6 mi", for lists and labels. */
   formatDistance(distanceM: number): string;

@@ -1,7 +1,7 @@
 import { selectCurrentFix } from '../stores/locationStore';
 import { useAppStore } from './useAppStore';
 
-export type LocationStatus =
+type LocationStatus =
   'undetermined' | 'denied' | 'servicesOff' | 'approximate' | 'searching' | 'ready';
 
 export function useLocationStatus(): LocationStatus {

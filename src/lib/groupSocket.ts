@@ -10,7 +10,7 @@ const HEARTBEAT_INTERVAL_MS = 25_000;
 /** A longer gap means that the app was suspended or the clock was set, so the join reply is outdated. */
 const MAX_HEARTBEAT_GAP_MS = 120_000;
 
-export interface GroupSocketOptions {
+interface GroupSocketOptions {
   token: string;
   groupIds: readonly string[];
   isHidden(): boolean;

@@ -14,7 +14,7 @@ interface Dependencies {
   updateRegion(id: string, changes: Partial<ChartRegion>): void;
 }
 
-export interface ChartQueue {
+interface ChartQueue {
   /** Works through the deletions and then, while online, the pending regions. */
   runJobs(): Promise<void>;
   /** Stops the running download. Unless its state was changed, it is queued again. */

@@ -26,7 +26,7 @@ export interface RouteBuilderState extends DraftHistory {
   closeDraft(): void;
 }
 
-export type RouteBuilderStore = StoreApi<RouteBuilderState>;
+type RouteBuilderStore = StoreApi<RouteBuilderState>;
 
 /** One for each opening of the builder. `route` is null for a new route. */
 export function createRouteBuilderStore(

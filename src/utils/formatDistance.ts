@@ -6,7 +6,7 @@ export interface Measurement {
   unit: string;
 }
 
-export const METERS_PER_FOOT = 0.3048;
+const METERS_PER_FOOT = 0.3048;
 export const METERS_PER_YARD = 0.9144;
 export const METERS_PER_MILE = 1609.344;
 

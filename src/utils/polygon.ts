@@ -3,7 +3,7 @@ import { type PlanePoint, projectToPlane } from './localPlane';
 
 /** A closed outline whose first vertex is not repeated at the end. */
 export type Ring = Coordinate[];
-export type Edge = [from: Coordinate, to: Coordinate];
+type Edge = [from: Coordinate, to: Coordinate];
 
 export function listEdges(ring: Ring): Edge[] {
   return ring.map((vertex, index) => [vertex, ring[(index + 1) % ring.length] ?? vertex]);

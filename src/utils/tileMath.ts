@@ -10,7 +10,7 @@ export interface Tile {
 }
 
 /** The limits are inclusive. */
-export interface TileRange {
+interface TileRange {
   z: number;
   minX: number;
   maxX: number;

@@ -4,7 +4,7 @@ import type { ColorToken } from '../../styles/colors';
 import { formatDate } from '../../utils/formatTime';
 import type { IconName } from '../common/Icon';
 
-export interface RegionStatus {
+interface RegionStatus {
   icon: IconName;
   color: ColorToken;
   text: string;

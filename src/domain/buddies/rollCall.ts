@@ -10,7 +10,7 @@ const CHECK_OUT_LIFETIME_MS = 12 * HOUR_MS;
 const SAME_STAND_RADIUS_M = 30;
 
 export const ROLL_CALL_STATUSES = ['inWoods', 'out', 'unknown'] as const;
-export type RollCallStatus = (typeof ROLL_CALL_STATUSES)[number];
+type RollCallStatus = (typeof ROLL_CALL_STATUSES)[number];
 
 /** `deadlineMs` is on the server's clock. */
 export type ReturnChange = { type: 'set'; deadlineMs: number } | { type: 'clear' | 'checkOut' };

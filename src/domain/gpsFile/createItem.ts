@@ -11,7 +11,7 @@ import { getSymbolCategory } from './symbolCategory';
 import { getAttribute } from './xmlElement';
 
 /** A feature that has an id, a valid name, and at least one vertex in each segment. */
-export interface CheckedFeature extends Pick<FileFeature, 'kind' | 'symbols' | 'extension'> {
+interface CheckedFeature extends Pick<FileFeature, 'kind' | 'symbols' | 'extension'> {
   identity: NameAndNotes & { id: string };
   segments: { vertices: FileVertex[]; isHole: boolean }[];
   /** Of all segments. */

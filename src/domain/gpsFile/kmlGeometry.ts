@@ -9,7 +9,7 @@ import {
 } from './fileFeature';
 import { findChildren, findDescendants, getChildText, type XmlElement } from './xmlElement';
 
-export interface KmlShape {
+interface KmlShape {
   kind: ItemKind;
   segments: FileSegment[];
 }

@@ -10,7 +10,7 @@ import type { GuidancePlan } from './plan';
 const MAX_CHUNK_SEGMENT_COUNT = 256;
 
 /** A piece of the drawn line. A fix redraws only the chunk that the user is on. */
-export interface LineChunk {
+interface LineChunk {
   path: MeasuredPath;
   isConnector: boolean;
 }

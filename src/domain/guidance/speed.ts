@@ -3,7 +3,7 @@ import { getDistanceM } from '../../utils/geodesy';
 import type { Fix } from '../fix';
 import { isNetworkEstimate } from './arrival';
 
-export const WALKING_SPEED_MPS = 1.2;
+const WALKING_SPEED_MPS = 1.2;
 const AVERAGING_WINDOW_MS = MINUTE_MS;
 /** Over less time than this, displacement is mostly GPS noise. */
 const MIN_DISPLACEMENT_SPAN_MS = 10 * SECOND_MS;

@@ -14,7 +14,7 @@ export interface TripCoverage {
   incompleteRegion?: ChartRegion;
 }
 
-export function findUncoveredItems(items: TripItem[], regions: ChartRegion[]): TripItem[] {
+function findUncoveredItems(items: TripItem[], regions: ChartRegion[]): TripItem[] {
   const boxes = regions.filter(({ state }) => state === 'complete').map(({ bbox }) => bbox);
   return items.filter(({ path }) => !isPathInsideBoxes(path, boxes));
 }

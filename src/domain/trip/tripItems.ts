@@ -16,7 +16,7 @@ export interface TripItem {
   path: Coordinate[];
 }
 
-export interface ItemCluster {
+interface ItemCluster {
   destination: TripDestination;
   items: TripItem[];
 }

@@ -16,7 +16,7 @@ const MAX_CONSECUTIVE_FAILURES = 4;
 const STORAGE_RESERVE_BYTES = 20e6;
 const STORAGE_CHECK_TILE_INTERVAL = 100;
 
-export interface DownloadServices extends TileClient {
+interface DownloadServices extends TileClient {
   config: Pick<AppConfig, 'tileSources'>;
   device: Pick<DeviceService, 'getFreeStorageBytes'>;
   fileSystem: FileSystem;

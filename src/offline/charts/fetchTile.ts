@@ -12,7 +12,7 @@ export interface TileClient {
   network: Pick<NetworkService, 'fetch'>;
 }
 
-export type TileResponse =
+type TileResponse =
   | { status: 'image'; bytes: Uint8Array }
   | { status: 'noCoverage' }
   | { status: 'failed'; retryAfterMs: number };

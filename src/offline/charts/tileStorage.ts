@@ -3,7 +3,7 @@ import type { FileSystem } from '../../interfaces/FileSystem';
 import { isWholeImage } from '../../utils/isWholeImage';
 import { getTileRanges, isTileCovered, listIntegers, type Tile } from '../../utils/tileMath';
 
-export interface TileScan {
+interface TileScan {
   /** Lowest zoom first. */
   missingTiles: Tile[];
   bytes: number;

@@ -11,7 +11,7 @@ import { watchStore } from '../watchStore';
 import type { AccountStore } from './accountStore';
 import { createTicker } from './createTicker';
 
-export interface OutboxSender<Kind extends OutboxKind> {
+interface OutboxSender<Kind extends OutboxKind> {
   /** Must be idempotent: a retry does not wait for the previous attempt, whose timeout can stall. */
   send(payload: OutboxPayloads[Kind], attemptIndex: number): Promise<unknown>;
   /** The refusals that end the entry. Every other failure is retried without limit. */

@@ -3,7 +3,7 @@ import { createRandom } from '../../../dev/createRandom';
 import { createBuddyPhone } from '../../support/createBuddyPhone';
 import { createTileProvider } from '../../support/tileProvider';
 
-export type FaultKind = 'kill' | 'fullDisk';
+type FaultKind = 'kill' | 'fullDisk';
 
 /** Calls `onOperation` before each SQL write and each file operation. */
 function interceptStorage({ database, fileSystem }: FakeServices, onOperation: () => void) {

@@ -2,7 +2,7 @@ import { type Frame, FRAMES } from '../../../dev/preview/frames';
 import type { ThemeName } from '../../../src/styles/theme';
 import type { Phone } from '../../e2e/support/Phone';
 
-export interface Variant {
+interface Variant {
   frame: Frame;
   theme: ThemeName;
   fontScale?: number;
