@@ -20,7 +20,6 @@ export interface FakeBilling extends BillingService {
   /** Ends the subscription now and reports it. */
   expireSubscription(): void;
   setBehavior(behavior: BillingBehavior): void;
-  getManagementOpenCount(): number;
 }
 
 const PLAN_DURATIONS_MS: Record<PlanId, number> = { monthly: 30 * DAY_MS, yearly: 365 * DAY_MS };
@@ -31,7 +30,6 @@ export function createFakeBilling(
   isReachable: () => boolean = () => true,
 ): FakeBilling {
   const listeners = createListeners<Entitlement>();
-  let managementOpenCount = 0;
 
   function readEntitlement(): Entitlement {
     const lastCheckedAt = clock.getTimeMs();
@@ -77,10 +75,7 @@ export function createFakeBilling(
     restore: () => answerCall(readEntitlement),
     getEntitlement: () => answerCall(readEntitlement),
     watchEntitlement: listeners.add,
-    openSubscriptionManagement: () =>
-      answerCall(() => {
-        managementOpenCount += 1;
-      }),
+    openSubscriptionManagement: () => answerCall(() => undefined),
     grantSubscription(plan = 'yearly', expiresAt) {
       startSubscription(plan, expiresAt);
       listeners.emit(readEntitlement());
@@ -92,6 +87,5 @@ export function createFakeBilling(
     setBehavior(behavior) {
       state.behavior = behavior;
     },
-    getManagementOpenCount: () => managementOpenCount,
   };
 }
