@@ -17,6 +17,7 @@ const TEXT_PAIRS = [
   ['onPrimary', 'primary'],
   ['onSafety', 'safety'],
   ['onError', 'error'],
+  ['onSos', 'sos'],
   ['safetyStrong', 'surface'],
   ['safetyStrong', 'safetyContainer'],
   ['error', 'background'],

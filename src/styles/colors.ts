@@ -18,6 +18,8 @@ export const LIGHT_COLORS = {
   error: '#B8122F',
   onError: '#FFFFFF',
   errorContainer: '#FDE6E9',
+  sos: '#B8122F',
+  onSos: '#FFFFFF',
   success: '#176B33',
   scrim: 'rgba(6, 19, 20, 0.5)',
 };
@@ -44,6 +46,8 @@ export const DARK_COLORS: Colors = {
   error: '#FF8E98',
   onError: '#2E040A',
   errorContainer: '#3D171D',
+  sos: '#B8122F',
+  onSos: '#FFFFFF',
   success: '#6FD98F',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
@@ -67,6 +71,8 @@ export const NIGHT_COLORS: Colors = {
   error: '#FF5A48',
   onError: '#000000',
   errorContainer: '#2B0403',
+  sos: '#FF5A48',
+  onSos: '#000000',
   success: '#FF5A48',
   scrim: 'rgba(0, 0, 0, 0.8)',
 };

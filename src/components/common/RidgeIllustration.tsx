@@ -20,7 +20,7 @@ export function RidgeIllustration({ icon }: { icon: IconName }): ReactElement {
     <View aria-hidden style={styles.frame}>
       <Svg width={WIDTH} height={HEIGHT}>
         <Rect width={WIDTH} height={HEIGHT} fill={colors.primaryContainer} />
-        <Circle cx={194} cy={40} r={15} fill={colors.surface} />
+        <Circle cx={194} cy={40} r={15} fill={colors.primary} opacity={0.5} />
         <Path
           d="M0 86 34 50 56 70 78 56 124 94 166 58 186 76 204 64 240 90V150H0Z"
           fill={colors.primary}

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../hooks/useTheme';
 import type { EdgePadding } from '../../interfaces/MapRenderer';
 import { SIDE_PANEL_WIDTH, SPACING } from '../../styles/theme';
 import { MapControlArea } from './MapControlArea';
@@ -36,6 +37,7 @@ export function MapChrome({
   scaleSubject,
   onPaddingChange,
 }: Props): ReactElement {
+  const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [cardHeight, setCardHeight] = useState(0);
@@ -76,6 +78,10 @@ export function MapChrome({
       ]}
     >
       <View
+        pointerEvents="none"
+        style={[styles.statusBarScrim, { height: insets.top, backgroundColor: colors.background }]}
+      />
+      <View
         pointerEvents="box-none"
         style={hasSidePanel ? [styles.sidePanel, { width: panelWidth }] : styles.fill}
       >
@@ -110,6 +116,8 @@ export function MapChrome({
 
 const styles = StyleSheet.create({
   chrome: { flexDirection: 'row', gap: MARGIN },
+  // The status bar's icons follow the theme, and the map under them may be light or dark.
+  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.6 },
   fill: { flex: 1 },
   sidePanel: { justifyContent: 'space-between' },
   // The controls' own bottom gap would lift them above the card's edge.

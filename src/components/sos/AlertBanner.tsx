@@ -9,7 +9,7 @@ import { Touchable } from '../common/Touchable';
 import { SOS_TARGET_SIZE } from './SosHoldButton';
 
 const APPEARANCES = {
-  sos: { icon: 'alarm-light', color: 'onError', fill: 'error' },
+  sos: { icon: 'alarm-light', color: 'onSos', fill: 'sos' },
   overdue: { icon: 'timer-alert-outline', color: 'onSafety', fill: 'safety' },
 } as const;
 
