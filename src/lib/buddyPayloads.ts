@@ -48,6 +48,7 @@ export function parseAlert(alert: Schemas['Alert'], parseTime: ParseServerTime):
     userId,
     displayName,
     timeMs: parseTime(at),
+    serverTimeMs: Date.parse(at),
     position:
       lat === null || lon === null ? null : { lat, lon, accuracyM, timeMs: parseTime(fixAt ?? at) },
     receipts: receipts.map(({ onTheWay, ...receipt }) => ({ ...receipt, isOnTheWay: onTheWay })),

@@ -18,6 +18,8 @@ export interface SosAlert {
   displayName: string;
   /** When the SOS was pressed, on this device's clock. */
   timeMs: number;
+  /** The same moment on the server's clock, once the server has stored the alert. */
+  serverTimeMs?: number;
   position: SharedPosition | null;
   /** The members who have seen it. */
   receipts: SosReceipt[];
@@ -46,8 +48,13 @@ export function findReceipt(alert: SosAlert, userId: string | undefined): SosRec
   return alert.receipts.find(receipt => receipt.userId === userId);
 }
 
+/** `timeMs` depends on the clock offset, whose estimate can change between two alerts. */
+function getOrderingTimeMs({ serverTimeMs, timeMs }: SosAlert): number {
+  return serverTimeMs ?? timeMs;
+}
+
 /** Newest first. A hunter's later SOS supersedes the earlier ones. */
 export function listLatestAlerts(alerts: readonly SosAlert[]): SosAlert[] {
-  const sorted = [...alerts].sort((a, b) => b.timeMs - a.timeMs);
+  const sorted = [...alerts].sort((a, b) => getOrderingTimeMs(b) - getOrderingTimeMs(a));
   return sorted.filter(alert => alert === sorted.find(({ userId }) => userId === alert.userId));
 }

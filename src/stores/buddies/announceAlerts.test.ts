@@ -76,3 +76,31 @@ test('a resolved alert takes its notification away', async () => {
 
   expect(phone.services.notifications.getShownNotifications()).toEqual([]);
 });
+
+test('a second SOS is announced though the clock offset was corrected after the first', async () => {
+  const { phone, server, broadcast } = await createBuddyPhone({
+    // A join reply that is 5 s in transit.
+    prepareServer: server => (server.clockOffsetMs = -5000),
+  });
+  const nowMs = phone.clock.getTimeMs();
+  await broadcast('sos', createAlert(nowMs - 2000));
+  server.clockOffsetMs = 0;
+  await broadcast('position', createPosition(nowMs));
+
+  await broadcast('sos', createAlert(nowMs, { id: 'alert-2' }));
+
+  expect(phone.services.notifications.getShownNotifications()).toMatchObject([
+    { id: 'sos-alert-2' },
+  ]);
+});
+
+test('resolving a second SOS does not announce the first again', async () => {
+  const { phone, server, broadcast } = await createBuddyPhone();
+  const secondAlert = createAlert(server.getTimeMs(), { id: 'alert-2' });
+  await broadcast('sos', createAlert(server.getTimeMs() - MINUTE_MS));
+  await broadcast('sos', secondAlert);
+
+  await broadcast('sos_updated', { ...secondAlert, resolved: true });
+
+  expect(phone.services.notifications.getShownNotifications()).toEqual([]);
+});

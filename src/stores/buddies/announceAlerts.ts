@@ -28,6 +28,9 @@ export function announceAlerts(
   { clock, crashReporter, device, notifications }: Services,
   { account, groups, map, members, notices, sos }: Dependencies,
 ): void {
+  /** A superseded alert is the latest again when a later one is resolved before it. */
+  const announcedIds = new Set<string>();
+
   function notifyHunter(alert: SosAlert): void {
     const title = i18n.t('sos.needsHelp', { name: alert.displayName });
     const body = i18n.t('sos.notificationBody', { time: formatClockTime(alert.timeMs) });
@@ -59,7 +62,9 @@ export function announceAlerts(
     // Oldest first, so that the map ends on the newest.
     for (const alert of [...buddyAlerts].reverse()) {
       const previous = previousAlerts.find(({ id }) => id === alert.id);
-      if (!previous && !findReceipt(alert, account.getState().user?.id)) {
+      const isNew = !previous && !announcedIds.has(alert.id);
+      announcedIds.add(alert.id);
+      if (isNew && !findReceipt(alert, account.getState().user?.id)) {
         notifyHunter(alert);
       }
       if (!previous || hasGainedPosition(previous, alert)) {
