@@ -58,7 +58,8 @@ test('the trip check finds what would fail offline, and its buttons fix it', asy
     await ann.pressButton(/^Around Base camp/);
     await expect(getRow(ann, 'charts')).not.toContainText('Texas stand');
     await ann.pressButton('Download a chart');
-    await ann.map.waitUntilIdle();
+    // A mile around the one point.
+    await expect(page.getByText(/^2\.\d × 2\.\d mi$/)).toBeVisible();
     await ann.pressButton(/^Download$/);
     await expect(page.getByText(/^Ready offline/)).toBeVisible({ timeout: 120_000 });
     await ann.pressButton('Back');
