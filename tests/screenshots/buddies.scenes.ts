@@ -1,6 +1,14 @@
 import { captureScenes } from './support/captureScenes';
 import { test } from './support/party';
-import { callAction, centerMap, openTab, press, setOnline, showText } from './support/steps';
+import {
+  callAction,
+  centerMap,
+  offsetFromCenter,
+  openTab,
+  press,
+  setOnline,
+  showText,
+} from './support/steps';
 
 test('buddies and SOS', ({ party: { phone, groupId, buddies } }) =>
   captureScenes(phone, [

@@ -16,7 +16,10 @@ import {
 test('routes', async ({ openPhone }) => {
   const phone = await openPhone();
   await captureScenes(phone, [
-    { name: 'routeBuilder-empty', steps: [openTool('Build a route'), showText(/^Tap the map where/)] },
+    {
+      name: 'routeBuilder-empty',
+      steps: [openTool('Build a route'), showText(/^Tap the map where/)],
+    },
     {
       name: 'routeBuilder-content',
       variants: 'all',
