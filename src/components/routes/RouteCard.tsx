@@ -55,7 +55,7 @@ export function RouteCard(): ReactElement | null {
           {t('routes.trailCredit')}
         </AppText>
       )}
-      <Row>
+      <Row gap="xs">
         <NavigateButton target={{ type: 'route', id: route.id }} />
         <IconButton
           isOutlined
