@@ -5,5 +5,7 @@ module.exports = {
   rootDir: '../..',
   roots: ['tests/integration'],
   testPathIgnorePatterns: [],
+  // The phoenix client's timers outlive the killed apps.
+  forceExit: true,
   testTimeout: 600_000,
 };

@@ -14,6 +14,8 @@ const GROUP_COUNT = 25;
 const SENDERS_PER_GROUP = 2;
 const ALERTS_PER_SENDER = 20;
 const ALERT_COUNT = GROUP_COUNT * SENDERS_PER_GROUP * ALERTS_PER_SENDER;
+/** The lookbehind leaves out the seconds of a timestamp. */
+const LATITUDE_PATTERN = /(?<!\d:?)45\.1\d*/g;
 
 const random = createRandom(Number(process.env.FAULT_SEED ?? 20_261_107));
 const drill = createSosDrill(random);
@@ -65,11 +67,7 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
-  // Signing out closes the phoenix client, whose timers would keep Jest from exiting.
-  groups.flat().forEach(({ stores, services }) => {
-    stores.account.getState().clearSession();
-    services.killApp();
-  });
+  groups.flat().forEach(({ services }) => services.killApp());
   proxy?.stop();
   await server?.stop();
 });
@@ -81,7 +79,7 @@ function listSentPositions() {
     .flatMap(decodeMessages)
     .filter(message => !/^POST \/groups\/[\w-]+\/sos |,"sos",/.test(message))
     .flatMap(message =>
-      [...message.matchAll(/(?<![\d:])45\.1\d*/g)].map(([lat]) => ({
+      [...message.matchAll(LATITUDE_PATTERN)].map(([lat]) => ({
         message,
         ...drill.fixesByLat.get(Number(lat))!,
       })),

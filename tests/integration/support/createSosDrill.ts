@@ -3,7 +3,7 @@ import { waitFor } from '../../../dev/stack/waitFor';
 import type { Hunter } from './startHunter';
 
 const FIRST_LAT = 45.1;
-const FIX_INTERVAL_MS = 300;
+const FIX_INTERVAL_MS = 1000;
 const MAX_THINK_TIME_MS = 400;
 const SWITCH_PROBABILITY = 0.3;
 const CANCEL_PROBABILITY = 0.2;
@@ -29,6 +29,7 @@ export function createSosDrill(random: () => number) {
       stores.sharing.getState().setHidden(isHidden);
       period.hiddenAtMs = Date.now();
       period = { isHidden, hiddenAtMs: Infinity };
+      emitFix();
     }
 
     emitFix();
