@@ -31,7 +31,7 @@ test('signing in with a password opens the group, which Connect makes live', asy
   expect(server.listRequestBodies('POST /auth/login')).toMatchObject([
     { username: USER.email, password: PASSWORD },
   ]);
-  await screen.findByText('You are disconnected');
+  await screen.findByText('You’re disconnected');
   await pressButton('Connect');
   expect(await screen.findByText('Live · 2 of 25 members')).toBeOnTheScreen();
 });

@@ -97,7 +97,7 @@ test('a silent buddy is told apart from being offline', async () => {
 
   await setOnline(false);
 
-  expect(await findText(/You are offline/)).toBeOnTheScreen();
+  expect(await findText(/You’re offline/)).toBeOnTheScreen();
   expect(screen.queryByText(/Phone not connected/)).toBeNull();
 });
 

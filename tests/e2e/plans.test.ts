@@ -59,7 +59,7 @@ test('a plan is shared, added, updated, used offline and deleted', async ({
     await ben.pressButton(/^Ann’s opener/);
     await expect(ben.page.getByText('Cañón stand')).toBeVisible();
     await expect(ben.page.getByRole('button', { name: 'Delete plan' })).toHaveCount(0);
-    await ben.pressButton('See it on the map');
+    await ben.pressButton('Preview on the map');
     await expect.poll(() => ben.map.getRenderedFeatures('plan')).not.toEqual([]);
     await ben.map.waitUntilIdle();
     await ben.pressButton('Add to my map');

@@ -104,7 +104,7 @@ test('a deadline that passes with the phone offline alerts the buddy, until the 
   await expect(ben.page.getByRole('button', { name: /^End/ })).toBeVisible();
 
   await ann.setOnline(true);
-  await expect(ann.page.getByText('You are overdue')).toBeVisible();
+  await expect(ann.page.getByText('You’re overdue')).toBeVisible();
   await saveScreenshot(ann, 'own-overdue');
   await ann.pressButton('I’m out');
   await ann.pressButton('Stop sharing');

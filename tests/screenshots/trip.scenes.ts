@@ -22,9 +22,9 @@ test('trip check and shared plans', ({ party: { phone } }) =>
     {
       name: 'plan-content',
       variants: 'portrait',
-      steps: [press(/^Opening morning/), showText('See it on the map')],
+      steps: [press(/^Opening morning/), showText('Preview on the map')],
     },
-    { name: 'planMap-content', steps: [press('See it on the map')] },
+    { name: 'planMap-content', steps: [press('Preview on the map')] },
     { name: 'plans-offline', steps: [press('Back'), press('Back'), setOnline(false)] },
     {
       name: 'tripCheck-content',

@@ -58,7 +58,11 @@ export function MapChrome({
   );
 
   const controlArea = (
-    <MapControlArea scaleSubject={scaleSubject} onRowHeightChange={setControlRowHeight}>
+    <MapControlArea
+      scaleSubject={scaleSubject}
+      scaleOffset={hasSidePanel && cardHeight === 0 ? panelWidth + MARGIN : 0}
+      onRowHeightChange={setControlRowHeight}
+    >
       {controls}
     </MapControlArea>
   );

@@ -13,17 +13,24 @@ const SCALE_WIDTH = 260;
 
 interface Props {
   scaleSubject?: ScaleSubject;
+  /** Moves the scale this far to the left, into an empty side panel. */
+  scaleOffset: number;
   /** Reports how much of the area's bottom a row of controls covers. */
   onRowHeightChange(height: number): void;
   children?: ReactNode;
 }
 
 /** The uncovered part of the map. Its controls form a column, or a row when a column does not fit. */
-export function MapControlArea({ scaleSubject, onRowHeightChange, children }: Props): ReactElement {
+export function MapControlArea({
+  scaleSubject,
+  scaleOffset,
+  onRowHeightChange,
+  children,
+}: Props): ReactElement {
   const [area, setArea] = useState({ width: Infinity, height: Infinity });
   const [controlsLength, setControlsLength] = useState(0);
   const isRow = controlsLength + SPACING.sm > area.height;
-  const isScaleAboveRow = isRow && controlsLength + SCALE_WIDTH > area.width;
+  const isScaleAboveRow = isRow && controlsLength + SCALE_WIDTH > area.width + scaleOffset;
   // The limit leaves the camera some room when the area is hardly taller than the row.
   const rowHeight = isRow ? Math.min(MIN_HEIGHT, area.height / 3) : 0;
   useEffect(() => onRowHeightChange(rowHeight), [onRowHeightChange, rowHeight]);
@@ -45,7 +52,7 @@ export function MapControlArea({ scaleSubject, onRowHeightChange, children }: Pr
       </View>
       <View
         pointerEvents="box-none"
-        style={[styles.scale, isScaleAboveRow && styles.scaleAboveRow]}
+        style={[styles.scale, { left: -scaleOffset }, isScaleAboveRow && styles.scaleAboveRow]}
       >
         <MapScale {...scaleSubject} />
       </View>
@@ -57,6 +64,6 @@ const styles = StyleSheet.create({
   area: { flex: 1, minHeight: MIN_HEIGHT },
   controls: { position: 'absolute', right: 0, bottom: SPACING.sm, gap: SPACING.sm },
   row: { flexDirection: 'row' },
-  scale: { position: 'absolute', left: 0, bottom: SPACING.sm },
+  scale: { position: 'absolute', bottom: SPACING.sm },
   scaleAboveRow: { bottom: CONTROL_PITCH + SPACING.xs },
 });

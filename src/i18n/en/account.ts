@@ -75,7 +75,7 @@ export const serverErrors = {
   unreachable: 'Can’t reach server. Check your signal and try again.',
   email_taken: 'This email already has an account. Sign in instead.',
   group_full: 'This group is full. It has 25 members.',
-  group_not_found: 'You are no longer in this group.',
+  group_not_found: 'You’re no longer in this group.',
   invalid_credentials: 'Wrong email or password.',
   invalid_magic_link: 'That code or link is wrong, used or expired. Ask for a new one.',
   invalid_request: 'The server didn’t accept that. Check what you typed.',

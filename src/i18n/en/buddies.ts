@@ -4,7 +4,7 @@ export const buddies = {
   signedOutMessage: 'Sign in to see your hunting party on the map and call them with an SOS.',
   loading: 'Loading your groups',
   unreachable: 'Can’t reach server, retrying',
-  offline: 'You are offline. These are the last known positions.',
+  offline: 'You’re offline. These are the last known positions.',
   lastKnown: 'These are the last known positions.',
   statuses: {
     live: 'Live',
@@ -69,7 +69,7 @@ export const groups = {
     lastMessage: 'You’re the last member, so the group is deleted.',
     confirm: 'Leave',
   },
-  removedNotice: 'You are no longer in “{{name}}”.',
+  removedNotice: 'You’re no longer in “{{name}}”.',
   validation: {
     codeLength: 'The code has 6 letters and digits.',
     codeCharacters: 'Codes never contain 0, O, 1 or I. Check it again.',
@@ -108,7 +108,7 @@ export const sharing = {
   hiddenElsewhere: 'You were hidden from another device. Turn off Hide to share again.',
   disconnect: 'Disconnect until the next hunt',
   disconnectHint: 'Stops sharing and SOS alerts, so nothing runs at home.',
-  disconnectedTitle: 'You are disconnected',
+  disconnectedTitle: 'You’re disconnected',
   disconnectedMessage: 'Nothing is shared, and an SOS reaches you by email only.',
   disconnectBlocked: 'End your SOS first.',
   connect: 'Connect',

@@ -36,7 +36,7 @@ export const plans = {
     },
     gone: 'This plan was deleted. Anything that you added from it stays on your map.',
     backToPlans: 'Back to plans',
-    showMap: 'See it on the map',
+    showMap: 'Preview on the map',
     removed: 'Dropped from the plan. It will be removed.',
     changes: 'Changes to your map',
     upToDate: 'There’s nothing new to add.',

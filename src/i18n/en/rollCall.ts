@@ -68,7 +68,7 @@ export const rollCall = {
 
 export const overdue = {
   own: {
-    title: 'You are overdue',
+    title: 'You’re overdue',
     details: 'Due back {{time}} · buddies alerted',
     notification:
       'You were due back at {{time}}, and your buddies were alerted. Tap “I’m out” or set a later time.',

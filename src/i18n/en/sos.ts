@@ -22,7 +22,7 @@ export const sos = {
   seenBy: 'Seen by {{names}}',
   onTheWay_one: '{{names}} is on the way',
   onTheWay_other: '{{names}} are on the way',
-  youAreOnTheWay: 'You are on the way',
+  youAreOnTheWay: 'You’re on the way',
   replyPending: 'Your reply isn’t sent yet',
   you: 'you',
   nameList: '{{others}} and {{last}}',

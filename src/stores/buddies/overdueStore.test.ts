@@ -69,7 +69,7 @@ test('the buddy’s check-out ends the alert', async () => {
 test('the overdue hunter is notified once', async () => {
   const { phone, listNotifications } = await createOverduePhone(USER.id);
 
-  expect(listNotifications()).toMatchObject([{ title: 'You are overdue', priority: 'alert' }]);
+  expect(listNotifications()).toMatchObject([{ title: 'You’re overdue', priority: 'alert' }]);
   expect(phone.services.notifications.getScheduledNotifications()).toEqual([]);
 });
 
