@@ -18,7 +18,9 @@ function isOnPath({ guidance, session }: NavigationState): boolean {
 export function SteeringLineOverlay(): ReactElement {
   const colors = useTheme().mapColors;
   const fix = useAppStore('location', state => state.fix);
-  const target = useAppStore('navigation', state => (isOnPath(state) ? undefined : state.guidance?.steeringTarget));
+  const target = useAppStore('navigation', state =>
+    isOnPath(state) ? undefined : state.guidance?.steeringTarget,
+  );
   const start = target && fix;
   const data = useMemo(
     () => createFeatureCollection(start && target ? [createLineFeature([start, target])] : []),
