@@ -116,10 +116,10 @@ test('offline, a north wind draws the cone south and marks the stand that suits 
 
 test('offline, the light chip counts down with the hunter’s offset', async ({ phone }) => {
   await advanceToHour(phone, 4);
-  const chip = phone.page.getByRole('button', { name: /^Your shooting light starts/ });
+  const chip = phone.page.getByRole('button', { name: /Your shooting light starts/ });
   const readStartMs = async () =>
     Date.parse(
-      `2000-01-01 ${(await chip.getAttribute('aria-label'))!.split(', at ')[1]!.replace(/\s/, ' ')}`,
+      `2000-01-01 ${(await chip.getAttribute('aria-label'))!.split(' starts at ')[1]!.replace(/\s/, ' ')}`,
     );
   const sunriseMs = await readStartMs();
 
