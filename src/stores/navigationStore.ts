@@ -18,6 +18,7 @@ import {
   saveNavigationProgress,
   saveNavigationSession,
 } from '../offline/navigationRepository';
+import { runWithoutDiskSync } from '../offline/runWithoutDiskSync';
 import { selectCurrentFix, watchFixes, type LocationStore } from './locationStore';
 import type { MapStore } from './mapStore';
 import type { NoticeStore } from './noticeStore';
@@ -103,7 +104,10 @@ export function createNavigationStore(
   function setProgress(session: NavigationSession, progress: GuidanceProgress): void {
     const { fix } = location.getState();
     if (isCheckpoint(session.progress, progress)) {
-      attemptSave(() => saveNavigationProgress(database, progress));
+      // After a power loss, the next fixes recover an older checkpoint.
+      attemptSave(() =>
+        runWithoutDiskSync(database, () => saveNavigationProgress(database, progress)),
+      );
     }
     store.setState({
       session: { ...session, progress },
