@@ -29,7 +29,8 @@ export function ReturnCard(): ReactElement {
   const isOut = queuedChange
     ? queuedChange.type === 'checkOut'
     : deadlineMs === null && !!ownMember && getRollCallStatus(ownMember, nowMs) === 'out';
-  const titleWithoutDeadline = t(isOut ? 'rollCall.checkedOut' : 'rollCall.set');
+  const outTitleKey = queuedChange ? 'rollCall.checkOutPending' : 'rollCall.checkedOut';
+  const titleWithoutDeadline = t(isOut ? outTitleKey : 'rollCall.set');
   const details = [
     describeReturn(t, ownReturn, nowMs) ??
       t(isOut ? 'rollCall.checkedOutHint' : 'rollCall.setHint'),

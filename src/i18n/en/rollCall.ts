@@ -21,6 +21,7 @@ export const rollCall = {
   backBy: 'Back by {{time}}',
   checkOut: 'I’m out',
   checkedOut: 'You’re out',
+  checkOutPending: 'Buddies don’t know yet',
   checkedOutHint: 'Tap to set your next return time.',
   inGroup: 'In “{{name}}”.',
   stored: 'The server has it. Buddies get an alert after.',
