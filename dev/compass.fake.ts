@@ -1,4 +1,5 @@
 import type { CompassService } from '../src/interfaces/CompassService';
+import { createListeners } from './listeners';
 
 export interface FakeCompass extends CompassService {
   emitHeading(magneticHeadingDeg: number | null): void;
@@ -6,13 +7,10 @@ export interface FakeCompass extends CompassService {
 }
 
 export function createFakeCompass(): FakeCompass {
-  const listeners = new Set<(magneticHeadingDeg: number | null) => void>();
+  const listeners = createListeners<number | null>();
   return {
-    watchHeading(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    emitHeading: magneticHeadingDeg => listeners.forEach(listener => listener(magneticHeadingDeg)),
-    getWatcherCount: () => listeners.size,
+    watchHeading: listeners.add,
+    emitHeading: listeners.emit,
+    getWatcherCount: listeners.getCount,
   };
 }

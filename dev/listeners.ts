@@ -3,6 +3,7 @@ import type { Unsubscribe } from '../src/interfaces/Clock';
 interface Listeners<Value> {
   add(listener: (value: Value) => void): Unsubscribe;
   emit(value: Value): void;
+  getCount(): number;
 }
 
 export function createListeners<Value>(): Listeners<Value> {
@@ -15,5 +16,6 @@ export function createListeners<Value>(): Listeners<Value> {
     emit(value) {
       [...listeners].forEach(listener => listener(value));
     },
+    getCount: () => listeners.size,
   };
 }
