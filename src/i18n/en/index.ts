@@ -12,6 +12,7 @@ export { light } from './light';
 export { location } from './location';
 export { map } from './map';
 export { mapCredits } from './mapCredits';
+export { mapLabels } from './mapLabels';
 export { navigation } from './navigation';
 export { onboarding } from './onboarding';
 export { paywall } from './paywall';

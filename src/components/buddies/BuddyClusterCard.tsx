@@ -1,0 +1,59 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Member } from '../../domain/buddies/member';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useMappedBuddies } from '../../hooks/useBuddies';
+import { useNowMs } from '../../hooks/useNowMs';
+import { SPACING } from '../../styles/theme';
+import { SECOND_MS } from '../../utils/formatTime';
+import { DirectionLabel } from '../common/DirectionLabel';
+import { ListRow } from '../common/ListRow';
+import { MapCard, MapCardHeader } from '../map/MapCard';
+import { BuddyAvatar } from './BuddyAvatar';
+import { useBuddyStatus } from './useBuddyStatus';
+
+function ClusterMemberRow({ buddy, nowMs }: { buddy: Member; nowMs: number }): ReactElement {
+  const fix = useAppStore('location', state => state.fix);
+  const setSelection = useAppStore('map', state => state.setSelection);
+  const { position, state, text } = useBuddyStatus(buddy, nowMs);
+  return (
+    <ListRow
+      title={buddy.displayName}
+      subtitle={text}
+      leading={<BuddyAvatar name={buddy.displayName} state={state} />}
+      trailing={fix && position && <DirectionLabel from={fix} to={position} />}
+      onPress={() => setSelection({ kind: 'buddy', id: buddy.userId })}
+    />
+  );
+}
+
+/** Lists the members of a cluster that zooming in would not separate. */
+export function BuddyClusterCard({ userIds }: { userIds: string[] }): ReactElement {
+  const { t } = useTranslation();
+  const buddies = useMappedBuddies().filter(({ userId }) => userIds.includes(userId));
+  const setSelection = useAppStore('map', state => state.setSelection);
+  const nowMs = useNowMs(SECOND_MS);
+  const isEmpty = buddies.length === 0;
+  useEffect(() => {
+    if (isEmpty) {
+      setSelection(null);
+    }
+  }, [isEmpty, setSelection]);
+  return (
+    <MapCard>
+      <MapCardHeader
+        title={t('mapLabels.buddyCount', { count: buddies.length })}
+        onClose={() => setSelection(null)}
+      />
+      <View style={styles.rows}>
+        {buddies.map(buddy => (
+          <ClusterMemberRow key={buddy.userId} buddy={buddy} nowMs={nowMs} />
+        ))}
+      </View>
+    </MapCard>
+  );
+}
+
+// The rows have their own horizontal padding.
+const styles = StyleSheet.create({ rows: { marginHorizontal: -SPACING.lg } });
