@@ -11,6 +11,22 @@ body,
 #root {
   display: flex;
   flex-direction: column;
+  height: calc(100% - var(--keyboard-height, 0px));
+}
+
+/* The room that an on-screen keyboard takes from the screens and from modals. */
+body {
+  background: #c9ced0;
+}
+
+[aria-modal='true']:not(#root *) {
+  bottom: var(--keyboard-height, 0);
+}
+
+/* A covered screen keeps its size on a phone. With none, a list would mount every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
 }
 
 /* A phone draws no focus ring on a text field. */
@@ -27,6 +43,11 @@ body > div[style*='safe-area-inset-top'] {
 /* react-native-web has no font scale. Its outermost text elements have `dir`; icons keep their size. */
 :is([dir='auto'], input, textarea):not([style*='MaterialDesignIcons']) {
   zoom: var(--font-scale);
+}
+
+/* The `maxFontSizeMultiplier` of the tab labels, which react-native-web ignores. */
+[role='tablist'] [dir='auto']:not([style*='MaterialDesignIcons']) {
+  zoom: min(var(--font-scale), 1.15);
 }
 
 /* react-native-web ignores `selectionColor`. */
