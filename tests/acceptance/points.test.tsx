@@ -12,6 +12,7 @@ import {
   relaunchApp,
   renderApp,
   runAndSettle,
+  swipeToDelete,
 } from '../support/renderApp';
 
 const STAND = projectCoordinate(ORIGIN, 0, 1000);
@@ -110,6 +111,21 @@ test('the list is ordered by distance', async () => {
   expect(getListedNames()).toEqual(['Truck', 'Bob’s stand', 'Far feeder']);
 });
 
+test('a point at the position has no direction', async () => {
+  const phone = await launchApp();
+  await runAndSettle(() => {
+    phone.emitFix(ORIGIN);
+    addPoint(phone, { name: 'Truck', ...projectCoordinate(ORIGIN, 90, 0.3) });
+  });
+  await openTab('Points');
+  expect(screen.getByRole('button', { name: /^Truck/ })).toHaveTextContent(/Here$/);
+});
+
+test('a screen reader skips the swipe action of a closed row', async () => {
+  await openPointList();
+  expect(screen.queryByRole('button', { name: 'Delete Truck' })).toBeNull();
+});
+
 test('search ignores case and apostrophes', async () => {
   await openPointList();
   await fillField('Search points', 'BOBS');
@@ -124,7 +140,7 @@ test('a category chip filters the list', async () => {
 
 test('the swipe action deletes a point only after confirmation', async () => {
   await openPointList();
-  await pressButton('Delete Truck');
+  await swipeToDelete('Truck');
   expect(getListedNames()).toContain('Truck');
   await pressDialogButton('Delete');
   expect(getListedNames()).not.toContain('Truck');

@@ -12,6 +12,7 @@ import {
   relaunchApp,
   renderApp,
   runAndSettle,
+  swipeToDelete,
 } from '../support/renderApp';
 import { addRoute } from '../support/routeRecords';
 import { createRouterStub } from '../support/routerStub';
@@ -56,7 +57,7 @@ test('acceptance 12: a deleted route is gone from the list and from the map', as
   await pressButton(/^Ridge loop/);
   expect(phone.mapRenderer.getMap().getFeatures('selected-route')).toHaveLength(2);
   await openTab('Routes & Tracks');
-  await pressButton('Delete Ridge loop');
+  await swipeToDelete('Ridge loop');
   await pressDialogButton('Delete');
   expect(screen.getByText('No routes yet')).toBeOnTheScreen();
   expect(phone.mapRenderer.getMap().getFeatures('selected-route')).toEqual([]);

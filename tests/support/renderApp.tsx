@@ -52,6 +52,12 @@ export function pressButton(name: string | RegExp) {
   return pressByRole('button', name);
 }
 
+/** Swipes the row named `name` open, and presses the button that this uncovers. */
+export async function swipeToDelete(name: string) {
+  await runAndSettle(() => fireEvent(screen.getByText(name), 'swipeableWillOpen'));
+  await pressButton(`Delete ${name}`);
+}
+
 export function openTab(name: string) {
   return pressByRole('tab', name);
 }

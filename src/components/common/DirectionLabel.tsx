@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatCompassPoint } from '../../utils/formatBearing';
@@ -7,13 +8,21 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 
+/** Below this distance a bearing is only GPS noise. */
+const MIN_DIRECTION_DISTANCE_M = 2;
+
 /** The distance and direction at the end of a list row. */
 export function DirectionLabel({ from, to }: { from: Coordinate; to: Coordinate }): ReactElement {
+  const { t } = useTranslation();
   const { formatDistance } = useFormatters();
+  const distanceM = getDistanceM(from, to);
+  if (distanceM < MIN_DIRECTION_DISTANCE_M) {
+    return <AppText variant="bodyStrong">{t('common.here')}</AppText>;
+  }
   const bearingDeg = getBearingDeg(from, to);
   return (
     <View style={styles.label}>
-      <AppText variant="bodyStrong">{formatDistance(getDistanceM(from, to))}</AppText>
+      <AppText variant="bodyStrong">{formatDistance(distanceM)}</AppText>
       <Row gap="xs">
         <Icon
           name="arrow-up"

@@ -17,7 +17,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** The scrim under a dialog or sheet. A press on it and Android Back both close. */
+/** The scrim under a dialog or sheet. A press on it, Android Back and VoiceOver's escape close. */
 export function ModalFrame({
   label,
   justifyContent,
@@ -39,6 +39,7 @@ export function ModalFrame({
       <KeyboardAvoidingView
         behavior="padding"
         pointerEvents="box-none"
+        onAccessibilityEscape={onClose}
         style={[styles.content, { justifyContent, paddingTop: insets.top + SPACING.sm }]}
       >
         {children}

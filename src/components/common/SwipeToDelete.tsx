@@ -35,6 +35,7 @@ export function SwipeToDelete({ name, onDeleteRequest, children }: Props): React
       renderRightActions={() => (
         <Touchable
           aria-label={t('common.deleteNamed', { name })}
+          aria-hidden={!isOpen}
           focusable={isOpen}
           onPress={requestDeletion}
           style={styles.action}

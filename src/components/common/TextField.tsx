@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { RADII, SPACING, TYPOGRAPHY } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -24,6 +25,7 @@ export function TextField({
   const { colors, name: themeName } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       <AppText variant="labelStrong" color="onSurfaceVariant" aria-hidden>

@@ -8,6 +8,7 @@ export const common = {
   deleteTitle: 'Delete “{{name}}”?',
   done: 'Done',
   edit: 'Edit',
+  here: 'Here',
   name: 'Name',
   navigate: 'Navigate',
   rename: 'Rename',

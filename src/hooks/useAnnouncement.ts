@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has the screen reader speak `text` when it appears or changes. iOS ignores `aria-live`. */
+export function useAnnouncement(text: string | null | undefined): void {
+  useEffect(() => {
+    if (text) {
+      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+    }
+  }, [text]);
+}
