@@ -1,10 +1,25 @@
-import { useNavigation } from '@react-navigation/native';
+import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
+import { useContext } from 'react';
+import { Keyboard } from 'react-native';
 import { useIsWideLayout } from './useIsWideLayout';
 
-/** Returns a function that brings the main map into view. In the wide layout it is beside every tab. */
+/** In the wide layout these lists stay open beside the map while it shows one of their rows. */
+const LIST_ROUTE_NAMES = ['Tabs', 'Search', 'Charts'];
+
+/** Returns a function that brings the main map into view. */
 export function useOpenMap(): () => void {
   const navigation = useNavigation();
+  const container = useContext(NavigationContainerRefContext);
   const isWideLayout = useIsWideLayout();
-  return () =>
-    navigation.navigate('Tabs', isWideLayout ? undefined : { screen: 'Map' }, { pop: true });
+  return () => {
+    if (!isWideLayout) {
+      navigation.navigate('Tabs', { screen: 'Map' }, { pop: true });
+    } else if (
+      container?.getRootState()?.routes.every(({ name }) => LIST_ROUTE_NAMES.includes(name))
+    ) {
+      Keyboard.dismiss();
+    } else {
+      navigation.navigate('Tabs', undefined, { pop: true });
+    }
+  };
 }

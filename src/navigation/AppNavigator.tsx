@@ -2,7 +2,6 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { MagicLinkDialog } from '../components/account/MagicLinkDialog';
 import { BatterySaverDialog } from '../components/battery/BatterySaverDialog';
-import { NoticeBar } from '../components/common/NoticeBar';
 import { BackgroundPromptDialog } from '../components/settings/BackgroundPromptDialog';
 import { useKeepAwake } from '../hooks/useKeepAwake';
 import { useTheme } from '../hooks/useTheme';
@@ -23,7 +22,6 @@ export function AppNavigator(): ReactElement {
       <BackgroundPromptDialog />
       <BatterySaverDialog />
       <MagicLinkDialog />
-      <NoticeBar />
     </NavigationContainer>
   );
 }

@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { NoticeBar } from '../components/common/NoticeBar';
 import { SosBannerLayout } from '../components/sos/SosBannerLayout';
 import { useAppStore } from '../hooks/useAppStore';
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AccountScreen } from '../screens/AccountScreen';
@@ -33,6 +35,7 @@ import { TripCheckScreen } from '../screens/TripCheckScreen';
 import { TripDestinationScreen } from '../screens/TripDestinationScreen';
 import { VerificationScreen } from '../screens/VerificationScreen';
 import type { RootStackParameters } from './parameters';
+import { SplitLayout } from './SplitLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParameters>();
@@ -40,14 +43,23 @@ const Stack = createNativeStackNavigator<RootStackParameters>();
 export function RootStack(): ReactElement {
   const hasSeenIntroduction = useAppStore('settings', state => state.settings.hasSeenIntroduction);
   const isMotionReduced = useReducedMotion();
+  const isWideLayout = useIsWideLayout();
+  // In the wide layout the stack changes width at once, which a transition would expose.
+  const isAnimated = !isMotionReduced && !isWideLayout;
   return (
     <Stack.Navigator
-      layout={({ state, children }) => (
+      layout={({ state, descriptors, children }) => (
         <SosBannerLayout isSosScreen={state.routes[state.index]?.name === 'Sos'}>
-          {children}
+          <SplitLayout
+            routes={state.routes}
+            getNavigation={({ key }) => descriptors[key]?.navigation}
+          >
+            {children}
+          </SplitLayout>
+          <NoticeBar />
         </SosBannerLayout>
       )}
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      screenOptions={{ headerShown: false, animation: isAnimated ? 'default' : 'none' }}
     >
       {hasSeenIntroduction ? (
         <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -82,7 +94,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="GpsSource" component={GpsSourceScreen} />
 
       {/* Modals are cards that slide up: a native iOS modal would cover the app-wide SOS banner. */}
-      <Stack.Group screenOptions={{ animation: isMotionReduced ? 'none' : 'slide_from_bottom' }}>
+      <Stack.Group screenOptions={{ animation: isAnimated ? 'slide_from_bottom' : 'none' }}>
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="NewPassword" component={NewPasswordScreen} />

@@ -70,8 +70,6 @@ const useStyles = createThemedStyles(({ colors, name }) => ({
   },
   rail: {
     justifyContent: 'center',
-    borderRightWidth: 1,
-    borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
   tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingVertical: 6 },

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../styles/theme';
@@ -29,18 +30,20 @@ export function TabScreen({
 }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const edgePadding = useIsWideLayout()
-    ? { paddingBottom: insets.bottom }
+  const isShortLayout = useIsShortLayout();
+  const edgeStyle = useIsWideLayout()
+    ? [styles.besideRail, { paddingBottom: insets.bottom }]
     : { paddingLeft: insets.left, paddingRight: insets.right };
+  const largeVariant = isShortLayout ? 'heading' : 'title';
   return (
     <KeyboardAvoidingScreen style={styles.screen}>
-      <View style={[styles.screen, { paddingTop: insets.top }, edgePadding]}>
-        <Row style={styles.header}>
+      <View style={[styles.screen, { paddingTop: insets.top }, edgeStyle]}>
+        <Row style={[styles.header, isShortLayout && styles.shortHeader]}>
           <Column isFlexible>
             <AppText
               role="heading"
-              variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'subheading' : 'title'}
-              numberOfLines={2}
+              variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'subheading' : largeVariant}
+              numberOfLines={isShortLayout ? 1 : 2}
               maxFontSizeMultiplier={1.15}
             >
               {title}
@@ -68,6 +71,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginHorizontal: SPACING.lg,
     marginVertical: SPACING.md,
   },
+  shortHeader: { marginVertical: SPACING.sm },
+  besideRail: { borderLeftWidth: 1, borderColor: colors.divider },
   content: {
     flexGrow: 1,
     paddingHorizontal: SPACING.lg,

@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { FLOATING_SHADOW, RADII, SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { Column } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
 import { MAP_CONTROL_SIZE } from '../map/MapControlButton';
 
@@ -12,6 +13,11 @@ export function MapSearchBox(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  const isSearchOpen = useNavigationState(({ routes, index }) => routes[index]?.name === 'Search');
+  // In the wide layout the search screen stands beside the map, with a field of its own.
+  if (isSearchOpen) {
+    return <Column isFlexible pointerEvents="none" />;
+  }
   return (
     <Touchable
       aria-label={t('search.box')}

@@ -1,0 +1,56 @@
+import type { Page } from '@playwright/test';
+import { createGroup } from '../../dev/demo/apiUsers';
+import { DEMO_CENTER } from '../../dev/demo/demoArea';
+import { expect, test } from './support/fixtures';
+
+const getMapControl = (page: Page) => page.getByRole('button', { name: 'Map layers' });
+
+test('search results stay beside the map, which shows the chosen one', async ({ openPhone }) => {
+  const tablet = await openPhone({ frame: 'tablet' });
+  await tablet.pressButton('Search the map');
+  await tablet.page.getByRole('searchbox').fill('schultz pass');
+  const result = tablet.page.getByRole('button', { name: /^Schultz Pass/ }).first();
+
+  await result.click();
+
+  await expect(tablet.page.getByRole('button', { name: 'Save point' })).toBeVisible();
+  await expect(result).toBeVisible();
+});
+
+test('the map takes no input beside a form, until the form closes', async ({ openPhone }) => {
+  const tablet = await openPhone({ frame: 'tablet' });
+  await tablet.map.waitUntilIdle();
+  await tablet.map.longPress(DEMO_CENTER);
+  await expect(tablet.page.getByRole('heading', { name: /point/ })).toBeVisible();
+  await expect(getMapControl(tablet.page)).toHaveCount(0);
+
+  await tablet.pressButton('Close');
+
+  await expect(getMapControl(tablet.page)).toBeVisible();
+});
+
+test('a screen with a map of its own covers the main map', async ({ openPhone }) => {
+  const tablet = await openPhone({ frame: 'tablet' });
+  await tablet.pressButton('Tools');
+  await tablet.pressButton('Draw an area');
+
+  await expect(tablet.page.getByRole('button', { name: 'Search the map' })).toHaveCount(0);
+  await getMapControl(tablet.page).click();
+
+  await expect(tablet.page.getByRole('radio', { name: /^Hybrid/ })).toBeVisible();
+});
+
+test('a map chip leads from an open list back to the one tab bar', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const hunter = await createAccount('Ann');
+  await createGroup('Elk camp', hunter, []);
+  const tablet = await openPhone({ frame: 'tablet', email: hunter.email });
+  await tablet.pressButton('Search the map');
+
+  await tablet.pressButton(/^Not sharing/);
+
+  await expect(tablet.page.getByRole('heading', { name: 'Elk camp' })).toBeVisible();
+  await expect(tablet.page.getByRole('tablist', { includeHidden: true })).toHaveCount(1);
+});
