@@ -48,17 +48,29 @@ export function filterPoints<Entry extends PointListEntry>(
   );
 }
 
-/** Nearest first, or newest first when `origin` is null. */
-export function sortByDistance<Item extends Coordinate & { createdAt: number }>(
+/** Nearest first. */
+export function sortByDistance<Item extends Coordinate>(
   items: readonly Item[],
-  origin: Coordinate | null,
+  origin: Coordinate,
 ): Item[] {
   return items
-    .map(item => ({ item, sortKey: origin ? getDistanceM(origin, item) : -item.createdAt }))
-    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(item => ({ item, distanceM: getDistanceM(origin, item) }))
+    .sort((first, second) => first.distanceM - second.distanceM)
     .map(({ item }) => item);
 }
 
+export function sortNewestFirst<Item extends { createdAt: number }>(
+  items: readonly Item[],
+): Item[] {
+  return [...items].sort((first, second) => second.createdAt - first.createdAt);
+}
+
 export function findLastParkingPoint(points: readonly Point[]): Point | undefined {
-  return sortByDistance(filterPoints(points, { query: '', category: 'parking' }), null)[0];
+  let newest: Point | undefined;
+  for (const point of points) {
+    if (point.category === 'parking' && (!newest || point.createdAt > newest.createdAt)) {
+      newest = point;
+    }
+  }
+  return newest;
 }

@@ -1,6 +1,7 @@
 import { countMissingTiles, getPercentage, type ChartRegion } from '../../domain/chartRegion';
 import { i18n } from '../../i18n/i18n';
 import type { ColorToken } from '../../styles/colors';
+import { formatInteger } from '../../utils/formatDistance';
 import { formatDate } from '../../utils/formatTime';
 import type { IconName } from '../common/Icon';
 
@@ -31,8 +32,9 @@ function describeCompleteRegion(
     return createNeutralStatus('lock-outline', i18n.t('charts.status.locked'));
   }
   const date = formatDate(region.verifiedAt ?? region.createdAt);
+  const count = region.gapCount;
   const gaps =
-    region.gapCount > 0 ? `\n${i18n.t('charts.status.gaps', { count: region.gapCount })}` : '';
+    count > 0 ? `\n${i18n.t('charts.status.gaps', { count, number: formatInteger(count) })}` : '';
   return {
     icon: 'check-circle',
     color: 'success',
@@ -42,7 +44,8 @@ function describeCompleteRegion(
 
 function describeFailedRegion(region: ChartRegion): RegionStatus {
   const count = countMissingTiles(region);
-  const missing = count > 0 ? ` ${i18n.t('charts.status.missing', { count })}` : '';
+  const missing =
+    count > 0 ? ` ${i18n.t('charts.status.missing', { count, number: formatInteger(count) })}` : '';
   return {
     icon: 'alert-circle',
     color: 'error',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { PointFilter } from '../../domain/pointList';
 import { SPACING } from '../../styles/theme';
+import { formatInteger } from '../../utils/formatDistance';
 import { AREA_ICON } from '../areas/areaIcon';
 import { Chip } from '../common/Chip';
 import { SearchField } from '../common/SearchField';
@@ -34,7 +35,7 @@ export function PointFilterBar({ filter, totalCount, onChange }: Props): ReactEl
         contentContainerStyle={styles.chips}
       >
         <Chip
-          label={t('points.all', { count: totalCount })}
+          label={t('points.all', { number: formatInteger(totalCount) })}
           isSelected={filter.category === null}
           onPress={() => onChange({ ...filter, category: null })}
         />

@@ -4,6 +4,7 @@ import {
   createAreaListEntry,
   filterPoints,
   sortByDistance,
+  sortNewestFirst,
   type PointFilter,
   type PointListEntry,
 } from '../../domain/pointList';
@@ -31,7 +32,10 @@ export function PointList(): ReactElement {
   const entries = useMemo(() => [...points, ...areas.map(createAreaListEntry)], [areas, points]);
   const [filter, setFilter] = useState(NO_FILTER);
   const [entryToDelete, setEntryToDelete] = useState<PointListEntry | null>(null);
-  const sortedEntries = useMemo(() => sortByDistance(entries, origin), [entries, origin]);
+  const sortedEntries = useMemo(
+    () => (origin ? sortByDistance(entries, origin) : sortNewestFirst(entries)),
+    [entries, origin],
+  );
   const visibleEntries = useMemo(
     () => filterPoints(sortedEntries, filter),
     [filter, sortedEntries],

@@ -8,6 +8,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useListOrigin } from '../../hooks/useListOrigin';
 import { useOwnItemSearch } from '../../hooks/useOwnItemSearch';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
+import { formatInteger } from '../../utils/formatDistance';
 import { Button } from '../common/Button';
 import { CardList } from '../common/CardList';
 import { EmptyState } from '../common/EmptyState';
@@ -54,7 +55,7 @@ export function SearchResults({ text }: { text: string }): ReactElement {
           {shownItems.length < ownItems.length && (
             <Button
               variant="text"
-              label={t('search.showAll', { count: ownItems.length })}
+              label={t('search.showAll', { number: formatInteger(ownItems.length) })}
               onPress={() => setExpandedText(text)}
             />
           )}

@@ -6,7 +6,7 @@ export const points = {
   backTo: 'Back to {{name}}',
   search: 'Search points',
   categoryFilter: 'Filter by category',
-  all: 'All {{count}}',
+  all: 'All {{number}}',
   empty: 'No points yet — long-press the map to add one.',
   openMap: 'Open the map',
   noMatches: 'No points match.',

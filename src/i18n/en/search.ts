@@ -12,7 +12,7 @@ export const search = {
   offline: 'You’re offline. Only places on your downloaded charts can be found.',
   unreachable: 'Can’t reach the server. Only places on your downloaded charts can be found.',
   ownItems: 'Yours',
-  showAll: 'Show all {{count}}',
+  showAll: 'Show all {{number}}',
   places: 'Places',
   placesFromMapCenter: 'Places, from the map’s center',
   credit: 'Place names: USGS and GeoNames',
