@@ -21,7 +21,8 @@ import { MINUTE_MS } from '../utils/formatTime';
 export function TripCheckScreen(): ReactElement {
   const { t } = useTranslation();
   const nowMs = useNowMs(MINUTE_MS);
-  const { endMs, destination } = useAppStore('trip', state => getCurrentTrip(state.trip, nowMs));
+  const trip = useAppStore('trip', state => getCurrentTrip(state.trip, nowMs));
+  const { endMs, destination } = trip;
   const updateTrip = useAppStore('trip', state => state.updateTrip);
   const { visitCount, checkAgain } = useVisitCount();
   const allItems = useTripItems();
@@ -30,7 +31,7 @@ export function TripCheckScreen(): ReactElement {
   const chartCheck = useChartCheck(items, visitCount);
   const fixes = useFixes(chartCheck.coverage, checkAgain);
   const results = [
-    useSubscriptionCheck(endMs, nowMs),
+    useSubscriptionCheck(trip, nowMs),
     chartCheck.result,
     ...useDeviceChecks(visitCount),
     ...useAccountChecks(),

@@ -45,3 +45,16 @@ test('a confirmed renewal cancels the reminder', async () => {
   await flushPromises();
   expect(phone.services.notifications.getScheduledNotifications()).toEqual([]);
 });
+
+test('the reminder’s time survives a restart', async () => {
+  const { phone, expiresAt } = await setUpReminder();
+  await phone.restartApp();
+  expect(phone.stores.trip.getState().trip.reminderTimeMs).toBe(expiresAt + HOUR_MS);
+});
+
+test('a confirmed renewal clears the reminder’s time', async () => {
+  const { phone } = await setUpReminder();
+  phone.services.billing.grantSubscription('monthly');
+  await flushPromises();
+  expect(phone.stores.trip.getState().trip.reminderTimeMs).toBeUndefined();
+});

@@ -30,13 +30,7 @@ export function createTripStore(
   const { attemptSave, showNotice } = notices.getState();
   const storedTrip = createStoredValue<Trip>(database, 'trip');
 
-  watchStore(
-    entitlement,
-    state => state.entitlement.expiresAt,
-    () => notifications.cancelNotification(REMINDER_ID).catch(crashReporter.reportError),
-  );
-
-  return createStore<TripState>((set, get) => ({
+  const store = createStore<TripState>((set, get) => ({
     trip: storedTrip.read() ?? NO_TRIP,
     updateTrip(changes) {
       const trip = { ...getCurrentTrip(get().trip, clock.getTimeMs()), ...changes };
@@ -59,7 +53,19 @@ export function createTripStore(
         },
         timeMs,
       );
+      get().updateTrip({ reminderTimeMs: timeMs });
       showNotice(i18n.t('trip.reminder.scheduled', { time: formatDayAndTime(timeMs) }));
     },
   }));
+
+  function cancelRenewalReminder(): void {
+    notifications.cancelNotification(REMINDER_ID).catch(crashReporter.reportError);
+    const { trip, updateTrip } = store.getState();
+    if (trip.reminderTimeMs !== undefined) {
+      updateTrip({ reminderTimeMs: undefined });
+    }
+  }
+
+  watchStore(entitlement, state => state.entitlement.expiresAt, cancelRenewalReminder);
+  return store;
 }

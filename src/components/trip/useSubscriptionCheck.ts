@@ -1,20 +1,24 @@
 import { getOfflineLimitMs } from '../../domain/entitlement';
 import { checkSubscription } from '../../domain/trip/checkSubscription';
 import type { CheckResult } from '../../domain/trip/outcomes';
+import type { Trip } from '../../domain/trip/trip';
 import { useAppStore } from '../../hooks/useAppStore';
 import { formatDayAndTime } from '../../utils/formatTime';
 
-export function useSubscriptionCheck(tripEndMs: number | null, nowMs: number): CheckResult {
+export function useSubscriptionCheck({ endMs, reminderTimeMs }: Trip, nowMs: number): CheckResult {
   const entitlement = useAppStore('entitlement', state => state.entitlement);
   const { active, expiresAt } = entitlement;
+  const outcome = checkSubscription(entitlement, endMs, nowMs);
+  const hasReminder = outcome === 'renewalDuringTrip' && reminderTimeMs !== undefined;
   return {
     check: 'subscription',
-    outcome: checkSubscription(entitlement, tripEndMs, nowMs),
+    outcome: hasReminder ? 'reminderScheduled' : outcome,
     values:
       active && expiresAt !== null
         ? {
             renewalTime: formatDayAndTime(expiresAt),
             lockTime: formatDayAndTime(getOfflineLimitMs(entitlement)),
+            ...(hasReminder && { reminderTime: formatDayAndTime(reminderTimeMs) }),
           }
         : undefined,
   };

@@ -16,6 +16,7 @@ const STATUSES_BY_OUTCOME = {
   checking: 'pending',
   endDateMissing: 'pending',
   chartDownloading: 'pending',
+  reminderScheduled: 'pending',
   chartsNotNeeded: 'notApplicable',
   batteryUnknown: 'notApplicable',
   accountRequired: 'notApplicable',

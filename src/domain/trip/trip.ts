@@ -9,6 +9,8 @@ export interface Trip {
   endMs: number | null;
   /** Null checks the charts of every point and route. */
   destination: TripDestination | null;
+  /** Set while a renewal reminder is scheduled. */
+  reminderTimeMs?: number;
 }
 
 export const NO_TRIP: Trip = { endMs: null, destination: null };

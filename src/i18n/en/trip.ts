@@ -56,6 +56,8 @@ export const trip = {
     notSubscribed: 'Topo charts, navigation, recording and location sharing need one.',
     renewalDuringTrip:
       'It’s due to renew {{renewalTime}}. With no signal, topo charts, navigation, recording and location sharing lock {{lockTime}}. Open Ridgetine once with signal between those times. Your position, points and SOS never lock.',
+    reminderScheduled:
+      'Reminder set for {{reminderTime}}. Open Ridgetine once with signal after that, or topo charts, navigation, recording and location sharing lock {{lockTime}}.',
     renewalUnconfirmed:
       'The store hasn’t confirmed the renewal due {{renewalTime}}. Without it, topo charts, navigation, recording and location sharing are locked from {{lockTime}}. Get online and check again.',
     locationGranted: 'Precise location is allowed.',
