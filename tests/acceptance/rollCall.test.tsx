@@ -4,7 +4,7 @@ import { launchBuddyApp } from '../support/launchBuddyApp';
 import { addPoint, ORIGIN } from '../support/records';
 import { launchApp, openTab, pressButton, pressByRole, runAndSettle } from '../support/renderApp';
 
-async function launchOnStandCard() {
+async function launchOnStandRow() {
   const app = await launchBuddyApp({ stage: 'sharing' });
   await runAndSettle(() =>
     app.phone.stores.map.getState().setSelection({ kind: 'point', id: addPoint(app.phone).id }),
@@ -13,7 +13,7 @@ async function launchOnStandCard() {
 }
 
 test('a stand’s card checks in', async () => {
-  const { server } = await launchOnStandCard();
+  const { server } = await launchOnStandRow();
 
   await pressButton('I’m on this stand');
 
@@ -22,7 +22,7 @@ test('a stand’s card checks in', async () => {
 });
 
 test('a stand’s card warns of a buddy who is on the same tree', async () => {
-  const { server, broadcast } = await launchOnStandCard();
+  const { server, broadcast } = await launchOnStandRow();
   const at = new Date(server.getTimeMs()).toISOString();
   const stand = { name: 'Big oak', lat: 45.0001, lon: -110, at };
 

@@ -10,9 +10,10 @@ import { useShowOnMap } from '../../hooks/useShowOnMap';
 import { HOUR_MS, SECOND_MS } from '../../utils/formatTime';
 import type { Coordinate } from '../../utils/geodesy';
 import { Banner } from '../common/Banner';
-import { Card } from '../common/Card';
 import { DirectionLabel } from '../common/DirectionLabel';
 import { ListRow } from '../common/ListRow';
+import { Section } from '../common/Section';
+import { RollCallSummary } from '../rollCall/RollCallSummary';
 import { BuddyAvatar } from './BuddyAvatar';
 import { useBuddyStatus } from './useBuddyStatus';
 
@@ -26,39 +27,40 @@ function BuddyRow({ buddy, origin, nowMs }: RowProps): ReactElement {
   const showOnMap = useShowOnMap();
   const { position, state, text } = useBuddyStatus(buddy, nowMs);
   return (
-    <Card>
-      <ListRow
-        title={buddy.displayName}
-        subtitle={text}
-        leading={<BuddyAvatar name={buddy.displayName} state={state} />}
-        trailing={origin && position && <DirectionLabel from={origin} to={position} />}
-        onPress={
-          position ? () => showOnMap({ kind: 'buddy', id: buddy.userId }, position) : undefined
-        }
-      />
-    </Card>
+    <ListRow
+      title={buddy.displayName}
+      subtitle={text}
+      leading={<BuddyAvatar name={buddy.displayName} state={state} />}
+      trailing={origin && position && <DirectionLabel from={origin} to={position} />}
+      onPress={
+        position ? () => showOnMap({ kind: 'buddy', id: buddy.userId }, position) : undefined
+      }
+    />
   );
 }
 
 /** In order of joining, so that no row moves under a finger. */
-export function BuddyList({ group }: { group: Group }): ReactElement {
+export function BuddyList({ group }: { group: Group }): ReactElement | null {
   const { t } = useTranslation();
   const buddies = useBuddies();
   const isAlone = useMembers().length === 1;
   const origin = useListOrigin();
   const nowMs = useNowMs(useIsFocused() ? SECOND_MS : HOUR_MS);
-  return (
-    <>
-      {isAlone && (
-        <Banner
-          icon="account-plus-outline"
-          tone="neutral"
-          message={t('buddies.alone', { code: formatJoinCode(group.joinCode) })}
-        />
-      )}
+  if (isAlone) {
+    return (
+      <Banner
+        icon="account-plus-outline"
+        tone="neutral"
+        message={t('buddies.alone', { code: formatJoinCode(group.joinCode) })}
+      />
+    );
+  }
+  return buddies.length === 0 ? null : (
+    <Section>
+      <RollCallSummary />
       {buddies.map(buddy => (
         <BuddyRow key={buddy.userId} buddy={buddy} origin={origin} nowMs={nowMs} />
       ))}
-    </>
+    </Section>
   );
 }

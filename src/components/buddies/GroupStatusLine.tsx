@@ -23,8 +23,13 @@ export function GroupStatusLine(): ReactElement {
         color={isLive ? 'success' : 'onSurfaceVariant'}
       />
       <Column isFlexible>
-        <AppText variant="label" color="onSurfaceVariant">
-          {count === 0
+        <AppText
+          variant="label"
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.15}
+        >
+          {count === 0 || !isLive
             ? statusText
             : t('buddies.statusLine', { status: statusText, count, max: MAX_MEMBER_COUNT })}
         </AppText>

@@ -1,78 +1,84 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { Group } from '../../domain/buddies/group';
-import { useAppStore } from '../../hooks/useAppStore';
+import { useBuddies } from '../../hooks/useBuddies';
+import { useIsLandscapePhone } from '../../hooks/useIsShortLayout';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { SPACING } from '../../styles/theme';
 import { AccountBanner } from '../account/AccountBanner';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { LinkRow } from '../common/LinkRow';
-import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 import { Column } from '../common/Stack';
-import { PlansRow } from '../plans/PlansRow';
-import { ReturnCard } from '../rollCall/ReturnCard';
-import { RollCallCard } from '../rollCall/RollCallCard';
-import { StandCard } from '../rollCall/StandCard';
+import { ReturnRow } from '../rollCall/ReturnRow';
+import { StandRow } from '../rollCall/StandRow';
 import { SosHoldButton } from '../sos/SosHoldButton';
 import { BuddyList } from './BuddyList';
 import { ConnectionBanner } from './ConnectionBanner';
+import { GroupLinks } from './GroupLinks';
 import { SharingControls } from './SharingControls';
+
+/** With more buddies than this, their rows would push the hunter's own roll call out of view. */
+const MAX_LEADING_BUDDY_COUNT = 3;
 
 export function GroupView({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { isConnected, disconnect } = useAppStore('sharing', state => state);
-  const hasOwnAlert = useAppStore('sos', state => state.ownAlert !== null);
-  const openSos = (): void => navigation.navigate('Sos');
-  return (
+  const isWideLayout = useIsWideLayout();
+  const hasTwoColumns = useIsLandscapePhone() && !isWideLayout;
+  const isListLeading = useBuddies().length <= MAX_LEADING_BUDDY_COUNT;
+
+  const sharingControls = (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <ConnectionBanner />
-        <AccountBanner />
-        <SharingControls />
-        <ReturnCard />
-        <BuddyList group={group} />
-        <StandCard />
-        <RollCallCard />
-        <Section>
-          <PlansRow groupId={group.id} />
-          <LinkRow
-            icon="account-cog-outline"
-            title={t('groups.manage')}
-            onPress={() => navigation.navigate('Groups')}
-          />
-          {isConnected && (
-            <ListRow
-              title={t('sharing.disconnect')}
-              subtitle={t(hasOwnAlert ? 'sharing.disconnectBlocked' : 'sharing.disconnectHint')}
-              leading={<Icon name="power" color="primaryStrong" />}
-              isDisabled={hasOwnAlert}
-              onPress={disconnect}
-            />
-          )}
-        </Section>
-      </ScrollView>
-      <Column gap="sm" style={styles.footer}>
-        <SosHoldButton label={t('sos.hold')} onSent={openSos} />
-        <AppText variant="caption" color="onSurfaceVariant" isCentered>
-          {t('sos.disclaimer')}
-        </AppText>
-      </Column>
+      <ConnectionBanner />
+      <SharingControls />
+      <AccountBanner />
     </>
+  );
+  const sosButton = (
+    <Column gap="xs" style={[styles.footer, !hasTwoColumns && styles.divider]}>
+      <SosHoldButton label={t('sos.hold')} onSent={() => navigation.navigate('Sos')} />
+      <AppText variant="caption" color="onSurfaceVariant" isCentered maxFontSizeMultiplier={1.15}>
+        {t('sos.disclaimer')}
+      </AppText>
+    </Column>
+  );
+  return (
+    <View style={[styles.fill, hasTwoColumns && styles.columns]}>
+      {hasTwoColumns && (
+        <View style={styles.fill}>
+          <ScrollView contentContainerStyle={styles.content}>{sharingControls}</ScrollView>
+          {sosButton}
+        </View>
+      )}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={hasTwoColumns && styles.secondColumn}
+        contentContainerStyle={[styles.content, hasTwoColumns && styles.secondColumnContent]}
+      >
+        {!hasTwoColumns && sharingControls}
+        {isListLeading && <BuddyList group={group} />}
+        <Section>
+          <ReturnRow />
+          <StandRow />
+        </Section>
+        {!isListLeading && <BuddyList group={group} />}
+        <GroupLinks groupId={group.id} />
+      </ScrollView>
+      {!hasTwoColumns && sosButton}
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  columns: { flexDirection: 'row' },
+  secondColumn: { flexGrow: 0, width: '54%' },
+  secondColumnContent: { paddingLeft: 0 },
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm, gap: SPACING.sm },
-  footer: {
-    borderTopWidth: 1,
-    borderColor: colors.divider,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  divider: { borderTopWidth: 1, borderColor: colors.divider },
 }));

@@ -17,7 +17,7 @@ export const stand = {
 
 export const rollCall = {
   set: 'Set a return time',
-  setHint: 'Buddies get an alert if you’re late.',
+  setHint: 'Buddies get an alert if late.',
   backBy: 'Back by {{time}}',
   checkOut: 'I’m out',
   checkedOut: 'You’re out',
@@ -60,7 +60,6 @@ export const rollCall = {
     title: 'You were due back at {{time}}',
     body: 'Your buddies may be looking for you. Find signal, then tap “I’m out” or set a later time.',
   },
-  title: 'Roll call',
   you: 'You',
   statuses: { inWoods: 'In the woods', out: 'Out', unknown: 'No word' },
   outSince: 'Out since {{time}}',

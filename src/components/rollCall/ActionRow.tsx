@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../styles/theme';
 import { Button } from '../common/Button';
-import { Card } from '../common/Card';
 import { Icon, type IconName } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { Column, Row } from '../common/Stack';
@@ -17,23 +16,23 @@ interface Props {
 }
 
 /** A row that opens a sheet, with one button beside it. */
-export function ActionCard({ icon, isWarning, action, ...rowProps }: Props): ReactElement {
+export function ActionRow({ icon, isWarning, action, ...rowProps }: Props): ReactElement {
   return (
-    <Card aria-live="polite">
-      <Row style={[styles.row, action && styles.rowWithAction]}>
-        <Column isFlexible>
-          <ListRow
-            {...rowProps}
-            leading={<Icon name={icon} color={isWarning ? 'error' : 'primaryStrong'} />}
-          />
-        </Column>
-        {action && <Button variant="outlined" {...action} />}
-      </Row>
-    </Card>
+    <Row aria-live="polite" style={[styles.row, action && styles.rowWithAction]}>
+      <Column isFlexible style={action && styles.textBesideAction}>
+        <ListRow
+          {...rowProps}
+          leading={<Icon name={icon} color={isWarning ? 'error' : 'primaryStrong'} />}
+        />
+      </Column>
+      {action && <Button variant="outlined" {...action} />}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { gap: 0 },
+  // Takes back part of the list row's right padding.
+  textBesideAction: { marginRight: -SPACING.sm },
   rowWithAction: { paddingRight: SPACING.md },
 });

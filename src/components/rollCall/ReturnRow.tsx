@@ -8,11 +8,11 @@ import { useIsSharing } from '../../hooks/useSharingStatus';
 import { formatDeadline } from '../../utils/formatDeadline';
 import { SECOND_MS } from '../../utils/formatTime';
 import { ConfirmDialog } from '../common/ConfirmDialog';
-import { ActionCard } from './ActionCard';
+import { ActionRow } from './ActionRow';
 import { DeadlineSheet } from './DeadlineSheet';
 import { describeReturn } from './describeReturn';
 
-export function ReturnCard(): ReactElement {
+export function ReturnRow(): ReactElement {
   const { t } = useTranslation();
   const ownReturn = useAppStore('ownReturn', state => state);
   const { deadlineMs, groupId, queuedChange } = ownReturn;
@@ -49,7 +49,7 @@ export function ReturnCard(): ReactElement {
 
   return (
     <>
-      <ActionCard
+      <ActionRow
         icon={queuedChange ? 'cloud-off-outline' : 'timer-outline'}
         isWarning={queuedChange !== null || (deadlineMs !== null && deadlineMs <= nowMs)}
         title={

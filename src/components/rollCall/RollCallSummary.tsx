@@ -10,7 +10,6 @@ import { useIsSharing } from '../../hooks/useSharingStatus';
 import { SPACING } from '../../styles/theme';
 import { MINUTE_MS } from '../../utils/formatTime';
 import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
 
@@ -20,7 +19,7 @@ const STATUS_ICONS = {
   unknown: { name: 'help-circle-outline', color: 'onSurfaceVariant' },
 } as const;
 
-export function RollCallCard(): ReactElement | null {
+export function RollCallSummary(): ReactElement {
   const { t } = useTranslation();
   const members = useMembers();
   const ownId = useAppStore('account', state => state.user?.id);
@@ -33,18 +32,15 @@ export function RollCallCard(): ReactElement | null {
       ? { name: t('rollCall.you'), status: status === 'unknown' && isSharing ? 'inWoods' : status }
       : { name: getFirstName(member.displayName), status };
   });
-  return members.length < 2 ? null : (
-    <Card style={styles.card}>
-      <AppText role="heading" variant="bodyStrong">
-        {t('rollCall.title')}
-      </AppText>
+  return (
+    <Row style={styles.summary}>
       {ROLL_CALL_STATUSES.map(status => {
         const names = entries.filter(entry => entry.status === status).map(({ name }) => name);
         return (
           names.length > 0 && (
-            <Row key={status} gap="md">
-              <Icon {...STATUS_ICONS[status]} size={20} />
-              <AppText variant="label" style={styles.names}>
+            <Row key={status} style={styles.entry}>
+              <Icon {...STATUS_ICONS[status]} size={18} />
+              <AppText variant="label" style={styles.entry}>
                 <AppText variant="labelStrong">{`${t(`rollCall.statuses.${status}`)}: `}</AppText>
                 {names.join(', ')}
               </AppText>
@@ -52,11 +48,17 @@ export function RollCallCard(): ReactElement | null {
           )
         );
       })}
-    </Card>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.sm },
-  names: { flex: 1 },
+  summary: {
+    flexWrap: 'wrap',
+    columnGap: SPACING.lg,
+    rowGap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm + 2,
+  },
+  entry: { flexShrink: 1 },
 });

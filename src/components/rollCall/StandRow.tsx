@@ -5,11 +5,11 @@ import { useNowMs } from '../../hooks/useNowMs';
 import { useIsSharing } from '../../hooks/useSharingStatus';
 import { MINUTE_MS } from '../../utils/formatTime';
 import { CATEGORY_ICONS } from '../points/categoryIcons';
-import { ActionCard } from './ActionCard';
+import { ActionRow } from './ActionRow';
 import { StandSheet } from './StandSheet';
 import { useOwnStand } from './useOwnStand';
 
-export function StandCard(): ReactElement {
+export function StandRow(): ReactElement {
   const { t } = useTranslation();
   const isSharing = useIsSharing();
   const { isPending, leaveStand } = useAppStore('stand', state => state);
@@ -17,7 +17,7 @@ export function StandCard(): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <ActionCard
+      <ActionRow
         icon={isPending ? 'cloud-off-outline' : CATEGORY_ICONS.stand}
         isWarning={isPending}
         title={stand ? t('stand.own', { name: stand.name }) : t('stand.choose')}
