@@ -1,8 +1,14 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useMemo, type ContextType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  SafeAreaFrameContext,
+  SafeAreaInsetsContext,
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { MainMap } from '../components/map/MainMap';
+import { useIsLandscapePhone } from '../hooks/useIsShortLayout';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { createThemedStyles } from '../hooks/useTheme';
 import { getPanelWidth, getScreenPlacement, type RootRoute } from './screenPlacement';
@@ -22,17 +28,25 @@ export function SplitLayout({ routes, getNavigation, children }: Props): ReactEl
   const mapInsets = useMemo(() => ({ ...insets, left: 0 }), [insets]);
   const placements = routes.map(getScreenPlacement);
   const hasMap = useIsWideLayout() && routes[0]?.name === 'Tabs';
-  const isPanel = hasMap && placements.at(-1) !== 'fullScreen';
+  const isLandscapePhone = useIsLandscapePhone();
+  // A landscape phone needs its whole width for a form and its buttons.
+  const isPanel =
+    hasMap &&
+    (placements.at(-1) === 'panel' || (placements.at(-1) === 'modalPanel' && !isLandscapePhone));
   const isMapEnabled = placements.every(placement => placement === 'panel');
   // The map shares the focus of the top route only while it takes input.
   const mapRoute = routes.at(isMapEnabled ? -1 : 0);
   const panelWidth = insets.left + getPanelWidth(routes);
+  const frame = useSafeAreaFrame();
+  const panelFrame = useMemo(() => ({ ...frame, width: panelWidth }), [frame, panelWidth]);
   return (
     <View style={styles.layout}>
       <View style={[styles.stack, isPanel && { width: panelWidth }]}>
-        <SafeAreaInsetsContext value={isPanel ? panelInsets : insets}>
-          {children}
-        </SafeAreaInsetsContext>
+        <SafeAreaFrameContext value={isPanel ? panelFrame : frame}>
+          <SafeAreaInsetsContext value={isPanel ? panelInsets : insets}>
+            {children}
+          </SafeAreaInsetsContext>
+        </SafeAreaFrameContext>
       </View>
       {hasMap && (
         <View

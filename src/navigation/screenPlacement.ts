@@ -19,12 +19,11 @@ const SCREEN_PLACEMENTS: Record<keyof RootStackParameters, ScreenPlacement> = {
   Plan: 'panel',
   Plans: 'panel',
   Search: 'panel',
-  Sos: 'panel',
   SunAndMoon: 'panel',
   Tabs: 'panel',
   TripCheck: 'panel',
   TripDestination: 'panel',
-  // A map action would close these screens, or replace their parameters, with input unsaved.
+  // A map action would close these screens, or replace their parameters, in the middle of a task.
   Export: 'modalPanel',
   Import: 'modalPanel',
   NewPassword: 'modalPanel',
@@ -34,6 +33,7 @@ const SCREEN_PLACEMENTS: Record<keyof RootStackParameters, ScreenPlacement> = {
   Register: 'modalPanel',
   SharePlan: 'modalPanel',
   SignIn: 'modalPanel',
+  Sos: 'modalPanel',
   Verification: 'modalPanel',
   AreaEditor: 'fullScreen',
   ChartDownload: 'fullScreen',

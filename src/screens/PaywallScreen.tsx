@@ -55,18 +55,16 @@ export function PaywallScreen(): ReactElement {
               message={t(`paywall.outcomes.${status}`)}
             />
           )}
+          {plan && (
+            <AppText variant="labelStrong" isCentered>
+              {t(`paywall.renewals.${plan.id}`, { price: plan.formattedPrice })}
+            </AppText>
+          )}
           <Button
             label={t('paywall.subscribe')}
             isDisabled={!plan || status === 'restoring'}
             isLoading={status === 'purchasing'}
             onPress={() => plan && startPurchase(plan.id)}
-          />
-          <Button
-            variant="text"
-            label={t('paywall.restore')}
-            isDisabled={status === 'purchasing'}
-            isLoading={status === 'restoring'}
-            onPress={() => runSignedIn(startRestore)}
           />
         </>
       }
@@ -91,6 +89,13 @@ export function PaywallScreen(): ReactElement {
       <AppText variant="caption" color="onSurfaceVariant">
         {t('paywall.terms')}
       </AppText>
+      <Button
+        variant="text"
+        label={t('paywall.restore')}
+        isDisabled={status === 'purchasing'}
+        isLoading={status === 'restoring'}
+        onPress={() => runSignedIn(startRestore)}
+      />
       <LegalLinks />
     </StackScreen>
   );

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../components/common/Button';
 import { Row } from '../components/common/Stack';
 import { StackScreen } from '../components/common/StackScreen';
@@ -40,7 +41,7 @@ export function PointFormScreen({
       isModal
       title={t('point' in route.params ? 'points.form.editTitle' : 'points.form.addTitle')}
       footer={
-        <Row>
+        <Row style={styles.buttons}>
           <Button
             isFlexible
             variant="outlined"
@@ -63,3 +64,5 @@ export function PointFormScreen({
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { flexWrap: 'wrap' } });

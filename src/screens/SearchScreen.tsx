@@ -1,24 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../components/common/SearchField';
 import { StackScreen } from '../components/common/StackScreen';
 import { SearchResults } from '../components/search/SearchResults';
-import { SPACING } from '../styles/theme';
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   return (
-    <StackScreen title={t('search.title')} isScrollable={false}>
-      <View style={styles.field}>
+    <StackScreen
+      title={t('search.title')}
+      headerContent={
         <SearchField autoFocus label={t('search.field')} value={text} onChangeText={setText} />
-      </View>
+      }
+      isScrollable={false}
+    >
       <SearchResults text={text.trim()} />
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-});

@@ -24,7 +24,6 @@ export function SosScreen(): ReactElement {
   return (
     <StackScreen
       isModal
-      isFooterPinned
       title={t('sos.title')}
       footer={
         ownAlert ? (

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsLandscapePhone } from '../../hooks/useIsShortLayout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { FORM_MAX_WIDTH, SPACING } from '../../styles/theme';
@@ -11,15 +11,19 @@ import { IconButton } from './IconButton';
 import { KeyboardAvoidingScreen } from './KeyboardAvoidingScreen';
 import { Row } from './Stack';
 
+/** A landscape phone has no height for a footer, so from this width it stands beside the content. */
+const SIDE_FOOTER_MIN_SCREEN_WIDTH = 600;
+const SIDE_FOOTER_WIDTH = 228;
+
 interface Props {
   title: string;
+  /** Takes the place of the title, which remains the header's accessibility label. */
+  headerContent?: ReactNode;
   /** Shows a close button in place of the back arrow. */
   isModal?: boolean;
   action?: ReactNode;
   /** Buttons that stay in view above the keyboard. */
   footer?: ReactNode;
-  /** Keeps the footer in view on a phone in landscape too, where it otherwise scrolls. */
-  isFooterPinned?: boolean;
   /** Turn it off when the children hold a list of their own. */
   isScrollable?: boolean;
   children: ReactNode;
@@ -28,58 +32,85 @@ interface Props {
 /** The frame of every screen above the tabs that is not a map. */
 export function StackScreen({
   title,
+  headerContent,
   isModal,
   action,
   footer,
-  isFooterPinned,
   isScrollable = true,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  const isFooterScrolled = useIsLandscapePhone() && isScrollable && !isFooterPinned;
+  const { width } = useSafeAreaFrame();
+  const hasSideFooter = useIsLandscapePhone() && !!footer && width >= SIDE_FOOTER_MIN_SCREEN_WIDTH;
+  const hasBottomFooter = !!footer && !hasSideFooter;
   // The native `SafeAreaView` would ignore the insets that `SosBannerLayout` provides.
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const edgePadding = {
-    paddingTop: top,
-    paddingRight: right,
-    paddingBottom: bottom,
-    paddingLeft: left,
-  };
+  const contentInset = hasBottomFooter ? 0 : bottom;
   return (
     <KeyboardAvoidingScreen style={styles.screen}>
-      <View style={[styles.screen, edgePadding]}>
-        <Row gap="xs" style={[styles.column, styles.header]}>
-          <IconButton
-            icon={isModal ? 'close' : 'arrow-left'}
-            label={t(isModal ? 'common.close' : 'common.back')}
-            onPress={navigation.goBack}
-          />
-          <AppText
-            role="heading"
-            variant="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.15}
-            style={styles.fill}
-          >
-            {title}
-          </AppText>
-          {action}
-        </Row>
-        {isScrollable ? (
+      <View
+        style={[
+          styles.fill,
+          hasSideFooter && styles.columns,
+          { paddingTop: top, paddingRight: right, paddingLeft: left },
+        ]}
+      >
+        <View style={styles.fill}>
+          <Row gap="xs" style={[styles.column, styles.header]}>
+            <IconButton
+              icon={isModal ? 'close' : 'arrow-left'}
+              label={t(isModal ? 'common.close' : 'common.back')}
+              onPress={navigation.goBack}
+            />
+            {headerContent ? (
+              <View role="group" aria-label={title} style={styles.headerContent}>
+                {headerContent}
+              </View>
+            ) : (
+              <AppText
+                role="heading"
+                variant="heading"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.15}
+                style={styles.fill}
+              >
+                {title}
+              </AppText>
+            )}
+            {action}
+          </Row>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.column,
+                styles.content,
+                { paddingBottom: SPACING.lg + contentInset },
+              ]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.column, styles.list, { paddingBottom: contentInset }]}>
+              {children}
+            </View>
+          )}
+        </View>
+        {footer && (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, styles.content]}
+            alwaysBounceVertical={false}
+            style={[styles.footer, hasSideFooter ? styles.sideFooter : styles.bottomFooter]}
+            contentContainerStyle={[
+              styles.column,
+              styles.footerContent,
+              { paddingBottom: SPACING.md + bottom },
+            ]}
           >
-            {children}
-            {isFooterScrolled && footer}
+            {footer}
           </ScrollView>
-        ) : (
-          <View style={[styles.column, styles.fill]}>{children}</View>
-        )}
-        {footer && !isFooterScrolled && (
-          <View style={[styles.column, styles.footer]}>{footer}</View>
         )}
       </View>
     </KeyboardAvoidingScreen>
@@ -89,14 +120,20 @@ export function StackScreen({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
+  columns: { flexDirection: 'row' },
   column: { width: '100%', maxWidth: FORM_MAX_WIDTH, alignSelf: 'center' },
   header: { padding: SPACING.xs },
-  content: { flexGrow: 1, padding: SPACING.lg, paddingTop: SPACING.sm, gap: SPACING.lg },
-  footer: {
-    borderTopWidth: 1,
-    borderColor: colors.divider,
+  headerContent: { flex: 1, paddingRight: SPACING.md },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, gap: SPACING.lg },
+  list: { flex: 1, paddingTop: SPACING.xs },
+  footer: { flexGrow: 0, flexShrink: 0, borderColor: colors.divider },
+  bottomFooter: { borderTopWidth: 1 },
+  sideFooter: { width: SIDE_FOOTER_WIDTH, borderLeftWidth: 1 },
+  footerContent: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    paddingTop: SPACING.md,
     gap: SPACING.sm,
   },
 }));

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { PointFilter } from '../../domain/pointList';
+import { useIsLandscapePhone } from '../../hooks/useIsShortLayout';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { SPACING } from '../../styles/theme';
 import { formatInteger } from '../../utils/formatDistance';
 import { AREA_ICON } from '../areas/areaIcon';
@@ -17,9 +19,11 @@ interface Props {
 
 export function PointFilterBar({ filter, totalCount, onChange }: Props): ReactElement {
   const { t } = useTranslation();
+  const isWideLayout = useIsWideLayout();
+  const isOneRow = useIsLandscapePhone() && !isWideLayout;
   return (
-    <View>
-      <View style={styles.search}>
+    <View style={isOneRow && styles.row}>
+      <View style={isOneRow ? styles.rowSearch : styles.search}>
         <SearchField
           label={t('points.search')}
           value={filter.query}
@@ -32,7 +36,7 @@ export function PointFilterBar({ filter, totalCount, onChange }: Props): ReactEl
         aria-label={t('points.categoryFilter')}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
+        contentContainerStyle={[styles.chips, isOneRow && styles.rowChips]}
       >
         <Chip
           label={t('points.all', { number: formatInteger(totalCount) })}
@@ -56,5 +60,8 @@ export function PointFilterBar({ filter, totalCount, onChange }: Props): ReactEl
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  rowSearch: { width: '40%', paddingLeft: SPACING.lg },
+  rowChips: { paddingLeft: 0, paddingVertical: 0 },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 });
