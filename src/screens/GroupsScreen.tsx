@@ -30,7 +30,7 @@ export function GroupsScreen(): ReactElement {
           message={t('groups.emptyMessage')}
         />
       )}
-      <AddGroupButtons />
+      <AddGroupButtons isSecondary={!!group} />
     </StackScreen>
   );
 }

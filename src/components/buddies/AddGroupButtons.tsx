@@ -8,7 +8,7 @@ import { Button } from '../common/Button';
 import { Column } from '../common/Stack';
 
 /** Joining is free, so that everyone in a party can send and hear an SOS. */
-export function AddGroupButtons(): ReactElement {
+export function AddGroupButtons({ isSecondary }: { isSecondary?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { groups, sharing } = useStores();
   const runAsSubscriber = useSubscriberGate();
@@ -18,6 +18,7 @@ export function AddGroupButtons(): ReactElement {
   return (
     <Column gap="sm">
       <Button
+        variant={isSecondary ? 'outlined' : 'primary'}
         icon="account-plus-outline"
         label={t('groups.join')}
         onPress={() => setDialog('join')}

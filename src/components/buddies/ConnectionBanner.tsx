@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { Banner } from '../common/Banner';
 
 /** Says why the group is not live, so that old positions are not taken for silent buddies. */
@@ -9,6 +10,7 @@ export function ConnectionBanner(): ReactElement | null {
   const { isConnected, connect } = useAppStore('sharing', state => state);
   const status = useAppStore('connection', state => state.status);
   const isOnline = useAppStore('device', state => state.isOnline);
+  const isShortLayout = useIsShortLayout();
   if (!isConnected) {
     return (
       <Banner
@@ -27,7 +29,7 @@ export function ConnectionBanner(): ReactElement | null {
       icon="cloud-off-outline"
       tone="error"
       title={t('buddies.unreachable')}
-      message={t(isOnline ? 'buddies.lastKnown' : 'buddies.offline')}
+      message={isShortLayout ? undefined : t(isOnline ? 'buddies.lastKnown' : 'buddies.offline')}
     />
   );
 }

@@ -27,31 +27,29 @@ export function GroupView({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const isLandscapePhone = useIsLandscapePhone();
   const isWideLayout = useIsWideLayout();
-  const hasTwoColumns = useIsLandscapePhone() && !isWideLayout;
   const isListLeading = useBuddies().length <= MAX_LEADING_BUDDY_COUNT;
 
-  const sharingControls = (
-    <>
-      <ConnectionBanner />
-      <SharingControls />
-      <AccountBanner />
-    </>
-  );
   const sosButton = (
-    <Column gap="xs" style={[styles.footer, !hasTwoColumns && styles.divider]}>
+    <Column gap="xs">
       <SosHoldButton label={t('sos.hold')} onSent={() => navigation.navigate('Sos')} />
       <AppText variant="caption" color="onSurfaceVariant" isCentered maxFontSizeMultiplier={1.15}>
         {t('sos.disclaimer')}
       </AppText>
     </Column>
   );
+  const hasTwoColumns = isLandscapePhone && !isWideLayout;
+  // Beside the map, which has an SOS button of its own, a short panel needs its height for the list.
+  const isSosScrolled = isLandscapePhone && isWideLayout;
   return (
     <View style={[styles.fill, hasTwoColumns && styles.columns]}>
       {hasTwoColumns && (
         <View style={styles.fill}>
-          <ScrollView contentContainerStyle={styles.content}>{sharingControls}</ScrollView>
-          {sosButton}
+          <ScrollView contentContainerStyle={styles.content}>
+            <SharingControls />
+          </ScrollView>
+          <View style={styles.footer}>{sosButton}</View>
         </View>
       )}
       <ScrollView
@@ -59,16 +57,19 @@ export function GroupView({ group }: { group: Group }): ReactElement {
         style={hasTwoColumns && styles.secondColumn}
         contentContainerStyle={[styles.content, hasTwoColumns && styles.secondColumnContent]}
       >
-        {!hasTwoColumns && sharingControls}
+        {!hasTwoColumns && <SharingControls />}
+        <ConnectionBanner />
+        <AccountBanner />
         {isListLeading && <BuddyList group={group} />}
         <Section>
           <ReturnRow />
           <StandRow />
         </Section>
         {!isListLeading && <BuddyList group={group} />}
+        {isSosScrolled && sosButton}
         <GroupLinks groupId={group.id} />
       </ScrollView>
-      {!hasTwoColumns && sosButton}
+      {!isLandscapePhone && <View style={[styles.footer, styles.divider]}>{sosButton}</View>}
     </View>
   );
 }

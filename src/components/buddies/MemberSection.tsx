@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Group } from '../../domain/buddies/group';
 import type { Member } from '../../domain/buddies/member';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useMembers } from '../../hooks/useBuddies';
+import { SPACING } from '../../styles/theme';
 import { ServerConfirmDialog } from '../account/ServerConfirmDialog';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
@@ -30,11 +32,14 @@ export function MemberSection({ group }: { group: Group }): ReactElement | null 
               leading={<BuddyAvatar name={name} state="current" />}
               trailing={
                 canRemove && (
-                  <IconButton
-                    icon="account-remove-outline"
-                    label={t('groups.removal.action', { name })}
-                    onPress={() => setRemoval(member)}
-                  />
+                  <View style={styles.removeButton}>
+                    <IconButton
+                      color="onSurfaceVariant"
+                      icon="account-remove-outline"
+                      label={t('groups.removal.action', { name })}
+                      onPress={() => setRemoval(member)}
+                    />
+                  </View>
                 )
               }
             />
@@ -53,3 +58,8 @@ export function MemberSection({ group }: { group: Group }): ReactElement | null 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the icon with the chevrons above, and keeps the row as tall as one without a button.
+  removeButton: { marginRight: -SPACING.md, marginVertical: -SPACING.xs },
+});

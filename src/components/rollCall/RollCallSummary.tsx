@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { getFirstName } from '../../domain/buddies/member';
-import { getRollCallStatus, ROLL_CALL_STATUSES } from '../../domain/buddies/rollCall';
+import { StyleSheet, View } from 'react-native';
+import {
+  getRollCallName,
+  getRollCallStatus,
+  ROLL_CALL_STATUSES,
+} from '../../domain/buddies/rollCall';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useMembers } from '../../hooks/useBuddies';
 import { useNowMs } from '../../hooks/useNowMs';
@@ -30,10 +33,10 @@ export function RollCallSummary(): ReactElement {
     // The server does not echo the hunter's own positions.
     return member.userId === ownId
       ? { name: t('rollCall.you'), status: status === 'unknown' && isSharing ? 'inWoods' : status }
-      : { name: getFirstName(member.displayName), status };
+      : { name: getRollCallName(member, members), status };
   });
   return (
-    <Row style={styles.summary}>
+    <View style={styles.summary}>
       {ROLL_CALL_STATUSES.map(status => {
         const names = entries.filter(entry => entry.status === status).map(({ name }) => name);
         return (
@@ -48,12 +51,13 @@ export function RollCallSummary(): ReactElement {
           )
         );
       })}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   summary: {
+    flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: SPACING.lg,
     rowGap: SPACING.xs,

@@ -4,7 +4,7 @@ export const buddies = {
   signedOutMessage: 'Sign in to see your hunting party on the map and call them with an SOS.',
   loading: 'Loading your groups',
   unreachable: 'Can’t reach server, retrying',
-  offline: 'You’re offline. These are the last known positions.',
+  offline: 'You’re offline. These positions may be old.',
   lastKnown: 'These are the last known positions.',
   statuses: {
     live: 'Live',

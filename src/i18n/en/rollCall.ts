@@ -17,7 +17,7 @@ export const stand = {
 
 export const rollCall = {
   set: 'Set a return time',
-  setHint: 'Buddies get an alert if late.',
+  setHint: 'Alerts buddies if late.',
   backBy: 'Back by {{time}}',
   checkOut: 'I’m out',
   checkedOut: 'You’re out',
