@@ -3,15 +3,18 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../components/common/Card';
 import { CardList } from '../components/common/CardList';
-import { LinkRow } from '../components/common/LinkRow';
+import { Icon } from '../components/common/Icon';
+import { ListRow } from '../components/common/ListRow';
 import { StackScreen } from '../components/common/StackScreen';
 import { useTripItems } from '../components/trip/useTripItems';
-import type { TripDestination } from '../domain/trip/trip';
+import { getCurrentTrip, type TripDestination } from '../domain/trip/trip';
 import { clusterItems } from '../domain/trip/tripItems';
 import { useAppStore } from '../hooks/useAppStore';
 import { useFormatters } from '../hooks/useFormatters';
 import { useListOrigin } from '../hooks/useListOrigin';
+import { useNowMs } from '../hooks/useNowMs';
 import { formatInteger } from '../utils/formatDistance';
+import { MINUTE_MS } from '../utils/formatTime';
 import { getDistanceM } from '../utils/geodesy';
 
 interface Choice {
@@ -26,6 +29,8 @@ export function TripDestinationScreen(): ReactElement {
   const { formatDistance } = useFormatters();
   const origin = useListOrigin();
   const updateTrip = useAppStore('trip', state => state.updateTrip);
+  const nowMs = useNowMs(MINUTE_MS);
+  const selected = useAppStore('trip', state => getCurrentTrip(state.trip, nowMs).destination);
   const allItems = useTripItems();
   const choices = useMemo(
     () =>
@@ -45,10 +50,18 @@ export function TripDestinationScreen(): ReactElement {
       t('trip.destination.itemCount', { count: itemCount, number: formatInteger(itemCount) }),
       distance && t('trip.destination.distance', { distance }),
     ];
+    const isSelected = destination?.lat === selected?.lat && destination?.lon === selected?.lon;
     return (
       <Card>
-        <LinkRow
-          icon={destination ? 'map-marker-radius-outline' : 'earth'}
+        <ListRow
+          role="radio"
+          aria-checked={isSelected}
+          leading={
+            <Icon
+              name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+              color={isSelected ? 'primaryStrong' : 'outline'}
+            />
+          }
           title={
             destination
               ? t('trip.destination.near', { name: destination.name })

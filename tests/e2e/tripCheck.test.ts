@@ -56,7 +56,7 @@ test('the trip check finds what would fail offline, and its buttons fix it', asy
   await test.step('no chart at the destination', async () => {
     await expect(getRow(ann, 'charts')).toContainText('Base camp, Texas stand');
     await ann.pressButton(/^Where are you going/);
-    await ann.pressButton(/^Around Base camp/);
+    await page.getByRole('radio', { name: /^Around Base camp/ }).click();
     await expect(getRow(ann, 'charts')).not.toContainText('Texas stand');
     await ann.pressButton('Download a chart');
     // A mile around the one point.

@@ -6,6 +6,7 @@ import { useAppStore, useStores } from '../../hooks/useAppStore';
 import { useShowChart } from '../../hooks/useShowChart';
 import { SPACING } from '../../styles/theme';
 import { formatBytes } from '../../utils/formatBytes';
+import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { DeleteDialog } from '../common/DeleteDialog';
@@ -41,12 +42,11 @@ export function ChartRegionCard({ region }: { region: ChartRegion }): ReactEleme
     <Card>
       <ListRow
         title={name}
-        subtitle={t('charts.details', {
-          layer: t(`map.layerNames.${layer}`),
-          minZoom,
-          maxZoom,
-          size: formatBytes(region.bytes),
-        })}
+        subtitle={joinDetails([
+          t(`map.layerNames.${layer}`),
+          t('charts.download.zoomRange', { minZoom, maxZoom }),
+          region.bytes > 0 && formatBytes(region.bytes),
+        ])}
         leading={<IconBadge icon={layer === 'topo' ? 'terrain' : 'satellite-variant'} />}
         trailing={<Icon name="chevron-right" color="onSurfaceVariant" />}
         onPress={() => showChart(region)}

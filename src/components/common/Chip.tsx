@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -13,6 +13,13 @@ interface Props {
   isSelected: boolean;
   onPress(): void;
   isDisabled?: boolean;
+  /** In a wrapping row, makes the chip one of this many equal columns. */
+  columnCount?: number;
+}
+
+/** With the row's gaps, this basis fits `columnCount` chips and not one more. */
+function getColumnStyle(columnCount: number): ViewStyle {
+  return { flexGrow: 1, flexBasis: `${100 / (columnCount + 1)}%` };
 }
 
 export function Chip({
@@ -22,6 +29,7 @@ export function Chip({
   isSelected,
   onPress,
   isDisabled,
+  columnCount,
 }: Props): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'primaryStrong' : 'onSurface';
@@ -32,11 +40,13 @@ export function Chip({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, !!columnCount && getColumnStyle(columnCount)]}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View
+        style={[styles.chip, isSelected && styles.selected, !!columnCount && styles.columnChip]}
+      >
         {icon && <Icon name={icon} size={18} color={color} />}
-        <AppText variant="labelStrong" color={color}>
+        <AppText variant="labelStrong" color={color} maxFontSizeMultiplier={1.3}>
           {label}
         </AppText>
       </View>
@@ -58,6 +68,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  columnChip: { paddingHorizontal: 0 },
   selected: {
     borderWidth: 2,
     paddingHorizontal: SPACING.md + 1,

@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xl,
     padding: SPACING.xl,
   },
-  text: { maxWidth: 280 },
-  action: { minWidth: 180 },
+  text: { maxWidth: 320 },
+  action: { minWidth: 232 },
 });

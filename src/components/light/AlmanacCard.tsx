@@ -31,7 +31,7 @@ export function AlmanacCard({ position }: { position: Coordinate }): ReactElemen
         {EVENTS.map(({ key, icon }) => {
           const timeMs = almanac[key];
           return (
-            <Row key={key} gap="md" style={styles.cell}>
+            <Row key={key} style={styles.cell}>
               <Icon name={icon} color="primaryStrong" />
               <Figure
                 isSmall

@@ -39,6 +39,7 @@ export function PlanReview({ preview }: { preview: LoadedPreview }): ReactElemen
   const { plan, content, merge, removedNames } = preview;
   const isOwn = useAppStore('account', state => state.user?.id === plan.userId);
   const description = usePlanDescription(plan);
+  const kinds = PLAN_ITEM_KINDS.filter(kind => content.items.some(item => item.kind === kind));
   const rows = useMemo(
     () =>
       [...removedNames, ...merge.plannedItems].map((change, index) => ({
@@ -60,7 +61,7 @@ export function PlanReview({ preview }: { preview: LoadedPreview }): ReactElemen
       ListHeaderComponent={
         <Column gap="lg" style={styles.header}>
           <SummaryCard icon={PLAN_ICON} title={plan.name} subtitle={description}>
-            <ItemCounts items={content.items} kinds={PLAN_ITEM_KINDS} />
+            <ItemCounts items={content.items} kinds={kinds} />
             {content.items.length > 0 && (
               <Button
                 variant="outlined"
@@ -83,7 +84,12 @@ export function PlanReview({ preview }: { preview: LoadedPreview }): ReactElemen
           {merge.skippedFeatures.length > 0 && (
             <SkippedFeatureSection features={merge.skippedFeatures} />
           )}
-          <AppText role="heading" variant="labelStrong" color="onSurfaceVariant">
+          <AppText
+            role="heading"
+            variant="labelStrong"
+            color="onSurfaceVariant"
+            style={styles.heading}
+          >
             {t(rows.length > 0 ? 'plans.preview.changes' : 'plans.preview.upToDate')}
           </AppText>
         </Column>
@@ -92,4 +98,7 @@ export function PlanReview({ preview }: { preview: LoadedPreview }): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: SPACING.sm } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.sm },
+  heading: { paddingHorizontal: SPACING.xs },
+});

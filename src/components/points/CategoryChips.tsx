@@ -6,10 +6,11 @@ import { CATEGORY_ICONS } from './categoryIcons';
 
 interface Props {
   value: PointCategory | null;
+  columnCount?: number;
   onChange(category: PointCategory): void;
 }
 
-export function CategoryChips({ value, onChange }: Props): ReactElement {
+export function CategoryChips({ value, columnCount, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -18,6 +19,7 @@ export function CategoryChips({ value, onChange }: Props): ReactElement {
           key={category}
           icon={CATEGORY_ICONS[category]}
           label={t(`points.categories.${category}`)}
+          columnCount={columnCount}
           isSelected={category === value}
           onPress={() => onChange(category)}
         />

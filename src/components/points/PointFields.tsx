@@ -14,7 +14,7 @@ export function PointFields({ control }: { control: Control<PointFormValues> }):
     <>
       <FormTextField control={control} name="name" label={t('common.name')} selectTextOnFocus />
       <ChipField role="radiogroup" label={t('points.form.category')}>
-        <CategoryChips value={category.value} onChange={category.onChange} />
+        <CategoryChips columnCount={3} value={category.value} onChange={category.onChange} />
       </ChipField>
       {category.value === 'stand' && <GoodWindsField control={control} />}
       <FormTextField

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../styles/theme';
 import type { Coordinate } from '../../utils/geodesy';
+import { joinDetails } from '../../utils/joinDetails';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
@@ -14,8 +15,8 @@ import { PathThumbnail, type PathKind } from './PathThumbnail';
 interface Props {
   kind: PathKind;
   name: string;
-  /** Length, date and the like, on one line. */
-  details: string;
+  /** Length, date and the like. */
+  details: (string | false)[];
   previewPath: Coordinate[];
   onPress(): void;
   onRenameRequest(): void;
@@ -41,7 +42,7 @@ export function PathCard({
       <Card>
         <ListRow
           title={name}
-          subtitle={details}
+          subtitle={joinDetails(details)}
           leading={<PathThumbnail kind={kind} previewPath={previewPath} />}
           trailing={<Icon name="chevron-right" color="onSurfaceVariant" />}
           onPress={onPress}

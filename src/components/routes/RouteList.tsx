@@ -43,7 +43,7 @@ export function RouteList(): ReactElement {
             key={route.id}
             kind="route"
             name={route.name}
-            details={`${formatDistance(route.distanceM)} · ${formatDate(route.createdAt)}`}
+            details={[formatDistance(route.distanceM), formatDate(route.createdAt)]}
             previewPath={route.previewPath}
             onPress={() => showRoute(route.id)}
             onRenameRequest={() => setRouteToRename(route)}

@@ -27,4 +27,6 @@ export function ResultHeading({
   );
 }
 
-const styles = StyleSheet.create({ heading: { minHeight: 40, paddingHorizontal: SPACING.xs } });
+const styles = StyleSheet.create({
+  heading: { minHeight: 44, paddingTop: SPACING.sm, paddingHorizontal: SPACING.xs },
+});

@@ -29,12 +29,12 @@ export function TrackList(): ReactElement {
   const [trackToRename, setTrackToRename] = useState<Track | null>(null);
   const [trackToDelete, setTrackToDelete] = useState<Track | null>(null);
 
-  function formatDetails({ distanceM, durationMs, startedAt }: Track): string {
+  function formatDetails({ distanceM, durationMs, startedAt }: Track): (string | false)[] {
     return [
       formatDistance(distanceM),
-      ...(durationMs > 0 ? [formatDuration(durationMs)] : []),
+      durationMs > 0 && formatDuration(durationMs),
       formatDate(startedAt),
-    ].join(' · ');
+    ];
   }
 
   if (tracks.length === 0) {

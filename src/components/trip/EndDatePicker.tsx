@@ -33,7 +33,7 @@ export function EndDatePicker({ endMs, nowMs, onChange }: Props): ReactElement {
           <AppText variant="label" color="onSurfaceVariant" isCentered>
             {t('trip.endDate.label')}
           </AppText>
-          <AppText variant="heading" isCentered>
+          <AppText variant="heading" isCentered maxFontSizeMultiplier={1.15}>
             {endMs === null ? t('trip.endDate.unset') : formatDay(endMs)}
           </AppText>
         </Column>
@@ -44,11 +44,12 @@ export function EndDatePicker({ endMs, nowMs, onChange }: Props): ReactElement {
           onPress={() => onChange(getDayEndMs(endMs ?? nowMs, 1))}
         />
       </Row>
-      <Row gap="xs" role="radiogroup" aria-label={t('trip.endDate.label')} style={styles.presets}>
+      <Row gap="xs" role="radiogroup" aria-label={t('trip.endDate.label')}>
         {PRESET_DAY_OFFSETS.map(dayOffset => (
           <Chip
             key={dayOffset}
             label={t('trip.endDate.preset', { count: dayOffset })}
+            columnCount={PRESET_DAY_OFFSETS.length}
             isSelected={endMs === getDayEndMs(nowMs, dayOffset)}
             onPress={() => onChange(getDayEndMs(nowMs, dayOffset))}
           />
@@ -60,5 +61,4 @@ export function EndDatePicker({ endMs, nowMs, onChange }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   picker: { padding: SPACING.md },
-  presets: { flexWrap: 'wrap', justifyContent: 'center' },
 });

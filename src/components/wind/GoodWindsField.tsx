@@ -25,6 +25,7 @@ export function GoodWindsField({ control }: { control: Control<PointFormValues> 
           key={direction}
           role="checkbox"
           label={direction}
+          columnCount={4}
           isSelected={field.value.includes(direction)}
           onPress={() => toggleDirection(direction)}
         />

@@ -33,7 +33,6 @@ export const charts = {
     useZoom: 'Use zoom {{maxZoom}}',
     lowStorage: 'Not enough storage. This chart needs {{size}} free.',
   },
-  details: '{{layer}} · Zoom {{minZoom}}–{{maxZoom}} · {{size}}',
   status: {
     ready: 'Ready offline · checked {{date}}',
     locked: 'On this device. Topo needs a subscription.',

@@ -1,6 +1,6 @@
 export const plans = {
   title: 'Shared plans',
-  summary: 'Share points, routes and areas with the group.',
+  summary: 'Share points, routes and areas.',
   count_one: '{{count}} plan',
   count_other: '{{count}} plans',
   unseenCount: '{{count}} new',
