@@ -15,7 +15,8 @@ test('first run', async ({ openPhone }) => {
     { name: 'tracks-empty', steps: [press('Tracks', 'radio')] },
     { name: 'buddies-signedOut', steps: [openTab('Buddies')] },
     { name: 'settings-signedOut', steps: [openTab('Settings')] },
-    { name: 'gpsSource-noGps', steps: [press(/^GPS source/)] },
+    { name: 'tripCheck-locked', steps: [press(/^Trip check/)] },
+    { name: 'gpsSource-noGps', steps: [press('Back'), press(/^GPS source/)] },
     { name: 'export-empty', steps: [press('Back'), press(/^Export everything/)] },
     {
       name: 'paywall-loading',
@@ -33,6 +34,11 @@ test('first run', async ({ openPhone }) => {
       name: 'paywall-content',
       variants: 'all',
       steps: [() => phone.setBillingBehavior('succeed'), press('Try again')],
+    },
+    {
+      name: 'paywall-purchaseFailed',
+      variants: 'all',
+      steps: [() => phone.setBillingBehavior('fail'), press('Subscribe')],
     },
   ]);
 });

@@ -17,9 +17,11 @@ test('roll call and battery', ({ party: { phone, groupId, buddies } }) => {
       steps: [
         press('Set return time'),
         () => buddies[1]!.callApi(api => api.POST('/groups/{groupId}/check-out', { params })),
-        showText(/^Shared plans/),
+        showText(/Out since/),
       ],
     },
+    { name: 'buddies-stopSharing', steps: [press('I’m out')] },
+    { name: 'buddies-checkedOut', steps: [press('Keep sharing'), showText('You’re out')] },
     {
       name: 'map-overdue',
       variants: 'portrait',

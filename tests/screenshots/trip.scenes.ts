@@ -1,6 +1,16 @@
+import { DAY_MS } from '../../src/utils/formatTime';
 import { captureScenes } from './support/captureScenes';
 import { test } from './support/party';
-import { fillField, openTab, press, savePoint, setOnline, showText } from './support/steps';
+import {
+  blockRequests,
+  fillField,
+  openTab,
+  press,
+  savePoint,
+  setOnline,
+  showText,
+  unblockRequests,
+} from './support/steps';
 
 test('trip check and shared plans', ({ party: { phone } }) =>
   captureScenes(phone, [
@@ -18,14 +28,35 @@ test('trip check and shared plans', ({ party: { phone } }) =>
         press(/Truck/, 'checkbox'),
       ],
     },
+    { name: 'sharePlan-noMatches', steps: [fillField('Search your spots', 'wallow')] },
     { name: 'plans-content', steps: [press('Share 2 items'), showText(/^Yours/)] },
     {
       name: 'plan-content',
       variants: 'portrait',
       steps: [press(/^Opening morning/), showText('Preview on the map')],
     },
-    { name: 'planMap-content', steps: [press('Preview on the map')] },
-    { name: 'plans-offline', steps: [press('Back'), press('Back'), setOnline(false)] },
+    { name: 'planMap-content', variants: 'all', steps: [press('Preview on the map')] },
+    {
+      name: 'plan-loading',
+      steps: [
+        press('Back'),
+        press('Back'),
+        blockRequests(/\/plans\/./, 'neverAnswer'),
+        press(/^Opening morning/),
+      ],
+    },
+    { name: 'plan-unreachable', steps: [showText('Couldn’t open this plan')] },
+    {
+      name: 'plans-unreachable',
+      steps: [
+        press('Back'),
+        press('Back'),
+        blockRequests(/\/plans$/),
+        press(/^Shared plans/),
+        showText(/^Can’t reach/),
+      ],
+    },
+    { name: 'plans-offline', steps: [unblockRequests, setOnline(false)] },
     {
       name: 'tripCheck-content',
       variants: 'all',
@@ -37,6 +68,21 @@ test('trip check and shared plans', ({ party: { phone } }) =>
         press(/^Trip check/),
         press('7 days', 'radio'),
       ],
+    },
+    {
+      name: 'tripCheck-renewal',
+      steps: [
+        ({ page }) =>
+          page.evaluate(delayMs => {
+            const { billing, clock } = window.preview.services;
+            billing.grantSubscription('monthly', clock.getTimeMs() + delayMs);
+          }, DAY_MS),
+        showText('Remind me to find signal'),
+      ],
+    },
+    {
+      name: 'tripCheck-reminder',
+      steps: [press('Remind me to find signal'), showText(/^Reminder set for/)],
     },
     { name: 'tripDestination-content', steps: [press(/^Where are you going/)] },
   ]));
