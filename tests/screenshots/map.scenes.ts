@@ -1,3 +1,4 @@
+import { common } from '../../src/i18n/en/common';
 import { captureScenes } from './support/captureScenes';
 import { test } from './support/party';
 import {
@@ -9,7 +10,15 @@ import {
   press,
   pressMap,
   setOnline,
+  showText,
+  type Step,
 } from './support/steps';
+
+/** Sets the text directly, because `showNotice` would time out during the capture. */
+function setNotice(text: string | null): Step {
+  return ({ page }) =>
+    page.evaluate(value => window.preview.stores.notices.setState({ text: value }), text);
+}
 
 test('map', ({ party: { phone } }) =>
   captureScenes(phone, [
@@ -56,4 +65,31 @@ test('map', ({ party: { phone } }) =>
         () => phone.setPermissions({ isLocationPrecise: false }),
       ],
     },
+  ]));
+
+test('alerts and notices', ({ party: { phone, groupId, buddies } }) =>
+  captureScenes(phone, [
+    { name: 'map-notice', variants: 'all', steps: [setNotice(common.saveFailed)] },
+    { name: 'buddies-notice', variants: 'portrait', steps: [openTab('Buddies')] },
+    {
+      name: 'map-overdueNotice',
+      variants: 'all',
+      steps: [
+        openTab('Map'),
+        () =>
+          buddies[0]!.callApi(api =>
+            api.PUT('/groups/{groupId}/return-deadline', {
+              params: { path: { groupId } },
+              body: { returnDeadline: new Date().toISOString() },
+            }),
+          ),
+        showText(/is overdue/),
+      ],
+    },
+    {
+      name: 'navigation-overdue',
+      variants: 'all',
+      steps: [setNotice(null), press(/Jo Rivera is overdue/), press('Navigate to Jo')],
+    },
+    { name: 'map-overdueCollapsed', variants: 'all', steps: [press('Minimize this alert')] },
   ]));

@@ -12,6 +12,7 @@ import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Stack';
 import { ExportButton } from '../files/ExportButton';
 import { MapCard, MapCardHeader } from '../map/MapCard';
+import { MapCardDetails } from '../map/MapCardDetails';
 import { AreaFigures } from './AreaFigures';
 import { AREA_ICON } from './areaIcon';
 import { AreaPresenceLine } from './AreaPresenceLine';
@@ -34,38 +35,44 @@ export function AreaCard({ areaId }: { areaId: string }): ReactElement | null {
   }
 
   return (
-    <MapCard>
+    <MapCard
+      actions={
+        <Row gap="xs">
+          <Button
+            isFlexible
+            icon="download-outline"
+            label={t('areas.downloadCharts')}
+            onPress={() => openChartDownload({ bbox: getAreaBounds(area), name: area.name })}
+          />
+          <IconButton
+            isOutlined
+            icon="pencil-outline"
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('AreaEditor', { areaId })}
+          />
+          <ExportButton kind="area" id={areaId} name={area.name} />
+          <DeleteButton
+            renderDialog={onClose => <DeleteAreaDialog area={area} onClose={onClose} />}
+          />
+        </Row>
+      }
+    >
       <MapCardHeader
+        hasDetails
         leading={<IconBadge icon={AREA_ICON} />}
         title={area.name}
         subtitle={t('areas.area')}
         onClose={() => setSelection(null)}
       />
-      <AreaFigures areaM2={area.areaM2} perimeterM={area.perimeterM} />
       <AreaPresenceLine area={area} />
-      {area.notes && (
-        <AppText variant="label" numberOfLines={3}>
-          {area.notes}
-        </AppText>
-      )}
-      <Row>
-        <Button
-          isFlexible
-          icon="download-outline"
-          label={t('areas.downloadCharts')}
-          onPress={() => openChartDownload({ bbox: getAreaBounds(area), name: area.name })}
-        />
-        <IconButton
-          isOutlined
-          icon="pencil-outline"
-          label={t('common.edit')}
-          onPress={() => navigation.navigate('AreaEditor', { areaId })}
-        />
-        <ExportButton kind="area" id={areaId} name={area.name} />
-        <DeleteButton
-          renderDialog={onClose => <DeleteAreaDialog area={area} onClose={onClose} />}
-        />
-      </Row>
+      <MapCardDetails>
+        <AreaFigures areaM2={area.areaM2} perimeterM={area.perimeterM} />
+        {area.notes && (
+          <AppText variant="label" numberOfLines={3}>
+            {area.notes}
+          </AppText>
+        )}
+      </MapCardDetails>
     </MapCard>
   );
 }

@@ -11,6 +11,7 @@ import { getBearingDeg, getDistanceM } from '../../utils/geodesy';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { MapCard, MapCardHeader } from '../map/MapCard';
+import { MapCardDetails } from '../map/MapCardDetails';
 import { BuddyAvatar } from './BuddyAvatar';
 import { useBuddyStatus } from './useBuddyStatus';
 
@@ -28,19 +29,9 @@ function CardContent({ buddy, onClose }: { buddy: Member; onClose(): void }): Re
     ? [t('sos.accuracy', { accuracy: formatHeight(position.accuracyM) })]
     : [];
   return (
-    <MapCard>
-      <MapCardHeader
-        leading={<BuddyAvatar name={buddy.displayName} state={state} />}
-        title={buddy.displayName}
-        subtitle={direction.join(' · ')}
-        onClose={onClose}
-      />
-      <AppText variant="label">{text}</AppText>
-      {position && (
-        <>
-          <AppText variant="label" color="onSurfaceVariant" selectable>
-            {[formatCoordinates(position), ...accuracy].join(' · ')}
-          </AppText>
+    <MapCard
+      actions={
+        position && (
           <Button
             icon="near-me"
             label={t('buddies.navigateTo', { name: getFirstName(buddy.displayName) })}
@@ -54,7 +45,23 @@ function CardContent({ buddy, onClose }: { buddy: Member; onClose(): void }): Re
               })
             }
           />
-        </>
+        )
+      }
+    >
+      <MapCardHeader
+        hasDetails={position !== null}
+        leading={<BuddyAvatar name={buddy.displayName} state={state} />}
+        title={buddy.displayName}
+        subtitle={direction.join(' · ')}
+        onClose={onClose}
+      />
+      <AppText variant="label">{text}</AppText>
+      {position && (
+        <MapCardDetails>
+          <AppText variant="label" color="onSurfaceVariant" selectable>
+            {[formatCoordinates(position), ...accuracy].join(' · ')}
+          </AppText>
+        </MapCardDetails>
       )}
     </MapCard>
   );

@@ -22,7 +22,7 @@ export function SharingChip(): ReactElement {
     return sharingGroupId === null
       ? {
           label: t('sharing.openBuddies'),
-          onPress: () => navigation.navigate('Tabs', { screen: 'Buddies' }),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Buddies' }, { pop: true }),
         }
       : { label: t('sharing.show'), onPress: () => setIsConfirming(true) };
   }

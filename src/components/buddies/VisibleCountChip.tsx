@@ -1,28 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getVisiblePosition } from '../../domain/buddies/member';
+import { getVisiblePosition, isPositionStale } from '../../domain/buddies/member';
 import { useBuddies, useIsLive } from '../../hooks/useBuddies';
 import { useNowMs } from '../../hooks/useNowMs';
-import { MINUTE_MS } from '../../utils/formatTime';
+import { SECOND_MS } from '../../utils/formatTime';
 import { MapChip } from '../map/MapChip';
 
+/** Counts only current positions: a buddy with a stale one may be anywhere. */
 export function VisibleCountChip(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const buddies = useBuddies();
   const isLive = useIsLive();
-  const nowMs = useNowMs(MINUTE_MS);
-  const counts = {
-    count: buddies.length,
-    visibleCount: buddies.filter(buddy => getVisiblePosition(buddy, nowMs)).length,
-  };
+  const nowMs = useNowMs(5 * SECOND_MS);
+  const currentPositions = buddies
+    .map(buddy => getVisiblePosition(buddy, nowMs))
+    .filter(position => position && !isPositionStale(position, nowMs));
+  const counts = { count: buddies.length, visibleCount: currentPositions.length };
+  const text = t('map.buddyCount', counts);
   return buddies.length === 0 ? null : (
     <MapChip
       icon={isLive ? 'account-group' : 'cloud-off-outline'}
       iconColor="safetyStrong"
-      text={t(isLive ? 'buddies.visibleCount' : 'buddies.visibleCountOffline', counts)}
-      onPress={() => navigation.navigate('Tabs', { screen: 'Buddies' })}
+      text={text}
+      label={`${text}. ${t(isLive ? 'buddies.visibleCount' : 'buddies.visibleCountOffline', counts)}`}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Buddies' }, { pop: true })}
     />
   );
 }

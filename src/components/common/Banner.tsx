@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import type { ColorToken } from '../../styles/colors';
-import { FLOATING_SHADOW, RADII, SPACING } from '../../styles/theme';
+import { FLOATING_SHADOW, FORM_MAX_WIDTH, RADII, SPACING } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
@@ -70,7 +70,7 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: SPACING.lg, borderRadius: RADII.card },
-  floating: { boxShadow: FLOATING_SHADOW },
+  floating: { maxWidth: FORM_MAX_WIDTH, boxShadow: FLOATING_SHADOW },
   floatingText: { paddingVertical: SPACING.sm },
   text: { paddingVertical: SPACING.md },
   action: { minHeight: 48, minWidth: 48, maxWidth: 96, justifyContent: 'center' },

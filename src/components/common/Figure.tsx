@@ -26,14 +26,14 @@ export function Figure({ value, unit, caption, isSmall, isDimmed }: Props): Reac
         {value}
         {unit && (
           <AppText
-            variant="labelStrong"
+            variant={isCompact ? 'captionStrong' : 'labelStrong'}
             color="onSurfaceVariant"
             maxFontSizeMultiplier={1.3}
             style={styles.unit}
           >{` ${unit}`}</AppText>
         )}
       </AppText>
-      <AppText variant="label" color="onSurfaceVariant">
+      <AppText variant={isCompact ? 'caption' : 'label'} color="onSurfaceVariant">
         {caption}
       </AppText>
     </View>
@@ -45,7 +45,7 @@ export function FigureRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs },
   // Three figures then share one line at 130% text on a small phone.
   compact: { fontSize: 24, lineHeight: 28 },
   figure: { flexGrow: 1 },

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppStore } from '../../hooks/useAppStore';
-import { createThemedStyles } from '../../hooks/useTheme';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { FLOATING_SHADOW, FORM_MAX_WIDTH, RADII, SPACING } from '../../styles/theme';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { SlideInView } from './SlideInView';
 
 /** The height of the map's top row and its first line of chips, which hold SOS and Hide. */
@@ -13,6 +14,8 @@ const TOP_OFFSET = 116;
 /** Shows the notice store's text above every screen. Touches pass through it. */
 export function NoticeBar(): ReactElement | null {
   const styles = useStyles();
+  // An inverted bar would be the brightest area of a dark screen.
+  const contentColor = useTheme().name === 'light' ? 'surface' : 'onSurface';
   const insets = useSafeAreaInsets();
   const text = useAppStore('notices', state => state.text);
   if (!text) {
@@ -21,7 +24,8 @@ export function NoticeBar(): ReactElement | null {
   return (
     <View pointerEvents="none" style={[styles.container, { top: insets.top + TOP_OFFSET }]}>
       <SlideInView role="alert" aria-live="assertive" style={styles.bar}>
-        <AppText variant="labelStrong" color="surface">
+        <Icon name="information-outline" size={20} color={contentColor} />
+        <AppText variant="labelStrong" color={contentColor} style={styles.text}>
           {text}
         </AppText>
       </SlideInView>
@@ -29,14 +33,20 @@ export function NoticeBar(): ReactElement | null {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, name }) => ({
   container: { position: 'absolute', left: SPACING.md, right: SPACING.md, alignItems: 'center' },
   bar: {
     maxWidth: FORM_MAX_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADII.card,
-    backgroundColor: colors.onSurface,
+    borderWidth: 1,
+    borderColor: name === 'light' ? colors.onSurface : colors.outline,
+    backgroundColor: name === 'light' ? colors.onSurface : colors.surfaceVariant,
     boxShadow: FLOATING_SHADOW,
   },
+  text: { flexShrink: 1 },
 }));

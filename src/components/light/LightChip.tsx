@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShootingLight } from '../../hooks/useShootingLight';
-import { formatClockTime, formatDuration } from '../../utils/formatTime';
+import { formatClockTime, formatDuration, HOUR_MS } from '../../utils/formatTime';
 import { MapChip } from '../map/MapChip';
 
 export function LightChip(): ReactElement | null {
@@ -16,7 +16,8 @@ export function LightChip(): ReactElement | null {
     duration: formatDuration(change.remainingMs),
     time: formatClockTime(change.timeMs),
   };
-  const text = t(`light.chip.${change.kind}`, values);
+  const showsStartTime = change.kind === 'start' && change.remainingMs >= HOUR_MS;
+  const text = t(`light.chip.${showsStartTime ? 'startTime' : change.kind}`, values);
   return (
     <MapChip
       icon={change.kind === 'start' ? 'weather-sunset-up' : 'weather-sunset-down'}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppStore } from '../../hooks/useAppStore';
+import { useMapChromeLayout } from '../../hooks/useMapChromeLayout';
 import { useMarkHere } from '../../hooks/useMarkHere';
 import { RecordControl } from '../tracks/RecordControl';
 import { CenterControl } from './CenterControl';
@@ -11,8 +11,8 @@ import { ToolsControl } from './ToolsControl';
 export function MainMapControls(): ReactElement {
   const { t } = useTranslation();
   const { canMarkHere, markHere } = useMarkHere();
-  const isSosSelected = useAppStore('map', state => state.selection?.kind === 'sos');
-  if (isSosSelected) {
+  const { hasMinimalControls } = useMapChromeLayout();
+  if (hasMinimalControls) {
     return (
       <>
         <LayerControl />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useIsShortLayout } from '../../hooks/useIsShortLayout';
-import { useLocationStatus } from '../../hooks/useLocationStatus';
+import { useMapChromeLayout } from '../../hooks/useMapChromeLayout';
 import { SharingChip } from '../buddies/SharingChip';
 import { VisibleCountChip } from '../buddies/VisibleCountChip';
 import { ChartChip } from '../charts/ChartChip';
@@ -9,6 +9,7 @@ import { ChartOfferBanner } from '../charts/ChartOfferBanner';
 import { NorthChip } from '../compass/NorthChip';
 import { LightChip } from '../light/LightChip';
 import { OffRouteChip } from '../navigation/OffRouteChip';
+import { OverdueChip } from '../rollCall/OverdueChip';
 import { RecordingBanner } from '../tracks/RecordingBanner';
 import { RecordingChip } from '../tracks/RecordingChip';
 import { WindChip } from '../wind/WindChip';
@@ -17,28 +18,38 @@ import { LocationBanner } from './LocationBanner';
 import { MapChipRow } from './MapChipRow';
 
 /** The chips come first, so that a banner never moves the one that hides the hunter. */
-export function MainMapStatus(): ReactElement | null {
-  const isSosSelected = useAppStore('map', state => state.selection?.kind === 'sos');
-  const hasSelection = useAppStore('map', state => state.selection !== null);
-  const isNavigating = useAppStore('navigation', state => state.session !== null);
+export function MainMapStatus(): ReactElement {
+  const { hasLocationBanner, hasMinimalHeader } = useMapChromeLayout();
   const hasGroup = useAppStore('groups', state => state.activeGroupId !== null);
-  // A short screen has no room for both banners; the record control also shows a pause.
-  const hasLocationBanner = useLocationStatus() !== 'ready';
+  // A short screen has no room for two banners; the record control also shows a pause.
   const isBannerSlotTaken = useIsShortLayout() && hasLocationBanner;
-  return isSosSelected ? null : (
+  if (hasMinimalHeader) {
+    return (
+      <>
+        <MapChipRow>
+          <OverdueChip />
+          <OffRouteChip />
+          <NorthChip />
+        </MapChipRow>
+        {hasLocationBanner && <LocationBanner />}
+      </>
+    );
+  }
+  return (
     <>
-      <MapChipRow hasCard={hasSelection || isNavigating}>
+      <MapChipRow>
         {hasGroup && <SharingChip />}
+        <OverdueChip />
         <OffRouteChip />
         <RecordingChip />
-        {hasGroup && <VisibleCountChip />}
-        <AccuracyChip />
         <NorthChip />
+        <ChartChip />
+        {hasGroup && <VisibleCountChip />}
         <LightChip />
         <WindChip />
-        <ChartChip />
+        <AccuracyChip />
       </MapChipRow>
-      <LocationBanner />
+      {hasLocationBanner && <LocationBanner />}
       <ChartOfferBanner />
       {!isBannerSlotTaken && <RecordingBanner />}
     </>

@@ -1,28 +1,44 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { useIsLandscapePhone } from '../../hooks/useIsShortLayout';
+import { ScrollView, View } from 'react-native';
+import { useIsLandscapePhone, useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { FLOATING_SHADOW, RADII, SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { SlideInView } from '../common/SlideInView';
 import { Column, Row } from '../common/Stack';
+import { CardExpansionContext, MapCardDetailsToggle, useIsCardCollapsed } from './MapCardDetails';
 
-/** The floating card at the bottom of a map. It scrolls when the screen is too short for it. */
-export function MapCard({ children }: { children: ReactNode }): ReactElement {
+interface Props {
+  /** Rendered below `children`, outside the scroll view. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** The floating card at the bottom of a map. `children` scroll when the screen is too short. */
+export function MapCard({ actions, children }: Props): ReactElement {
   const styles = useStyles();
-  const isLandscapePhone = useIsLandscapePhone();
+  const padding = useIsLandscapePhone() ? SPACING.sm : SPACING.md;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const expansion = useMemo(() => ({ isExpanded, setIsExpanded }), [isExpanded]);
   return (
-    <SlideInView style={styles.card}>
-      <ScrollView
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, isLandscapePhone && styles.compactContent]}
-      >
-        {children}
-      </ScrollView>
-    </SlideInView>
+    <CardExpansionContext value={expansion}>
+      <SlideInView style={styles.card}>
+        <ScrollView
+          bounces={false}
+          persistentScrollbar
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.section,
+            { paddingTop: padding, paddingBottom: actions ? SPACING.sm : padding },
+          ]}
+        >
+          {children}
+        </ScrollView>
+        {actions && <View style={[styles.section, { paddingBottom: padding }]}>{actions}</View>}
+      </SlideInView>
+    </CardExpansionContext>
   );
 }
 
@@ -31,6 +47,8 @@ interface HeaderProps {
   title: string;
   subtitle?: string;
   trailing?: ReactNode;
+  /** The card has `MapCardDetails`. In a short layout their toggle replaces `leading`. */
+  hasDetails?: boolean;
   onClose?(): void;
 }
 
@@ -39,15 +57,18 @@ export function MapCardHeader({
   title,
   subtitle,
   trailing,
+  hasDetails,
   onClose,
 }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasToggle = useIsShortLayout() && hasDetails;
+  const isCollapsed = useIsCardCollapsed() && hasDetails;
   return (
     <Row gap="md">
-      {leading}
+      {!hasToggle && leading}
       <Column isFlexible>
-        <AppText role="heading" variant="subheading" numberOfLines={2}>
+        <AppText role="heading" variant="subheading" numberOfLines={isCollapsed ? 1 : 2}>
           {title}
         </AppText>
         {subtitle && (
@@ -57,10 +78,11 @@ export function MapCardHeader({
         )}
       </Column>
       {trailing}
-      {onClose && (
-        <Column style={styles.close}>
-          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-        </Column>
+      {(hasToggle || onClose) && (
+        <View style={styles.headerButtons}>
+          {hasToggle && <MapCardDetailsToggle />}
+          {onClose && <IconButton icon="close" label={t('common.close')} onPress={onClose} />}
+        </View>
       )}
     </Row>
   );
@@ -73,7 +95,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
-  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.sm },
-  compactContent: { paddingVertical: SPACING.sm },
-  close: { marginHorizontal: -SPACING.sm },
+  section: { paddingHorizontal: SPACING.lg, gap: SPACING.sm },
+  headerButtons: { flexDirection: 'row', marginLeft: -SPACING.md, marginRight: -SPACING.sm },
 }));

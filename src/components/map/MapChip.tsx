@@ -14,6 +14,8 @@ interface Props {
   text: string;
   /** For a screen reader, when `text` is too terse. */
   label?: string;
+  /** Fills the chip with the safety color. */
+  isAlert?: boolean;
   onPress?(): void;
 }
 
@@ -24,14 +26,21 @@ export function MapChip({
   iconRotationDeg,
   text,
   label,
+  isAlert,
   onPress,
 }: Props): ReactElement {
   const styles = useStyles();
   const chip = (
-    <View style={styles.chip}>
-      <Icon name={icon} size={18} color={iconColor} rotationDeg={iconRotationDeg} />
+    <View style={[styles.chip, isAlert && styles.alert]}>
+      <Icon
+        name={icon}
+        size={16}
+        color={isAlert ? 'onSafety' : iconColor}
+        rotationDeg={iconRotationDeg}
+      />
       <AppText
         variant="labelStrong"
+        color={isAlert ? 'onSafety' : 'onSurface'}
         maxFontSizeMultiplier={1.3}
         numberOfLines={1}
         style={styles.text}
@@ -52,7 +61,7 @@ export function MapChip({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // The touch target is taller than the chip; the negative margin keeps wrapped rows close.
+  // The touch target is taller than the chip; the negative margin keeps the row compact.
   target: {
     minHeight: TOUCH_TARGET_SIZE,
     maxWidth: '100%',
@@ -63,12 +72,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: 34,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingLeft: 10,
-    paddingRight: SPACING.md,
+    gap: SPACING.xs,
+    paddingLeft: SPACING.sm,
+    paddingRight: 10,
     borderRadius: RADII.pill,
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
+  alert: { backgroundColor: colors.safety },
   text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 }));

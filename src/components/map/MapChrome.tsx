@@ -23,7 +23,7 @@ interface Props {
   card?: ReactNode;
   /** By default the scale is the main map's. */
   scaleSubject?: ScaleSubject;
-  /** Reports the edges of the map that the header and the card cover. */
+  /** Reports the edges of the map that the header, the status, the card, the scale and a row of controls cover. */
   onPaddingChange?(padding: EdgePadding): void;
 }
 
@@ -41,15 +41,16 @@ export function MapChrome({
   const [width, setWidth] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [cardHeight, setCardHeight] = useState(0);
-  const [controlRowHeight, setControlRowHeight] = useState(0);
+  const [sideStatusHeight, setSideStatusHeight] = useState(0);
+  const [controlsHeight, setControlsHeight] = useState(0);
   const hasSidePanel = width >= SIDE_PANEL_MIN_MAP_WIDTH;
   const panelWidth = Math.min(
     SIDE_PANEL_WIDTH,
     width - insets.left - insets.right - MIN_WIDTH_BESIDE_PANEL,
   );
 
-  const top = insets.top + (hasSidePanel ? 0 : headerHeight) + 2 * MARGIN;
-  const bottom = insets.bottom + (hasSidePanel ? 0 : cardHeight) + controlRowHeight + 2 * MARGIN;
+  const top = insets.top + (hasSidePanel ? sideStatusHeight : headerHeight) + 2 * MARGIN;
+  const bottom = insets.bottom + (hasSidePanel ? 0 : cardHeight) + controlsHeight + MARGIN;
   const left = insets.left + (hasSidePanel && cardHeight > 0 ? panelWidth : 0) + 2 * MARGIN;
   const right = insets.right + 2 * MARGIN;
   useEffect(
@@ -61,7 +62,7 @@ export function MapChrome({
     <MapControlArea
       scaleSubject={scaleSubject}
       scaleOffset={hasSidePanel && cardHeight === 0 ? panelWidth + MARGIN : 0}
-      onRowHeightChange={setControlRowHeight}
+      onCoveredHeightChange={setControlsHeight}
     >
       {controls}
     </MapControlArea>
@@ -108,7 +109,11 @@ export function MapChrome({
       </View>
       {hasSidePanel && (
         <View pointerEvents="box-none" style={[styles.fill, styles.besidePanel]}>
-          <View pointerEvents="box-none" style={[styles.header, styles.sideStatus]}>
+          <View
+            pointerEvents="box-none"
+            onLayout={event => setSideStatusHeight(event.nativeEvent.layout.height)}
+            style={[styles.header, styles.sideStatus]}
+          >
             {status}
           </View>
           {controlArea}
@@ -127,6 +132,6 @@ const styles = StyleSheet.create({
   // The controls' own bottom gap would lift them above the card's edge.
   besidePanel: { marginBottom: -SPACING.sm },
   header: { gap: SPACING.sm, paddingBottom: SPACING.sm },
-  sideStatus: { maxWidth: 560, paddingTop: 6 },
+  sideStatus: { paddingTop: SPACING.sm },
   card: { flexShrink: 1 },
 });

@@ -1,22 +1,26 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../styles/theme';
+import { clamp } from '../../utils/clamp';
 import { MAP_CONTROL_SIZE } from './MapControlButton';
 import { MapScale } from './MapScale';
 import type { ScaleSubject } from './ScaleSubjectContext';
 
 const CONTROL_PITCH = MAP_CONTROL_SIZE + SPACING.sm;
+const SCALE_HEIGHT = SPACING.xl;
 /** A row of controls with the scale above it. */
-const MIN_HEIGHT = CONTROL_PITCH + SPACING.xl;
+const MIN_HEIGHT = CONTROL_PITCH + SCALE_HEIGHT;
+/** The height that the reported bottom inset always leaves to the camera. */
+const MIN_VIEWPORT_HEIGHT = 48;
 /** The scale at its widest, with the longest credit. */
-const SCALE_WIDTH = 260;
+const SCALE_WIDTH = 240;
 
 interface Props {
   scaleSubject?: ScaleSubject;
   /** Moves the scale this far to the left, into an empty side panel. */
   scaleOffset: number;
-  /** Reports how much of the area's bottom a row of controls covers. */
-  onRowHeightChange(height: number): void;
+  /** Reports how much of the area's bottom the scale and a row of controls cover. */
+  onCoveredHeightChange(height: number): void;
   children?: ReactNode;
 }
 
@@ -24,16 +28,17 @@ interface Props {
 export function MapControlArea({
   scaleSubject,
   scaleOffset,
-  onRowHeightChange,
+  onCoveredHeightChange,
   children,
 }: Props): ReactElement {
   const [area, setArea] = useState({ width: Infinity, height: Infinity });
   const [controlsLength, setControlsLength] = useState(0);
   const isRow = controlsLength + SPACING.sm > area.height;
   const isScaleAboveRow = isRow && controlsLength + SCALE_WIDTH > area.width + scaleOffset;
-  // The limit leaves the camera some room when the area is hardly taller than the row.
-  const rowHeight = isRow ? Math.min(MIN_HEIGHT, area.height / 3) : 0;
-  useEffect(() => onRowHeightChange(rowHeight), [onRowHeightChange, rowHeight]);
+  const contentHeight =
+    (isRow ? CONTROL_PITCH : 0) + (!isRow || isScaleAboveRow ? SCALE_HEIGHT : 0);
+  const coveredHeight = clamp(area.height - MIN_VIEWPORT_HEIGHT, 0, contentHeight);
+  useEffect(() => onCoveredHeightChange(coveredHeight), [coveredHeight, onCoveredHeightChange]);
   return (
     <View
       pointerEvents="box-none"

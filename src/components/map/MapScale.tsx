@@ -15,7 +15,7 @@ import { Dialog } from '../common/Dialog';
 import { Touchable } from '../common/Touchable';
 import type { ScaleSubject } from './ScaleSubjectContext';
 
-const MAX_BAR_WIDTH_PX = 84;
+const MAX_BAR_WIDTH_PX = 64;
 
 /** Without props it describes the main map. */
 export function MapScale({ camera, baseLayer }: Partial<ScaleSubject>): ReactElement {

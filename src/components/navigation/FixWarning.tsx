@@ -6,7 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { formatAge } from '../../utils/formatTime';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { Row } from '../common/Stack';
+import { Column, Row } from '../common/Stack';
 
 /** Says why the panel's figures cannot be trusted. */
 export function FixWarning({ nowMs }: { nowMs: number }): ReactElement | null {
@@ -20,11 +20,13 @@ export function FixWarning({ nowMs }: { nowMs: number }): ReactElement | null {
   return (
     <Row>
       <Icon name="crosshairs-question" size={18} color="error" />
-      <AppText variant="labelStrong" color="error">
-        {isFixStale
-          ? t('navigation.staleFix', { age: formatAge(nowMs - fix.timeMs) })
-          : t('navigation.networkFix', { accuracy: formatHeight(fix.accuracyM ?? 0) })}
-      </AppText>
+      <Column isFlexible>
+        <AppText variant="labelStrong" color="error">
+          {isFixStale
+            ? t('navigation.staleFix', { age: formatAge(nowMs - fix.timeMs) })
+            : t('navigation.networkFix', { accuracy: formatHeight(fix.accuracyM ?? 0) })}
+        </AppText>
+      </Column>
     </Row>
   );
 }

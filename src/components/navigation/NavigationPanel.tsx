@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppStore, useStores } from '../../hooks/useAppStore';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useNowMs } from '../../hooks/useNowMs';
 import { SECOND_MS } from '../../utils/formatTime';
 import { AppText } from '../common/AppText';
@@ -22,6 +23,7 @@ export function NavigationPanel(): ReactElement | null {
   const session = useAppStore('navigation', state => state.session);
   const guidance = useAppStore('navigation', state => state.guidance);
   const isFixStale = useAppStore('location', state => state.isFixStale);
+  const isShortLayout = useIsShortLayout();
   const nowMs = useNowMs(SECOND_MS);
   if (!session) {
     return null;
@@ -43,12 +45,17 @@ export function NavigationPanel(): ReactElement | null {
         )}
         <Column isFlexible>
           <AppText
-            variant={progress.hasArrived ? 'labelStrong' : 'label'}
+            variant={progress.hasArrived ? 'labelStrong' : isShortLayout ? 'caption' : 'label'}
             color={progress.hasArrived ? 'success' : 'onSurfaceVariant'}
           >
             {status}
           </AppText>
-          <AppText role="heading" aria-live="polite" variant="subheading" numberOfLines={2}>
+          <AppText
+            role="heading"
+            aria-live="polite"
+            variant="subheading"
+            numberOfLines={isShortLayout ? 1 : 2}
+          >
             {title}
           </AppText>
         </Column>

@@ -11,6 +11,7 @@ import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Stack';
 import { ExportButton } from '../files/ExportButton';
 import { MapCard, MapCardHeader } from '../map/MapCard';
+import { MapCardDetails } from '../map/MapCardDetails';
 import { NavigateButton } from '../navigation/NavigateButton';
 import { StandCheckIn } from '../rollCall/StandCheckIn';
 import { CATEGORY_ICONS } from './categoryIcons';
@@ -44,32 +45,39 @@ export function PointCard({ pointId }: { pointId: string }): ReactElement | null
     Boolean,
   );
   return (
-    <MapCard>
+    <MapCard
+      actions={
+        <Row gap="xs">
+          <NavigateButton target={{ type: 'point', id: pointId }} />
+          <IconButton
+            isOutlined
+            icon="pencil-outline"
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('PointForm', { point })}
+          />
+          <ExportButton kind="point" id={pointId} name={point.name} />
+          <DeleteButton
+            renderDialog={onClose => <DeletePointDialog point={point} onClose={onClose} />}
+          />
+        </Row>
+      }
+    >
       <MapCardHeader
+        hasDetails
         leading={<IconBadge icon={CATEGORY_ICONS[point.category]} />}
         title={point.name}
         subtitle={[t(`points.categories.${point.category}`), ...direction].join(' · ')}
         onClose={() => setSelection(null)}
       />
-      <CoordinatesRow coordinate={point} name={point.name} elevationM={point.elevationM} />
-      {details.length > 0 && (
-        <AppText variant="label" numberOfLines={3}>
-          {details.join(' · ')}
-        </AppText>
-      )}
-      <Row gap="xs">
-        <NavigateButton target={{ type: 'point', id: pointId }} />
-        <IconButton
-          isOutlined
-          icon="pencil-outline"
-          label={t('common.edit')}
-          onPress={() => navigation.navigate('PointForm', { point })}
-        />
-        <ExportButton kind="point" id={pointId} name={point.name} />
-        <DeleteButton
-          renderDialog={onClose => <DeletePointDialog point={point} onClose={onClose} />}
-        />
-      </Row>
+      <MapCardDetails>
+        <CoordinatesRow coordinate={point} name={point.name} elevationM={point.elevationM} />
+        {details.length > 0 && (
+          <AppText variant="label" numberOfLines={3}>
+            {details.join(' · ')}
+          </AppText>
+        )}
+      </MapCardDetails>
+
       {isStand && <StandCheckIn point={point} />}
     </MapCard>
   );

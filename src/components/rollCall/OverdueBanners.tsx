@@ -33,6 +33,7 @@ function BuddyBanner({
 }): ReactElement | null {
   const { t } = useTranslation();
   const showOnMap = useShowOnMap();
+  const setCollapsed = useAppStore('overdue', state => state.setCollapsed);
   const members = Object.values(useAppStore('members', state => state.membersByGroupId)).flat();
   const selectedIndex = useAppStore('map', ({ selection }) =>
     buddies.findIndex(({ userId }) => selection?.kind === 'buddy' && userId === selection.id),
@@ -61,19 +62,22 @@ function BuddyBanner({
           findLatestPosition(members, { userId: nextId }, nowMs),
         )
       }
+      onCollapse={() => setCollapsed(true)}
     />
   );
 }
 
 export function OverdueBanners(): ReactElement {
-  const hunters = useAppStore('overdue', state => state.hunters);
+  const { hunters, isCollapsed } = useAppStore('overdue', state => state);
   const ownId = useAppStore('account', state => state.user?.id);
   const nowMs = useNowMs(15 * SECOND_MS);
   const own = hunters.find(({ userId }) => userId === ownId);
   return (
     <>
       {own && <OwnBanner deadlineMs={own.deadlineMs} nowMs={nowMs} />}
-      <BuddyBanner buddies={hunters.filter(({ userId }) => userId !== ownId)} nowMs={nowMs} />
+      {!isCollapsed && (
+        <BuddyBanner buddies={hunters.filter(({ userId }) => userId !== ownId)} nowMs={nowMs} />
+      )}
     </>
   );
 }

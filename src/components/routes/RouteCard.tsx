@@ -12,6 +12,7 @@ import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Stack';
 import { ExportButton } from '../files/ExportButton';
 import { MapCard, MapCardHeader } from '../map/MapCard';
+import { MapCardDetails } from '../map/MapCardDetails';
 import { NavigateButton } from '../navigation/NavigateButton';
 import { DeleteRouteDialog } from './DeleteRouteDialog';
 import { RouteFigures } from './RouteFigures';
@@ -34,8 +35,25 @@ export function RouteCard(): ReactElement | null {
 
   const hasFallbackLegs = route.waypoints.some(waypoint => waypoint.isFallbackLeg);
   return (
-    <MapCard>
+    <MapCard
+      actions={
+        <Row gap="xs">
+          <NavigateButton target={{ type: 'route', id: route.id }} />
+          <IconButton
+            isOutlined
+            icon="pencil-outline"
+            label={t('routes.editRoute')}
+            onPress={() => openRouteBuilder(route.id)}
+          />
+          <ExportButton kind="route" id={route.id} name={route.name} />
+          <DeleteButton
+            renderDialog={onClose => <DeleteRouteDialog route={route} onClose={onClose} />}
+          />
+        </Row>
+      }
+    >
       <MapCardHeader
+        hasDetails={!!route.notes || route.snapped}
         leading={<IconBadge icon="map-marker-path" />}
         title={route.name}
         subtitle={formatDate(route.createdAt)}
@@ -44,30 +62,19 @@ export function RouteCard(): ReactElement | null {
       <RouteFigures distanceM={route.distanceM}>
         <Figure isSmall value={String(route.waypoints.length)} caption={t('routes.waypoints')} />
       </RouteFigures>
-      {route.notes && (
-        <AppText variant="label" numberOfLines={4}>
-          {route.notes}
-        </AppText>
-      )}
-      {route.snapped && (
-        <AppText variant="caption" color="onSurfaceVariant">
-          {hasFallbackLegs && `${t('routes.fallbackLegs')} `}
-          {t('routes.trailCredit')}
-        </AppText>
-      )}
-      <Row gap="xs">
-        <NavigateButton target={{ type: 'route', id: route.id }} />
-        <IconButton
-          isOutlined
-          icon="pencil-outline"
-          label={t('routes.editRoute')}
-          onPress={() => openRouteBuilder(route.id)}
-        />
-        <ExportButton kind="route" id={route.id} name={route.name} />
-        <DeleteButton
-          renderDialog={onClose => <DeleteRouteDialog route={route} onClose={onClose} />}
-        />
-      </Row>
+      <MapCardDetails>
+        {route.notes && (
+          <AppText variant="label" numberOfLines={4}>
+            {route.notes}
+          </AppText>
+        )}
+        {route.snapped && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {hasFallbackLegs && `${t('routes.fallbackLegs')} `}
+            {t('routes.trailCredit')}
+          </AppText>
+        )}
+      </MapCardDetails>
     </MapCard>
   );
 }

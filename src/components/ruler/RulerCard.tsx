@@ -17,7 +17,28 @@ export function RulerCard(): ReactElement {
   const { clearVertices, undoVertex } = ruler.getState();
   const [lastStart, lastEnd] = vertices.slice(-2);
   return (
-    <MapCard>
+    <MapCard
+      actions={
+        <Row>
+          <Button
+            isFlexible
+            variant="outlined"
+            icon="undo"
+            label={t('ruler.undo')}
+            isDisabled={!lastStart}
+            onPress={undoVertex}
+          />
+          <Button
+            isFlexible
+            variant="outlined"
+            icon="eraser"
+            label={t('ruler.clear')}
+            isDisabled={!lastStart}
+            onPress={clearVertices}
+          />
+        </Row>
+      }
+    >
       <MapCardHeader
         leading={<IconBadge icon="ruler" />}
         title={t('ruler.title')}
@@ -33,24 +54,6 @@ export function RulerCard(): ReactElement {
           />
         </FigureRow>
       )}
-      <Row>
-        <Button
-          isFlexible
-          variant="outlined"
-          icon="undo"
-          label={t('ruler.undo')}
-          isDisabled={!lastStart}
-          onPress={undoVertex}
-        />
-        <Button
-          isFlexible
-          variant="outlined"
-          icon="eraser"
-          label={t('ruler.clear')}
-          isDisabled={!lastStart}
-          onPress={clearVertices}
-        />
-      </Row>
     </MapCard>
   );
 }

@@ -33,7 +33,25 @@ export function PlaceCard({ coordinate: { lat, lon }, place }: Props): ReactElem
   const targetName = place?.name ?? formatCoordinates(coordinate);
 
   return (
-    <MapCard>
+    <MapCard
+      actions={
+        <Row>
+          <Button
+            variant="outlined"
+            label={t('search.savePoint')}
+            onPress={() =>
+              navigation.navigate('PointForm', {
+                coordinate,
+                name: place?.name.slice(0, MAX_NAME_LENGTH),
+              })
+            }
+          />
+          <NavigateButton
+            target={{ type: 'place', id: `${lat},${lon}`, name: targetName, coordinate }}
+          />
+        </Row>
+      }
+    >
       <MapCardHeader
         leading={<IconBadge icon={place ? getPlaceIcon(place) : COORDINATE_ICON} />}
         title={place?.name ?? t('coordinates.title')}
@@ -43,21 +61,6 @@ export function PlaceCard({ coordinate: { lat, lon }, place }: Props): ReactElem
         onClose={() => setSelection(null)}
       />
       <CoordinatesRow coordinate={coordinate} name={place?.name} />
-      <Row>
-        <Button
-          variant="outlined"
-          label={t('search.savePoint')}
-          onPress={() =>
-            navigation.navigate('PointForm', {
-              coordinate,
-              name: place?.name.slice(0, MAX_NAME_LENGTH),
-            })
-          }
-        />
-        <NavigateButton
-          target={{ type: 'place', id: `${lat},${lon}`, name: targetName, coordinate }}
-        />
-      </Row>
     </MapCard>
   );
 }

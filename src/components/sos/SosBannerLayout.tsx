@@ -6,6 +6,7 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import { useHasOverdueBanner } from '../../hooks/useAlertBanners';
 import { useAppStore } from '../../hooks/useAppStore';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { SPACING } from '../../styles/theme';
@@ -25,8 +26,8 @@ export function SosBannerLayout({
   const insets = useSafeAreaInsets();
   const ownAlert = useAppStore('sos', state => (isSosScreen ? null : state.ownAlert));
   const hasBuddyAlert = useAppStore('sos', state => state.buddyAlerts.length > 0);
-  const hasOverdueHunter = useAppStore('overdue', state => state.hunters.length > 0);
-  const hasBanner = hasOverdueHunter || hasBuddyAlert || ownAlert !== null;
+  const hasOverdueBanner = useHasOverdueBanner();
+  const hasBanner = hasOverdueBanner || hasBuddyAlert || ownAlert !== null;
   const remainingInsets = useMemo(
     () => (hasBanner ? { ...insets, top: 0 } : insets),
     [hasBanner, insets],
@@ -53,7 +54,7 @@ export function SosBannerLayout({
         >
           {ownAlert && <OwnSosBanner alert={ownAlert} />}
           <BuddySosBanner />
-          {hasOverdueHunter && <OverdueBanners />}
+          {hasOverdueBanner && <OverdueBanners />}
         </Column>
       )}
       <View style={styles.screens} onLayout={event => setOffsetY(event.nativeEvent.layout.y)}>
@@ -67,5 +68,5 @@ export function SosBannerLayout({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screens: { flex: 1 },
-  banners: { paddingBottom: SPACING.sm, backgroundColor: colors.background },
+  banners: { paddingBottom: SPACING.xs, backgroundColor: colors.background },
 }));

@@ -9,8 +9,10 @@ import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { Column, Row } from '../common/Stack';
 import { MapCard } from '../map/MapCard';
+import { MapCardDetailsToggle } from '../map/MapCardDetails';
 import { SosActions } from './SosActions';
 import { SosFigures } from './SosFigures';
+import { SosResponses } from './SosResponses';
 
 export function SosCard({ userId }: { userId: string }): ReactElement | null {
   const { t } = useTranslation();
@@ -30,22 +32,26 @@ export function SosCard({ userId }: { userId: string }): ReactElement | null {
   }, [alert, isOnScreen, markSeen, setSelection]);
 
   return alert ? (
-    <MapCard>
-      <Row>
-        <Column isFlexible gap="sm">
+    <MapCard actions={<SosActions alert={alert} />}>
+      <Row style={styles.summary}>
+        <Column isFlexible gap="xs">
           {alert.position ? (
             <SosFigures position={alert.position} />
           ) : (
             <AppText>{t('sos.noPosition', { name: alert.displayName })}</AppText>
           )}
         </Column>
-        <Column style={styles.close}>
+        <Column style={styles.buttons}>
           <IconButton icon="close" label={t('common.close')} onPress={() => setSelection(null)} />
+          <MapCardDetailsToggle />
         </Column>
       </Row>
-      <SosActions alert={alert} />
+      <SosResponses alert={alert} />
     </MapCard>
   ) : null;
 }
 
-const styles = StyleSheet.create({ close: { alignSelf: 'flex-start', margin: -SPACING.sm } });
+const styles = StyleSheet.create({
+  summary: { alignItems: 'flex-start' },
+  buttons: { marginVertical: -SPACING.sm, marginHorizontal: -SPACING.md },
+});

@@ -16,7 +16,15 @@ export function BatteryWarningCard(): ReactElement {
   }
 
   return (
-    <MapCard>
+    <MapCard
+      actions={
+        <Button
+          icon="record-circle-outline"
+          label={t('tracks.batteryConfirm')}
+          onPress={startRecording}
+        />
+      }
+    >
       <MapCardHeader
         leading={<IconBadge icon="battery-alert-variant-outline" />}
         title={t('tracks.batteryTitle')}
@@ -25,11 +33,6 @@ export function BatteryWarningCard(): ReactElement {
       <AppText variant="label" color="onSurfaceVariant">
         {t('tracks.batteryMessage')}
       </AppText>
-      <Button
-        icon="record-circle-outline"
-        label={t('tracks.batteryConfirm')}
-        onPress={startRecording}
-      />
     </MapCard>
   );
 }

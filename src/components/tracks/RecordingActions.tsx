@@ -3,19 +3,30 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Track } from '../../domain/track';
 import { useStores } from '../../hooks/useAppStore';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useHasLocationPermission } from '../../hooks/useLocationStatus';
 import { useRecordingBacktrack } from '../../hooks/useRecordingBacktrack';
 import { Button } from '../common/Button';
 import { DeleteDialog } from '../common/DeleteDialog';
+import type { IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { NameDialog } from '../common/NameDialog';
 import { Row } from '../common/Stack';
 
+interface Action {
+  icon: IconName;
+  label: string;
+  isDisabled?: boolean;
+  onPress(): void;
+}
+
+/** Two rows of buttons, or one row in a short layout. */
 export function RecordingActions({ track }: { track: Track }): ReactElement {
   const { t } = useTranslation();
   const { map, recording } = useStores();
   const { discardRecording, pauseRecording, resumeRecording, saveRecording } = recording.getState();
   const canNavigate = useHasLocationPermission();
+  const isShortLayout = useIsShortLayout();
   const backtrack = useRecordingBacktrack();
   const [openDialog, setOpenDialog] = useState<'save' | 'discard' | null>(null);
 
@@ -26,43 +37,41 @@ export function RecordingActions({ track }: { track: Track }): ReactElement {
     }
   }
 
+  const isPaused = track.state === 'paused';
+  const pauseAction: Action = { icon: 'pause', label: t('tracks.pause'), onPress: pauseRecording };
+  const resumeAction: Action = {
+    icon: 'play',
+    label: t('tracks.resume'),
+    isDisabled: !canNavigate,
+    onPress: resumeRecording,
+  };
+  const backtrackAction: Action = {
+    icon: 'arrow-u-left-top',
+    label: t('tracks.backtrack'),
+    isDisabled: !canNavigate || track.sampleCount === 0,
+    onPress: backtrack,
+  };
+  const stopAction: Action = {
+    icon: 'stop',
+    label: t('tracks.stopAndSave'),
+    onPress: () => setOpenDialog('save'),
+  };
+  const mainAction = isPaused ? resumeAction : backtrackAction;
+  const secondaryActions = [isPaused ? backtrackAction : pauseAction, stopAction];
+
   return (
     <>
-      <Row style={styles.buttons}>
-        {track.state === 'paused' ? (
-          <Button
-            isFlexible
-            icon="play"
-            label={t('tracks.resume')}
-            isDisabled={!canNavigate}
-            onPress={resumeRecording}
-          />
-        ) : (
-          <Button
-            isFlexible
-            variant="outlined"
-            icon="pause"
-            label={t('tracks.pause')}
-            onPress={pauseRecording}
-          />
-        )}
-        <Button
-          isFlexible
-          variant="outlined"
-          icon="stop"
-          label={t('tracks.stopAndSave')}
-          onPress={() => setOpenDialog('save')}
-        />
-      </Row>
-      <Row>
-        <Button
-          isFlexible
-          variant={track.state === 'paused' ? 'outlined' : 'primary'}
-          icon="arrow-u-left-top"
-          label={t('tracks.backtrack')}
-          isDisabled={!canNavigate || track.sampleCount === 0}
-          onPress={backtrack}
-        />
+      {!isShortLayout && (
+        <Row style={styles.buttons}>
+          {secondaryActions.map(action => (
+            <Button key={action.icon} isFlexible variant="outlined" {...action} />
+          ))}
+        </Row>
+      )}
+      <Row gap={isShortLayout ? 'xs' : 'sm'}>
+        <Button isFlexible {...mainAction} icon={isShortLayout ? undefined : mainAction.icon} />
+        {isShortLayout &&
+          secondaryActions.map(action => <IconButton key={action.icon} isOutlined {...action} />)}
         <IconButton
           isOutlined
           icon="trash-can-outline"

@@ -27,7 +27,7 @@ export function RecordingCard(): ReactElement {
 
   const isPaused = track.state === 'paused';
   return (
-    <MapCard>
+    <MapCard actions={<RecordingActions track={track} />}>
       <MapCardHeader
         leading={
           <IconBadge icon={isPaused ? 'pause' : 'record'} color="error" fill="errorContainer" />
@@ -49,7 +49,6 @@ export function RecordingCard(): ReactElement {
           isDimmed={isPaused}
         />
       </FigureRow>
-      <RecordingActions track={track} />
     </MapCard>
   );
 }

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useWind } from '../../hooks/useWind';
-import { IconButton } from '../common/IconButton';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Column, Row } from '../common/Stack';
 import { MapCard, MapCardHeader } from '../map/MapCard';
 import { WindDial } from './WindDial';
 
@@ -13,25 +16,33 @@ export function WindCard(): ReactElement {
   const setSelection = useAppStore('map', state => state.setSelection);
   return (
     <MapCard>
-      <MapCardHeader
-        title={t('wind.title')}
-        subtitle={
-          wind
-            ? t('wind.status', { direction: t(`wind.directions.${wind.direction}`), age: wind.age })
-            : t('wind.prompt')
-        }
-        trailing={
-          wind && (
-            <IconButton
-              icon="eraser"
+      <Row gap="md" style={styles.content}>
+        <WindDial value={wind?.direction ?? null} onChange={setWindDirection} />
+        <Column isFlexible>
+          <MapCardHeader title={t('wind.title')} onClose={() => setSelection(null)} />
+          <Column style={styles.status}>
+            <AppText variant={wind ? 'labelStrong' : 'label'}>
+              {wind
+                ? t('wind.from', { direction: t(`wind.directions.${wind.direction}`) })
+                : t('wind.prompt')}
+            </AppText>
+            {wind && (
+              <AppText variant="caption" color="onSurfaceVariant">
+                {t('wind.age', { age: wind.age })}
+              </AppText>
+            )}
+          </Column>
+          {wind && (
+            <Button
+              variant="outlined"
               label={t('wind.clear')}
               onPress={() => setWindDirection(null)}
             />
-          )
-        }
-        onClose={() => setSelection(null)}
-      />
-      <WindDial value={wind?.direction ?? null} onChange={setWindDirection} />
+          )}
+        </Column>
+      </Row>
     </MapCard>
   );
 }
+
+const styles = StyleSheet.create({ content: { alignItems: 'stretch' }, status: { flexGrow: 1 } });

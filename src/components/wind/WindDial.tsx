@@ -10,8 +10,9 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
-const RADIUS = 68;
-const PADDING = 4;
+/** The smallest radius at which eight touch targets do not overlap. */
+const RADIUS = 63;
+const PADDING = 2;
 const DIAMETER = 2 * (RADIUS + PADDING) + TOUCH_TARGET_SIZE;
 
 interface Props {

@@ -1,6 +1,6 @@
 export const light = {
   title: 'Sun and moon',
-  chip: { start: 'Light in {{duration}}', end: '{{duration}} left' },
+  chip: { start: 'Light in {{duration}}', startTime: 'Light {{time}}', end: '{{duration}} left' },
   countdown: {
     start: 'Your shooting light starts at {{time}}',
     end: 'Your shooting light ends at {{time}}',

@@ -4,6 +4,11 @@ export const map = {
   nightMode: 'Night mode',
   leaveNightMode: 'Leave night mode',
   tools: 'Tools',
+  showDetails: 'Show details',
+  hideDetails: 'Hide details',
+  buddyCount: '{{visibleCount}}/{{count}}',
+  collapseAlert: 'Minimize this alert',
+  overdueCount: '{{count}} overdue',
   layerNames: { topo: 'Topo', satellite: 'Satellite', hybrid: 'Hybrid', road: 'Road' },
   layerDescriptions: {
     topo: 'USGS chart with contours and trails',

@@ -15,6 +15,9 @@ export type OverdueHunter = Member & { deadlineMs: number };
 export interface OverdueState {
   /** From all groups. It includes the hunter, until a check-out or a new deadline is queued. */
   hunters: OverdueHunter[];
+  /** The buddies' banner is reduced to a map chip. A newly missed deadline or a restart resets it. */
+  isCollapsed: boolean;
+  setCollapsed(isCollapsed: boolean): void;
 }
 
 export type OverdueStore = StoreApi<OverdueState>;
@@ -41,7 +44,13 @@ export function createOverdueStore(
 ): OverdueStore {
   const storedIds = createStoredValue<string[]>(database, 'overdueNotificationIds');
   let notifiedIds = storedIds.read() ?? [];
-  const store = createStore<OverdueState>(() => ({ hunters: listHunters() }));
+  const store = createStore<OverdueState>(set => ({
+    hunters: listHunters(),
+    isCollapsed: false,
+    setCollapsed(isCollapsed) {
+      set({ isCollapsed });
+    },
+  }));
 
   function isOwn({ userId }: Member): boolean {
     return userId === account.getState().user?.id;
@@ -72,11 +81,13 @@ export function createOverdueStore(
     if (shallow(hunters, store.getState().hunters)) {
       return;
     }
-    store.setState({ hunters });
+    const newHunters = hunters.filter(hunter => !notifiedIds.includes(getNotificationId(hunter)));
+    store.setState(state => ({
+      hunters,
+      isCollapsed: state.isCollapsed && newHunters.length === 0,
+    }));
     const ids = hunters.map(getNotificationId);
-    hunters
-      .filter(hunter => !notifiedIds.includes(getNotificationId(hunter)))
-      .forEach(showNotification);
+    newHunters.forEach(showNotification);
     notifiedIds
       .filter(id => !ids.includes(id))
       .forEach(id => notifications.cancelNotification(id).catch(crashReporter.reportError));

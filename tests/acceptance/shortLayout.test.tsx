@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { projectCoordinate } from '../../src/utils/geodesy';
+import { createAlert } from '../support/buddyRecords';
+import { launchBuddyApp } from '../support/launchBuddyApp';
+import { addPoint, ORIGIN } from '../support/records';
+import { pressButton, runAndSettle } from '../support/renderApp';
+
+beforeAll(() => Dimensions.set({ window: { width: 360, height: 640, scale: 2, fontScale: 1.3 } }));
+
+async function launchWithPointCard() {
+  const app = await launchBuddyApp({ stage: 'sharing' });
+  await runAndSettle(() => {
+    app.phone.emitFix(ORIGIN);
+    const { id } = addPoint(app.phone, { ...projectCoordinate(ORIGIN, 0, 500), notes: 'Old oak' });
+    app.phone.stores.map.getState().setSelection({ kind: 'point', id });
+  });
+  return app;
+}
+
+test('a card shows its details only when expanded', async () => {
+  await launchWithPointCard();
+  expect(screen.queryByText('Old oak')).toBeNull();
+
+  await pressButton('Show details');
+
+  expect(screen.getByText('Old oak')).toBeOnTheScreen();
+});
+
+test('hiding takes 1 tap while a card is open', async () => {
+  const { server } = await launchWithPointCard();
+
+  await pressButton(/Hide my location/);
+
+  expect(server.listFrames('hidden')).toMatchObject([{ payload: { hidden: true } }]);
+});
+
+test('the SOS screen is 1 tap away while a card is open', async () => {
+  await launchWithPointCard();
+
+  await pressButton('SOS');
+
+  expect(screen.getByText('Hold for SOS')).toBeOnTheScreen();
+});
+
+test('the navigation panel keeps the search box and all controls', async () => {
+  await launchWithPointCard();
+  expect(screen.queryByRole('button', { name: 'Tools' })).toBeNull();
+
+  await pressButton('Navigate');
+
+  expect(screen.getByRole('button', { name: 'Tools' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Search/ })).toBeOnTheScreen();
+});
+
+test('a collapsed SOS card reports an unsent reply', async () => {
+  const { phone, server, broadcast, setOnline } = await launchBuddyApp();
+  await broadcast('sos', createAlert(server.getTimeMs()));
+  await setOnline(false);
+
+  await runAndSettle(() =>
+    phone.stores.alerts.getState().setOnTheWay(phone.stores.sos.getState().buddyAlerts[0]!, true),
+  );
+
+  expect(screen.getByText('Your reply isn’t sent yet')).toBeOnTheScreen();
+});
