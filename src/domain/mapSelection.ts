@@ -10,5 +10,6 @@ export type MapSelection =
   | { kind: 'recording' }
   /** `id` is the hunter's user id. */
   | { kind: 'buddy' | 'sos'; id: string }
+  | { kind: 'buddyCluster'; userIds: string[] }
   | { kind: 'ruler' }
   | { kind: 'wind' };

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useIsLandscapePhone } from '../../hooks/useIsShortLayout';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { FLOATING_SHADOW, FORM_MAX_WIDTH, RADII, SPACING } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -9,7 +10,9 @@ import { Icon } from './Icon';
 import { SlideInView } from './SlideInView';
 
 /** The height of the map's top row and its first line of chips, which hold SOS and Hide. */
-const TOP_OFFSET = 116;
+const TOP_OFFSET = 118;
+/** In landscape the chips are beside the top row. */
+const LANDSCAPE_TOP_OFFSET = 72;
 
 /** Shows the notice store's text above every screen. Touches pass through it. */
 export function NoticeBar(): ReactElement | null {
@@ -17,12 +20,13 @@ export function NoticeBar(): ReactElement | null {
   // An inverted bar would be the brightest area of a dark screen.
   const contentColor = useTheme().name === 'light' ? 'surface' : 'onSurface';
   const insets = useSafeAreaInsets();
+  const topOffset = useIsLandscapePhone() ? LANDSCAPE_TOP_OFFSET : TOP_OFFSET;
   const text = useAppStore('notices', state => state.text);
   if (!text) {
     return null;
   }
   return (
-    <View pointerEvents="none" style={[styles.container, { top: insets.top + TOP_OFFSET }]}>
+    <View pointerEvents="none" style={[styles.container, { top: insets.top + topOffset }]}>
       <SlideInView role="alert" aria-live="assertive" style={styles.bar}>
         <Icon name="information-outline" size={20} color={contentColor} />
         <AppText variant="labelStrong" color={contentColor} style={styles.text}>

@@ -6,7 +6,7 @@ import { useLocationStatus } from '../../hooks/useLocationStatus';
 import { useServices } from '../../hooks/useServices';
 import { Banner } from '../common/Banner';
 
-export function LocationBanner(): ReactElement | null {
+export function LocationBanner({ isFloating }: { isFloating?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const { permissions } = useServices();
   const requestPermission = useAppStore('permissions', state => state.requestPermission);
@@ -29,7 +29,7 @@ export function LocationBanner(): ReactElement | null {
   };
   return (
     <Banner
-      isFloating
+      isFloating={isFloating}
       tone="neutral"
       icon={
         status === 'searching' || status === 'approximate'
@@ -37,7 +37,7 @@ export function LocationBanner(): ReactElement | null {
           : 'crosshairs-off'
       }
       title={t(status === 'approximate' ? 'location.approximateTitle' : 'location.mapReaderMode')}
-      message={isShortLayout ? undefined : t(`location.reasons.${status}`)}
+      message={isFloating && isShortLayout ? undefined : t(`location.reasons.${status}`)}
       action={actions[status]}
     />
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
 import { AreaCard } from '../areas/AreaCard';
 import { BuddyCard } from '../buddies/BuddyCard';
+import { BuddyClusterCard } from '../buddies/BuddyClusterCard';
 import { NavigationPanel } from '../navigation/NavigationPanel';
 import { PointCard } from '../points/PointCard';
 import { RouteCard } from '../routes/RouteCard';
@@ -27,6 +28,8 @@ export function MainMapCard(): ReactElement {
       return <RecordingCard />;
     case 'buddy':
       return <BuddyCard key={selection.id} userId={selection.id} />;
+    case 'buddyCluster':
+      return <BuddyClusterCard userIds={selection.userIds} />;
     case 'sos':
       return <SosCard key={selection.id} userId={selection.id} />;
     case 'ruler':

@@ -26,12 +26,10 @@ export function MainMapStatus(): ReactElement {
   if (hasMinimalHeader) {
     return (
       <>
-        <MapChipRow>
-          <OverdueChip />
-          <OffRouteChip />
-          <NorthChip />
-        </MapChipRow>
-        {hasLocationBanner && <LocationBanner />}
+        <OverdueChip />
+        <OffRouteChip />
+        <NorthChip />
+        {hasLocationBanner && <LocationBanner isFloating />}
       </>
     );
   }
@@ -49,7 +47,7 @@ export function MainMapStatus(): ReactElement {
         <WindChip />
         <AccuracyChip />
       </MapChipRow>
-      {hasLocationBanner && <LocationBanner />}
+      {hasLocationBanner && <LocationBanner isFloating />}
       <ChartOfferBanner />
       {!isBannerSlotTaken && <RecordingBanner />}
     </>

@@ -65,6 +65,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   target: {
     minHeight: TOUCH_TARGET_SIZE,
     maxWidth: '100%',
+    alignSelf: 'flex-start',
     marginVertical: -SPACING.xs,
     justifyContent: 'center',
   },

@@ -41,7 +41,7 @@ export function MapChrome({
   const [width, setWidth] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [cardHeight, setCardHeight] = useState(0);
-  const [sideStatusHeight, setSideStatusHeight] = useState(0);
+  const [statusHeight, setStatusHeight] = useState(0);
   const [controlsHeight, setControlsHeight] = useState(0);
   const hasSidePanel = width >= SIDE_PANEL_MIN_MAP_WIDTH;
   const panelWidth = Math.min(
@@ -49,7 +49,7 @@ export function MapChrome({
     width - insets.left - insets.right - MIN_WIDTH_BESIDE_PANEL,
   );
 
-  const top = insets.top + (hasSidePanel ? sideStatusHeight : headerHeight) + 2 * MARGIN;
+  const top = insets.top + (hasSidePanel ? 0 : headerHeight) + statusHeight + 2 * MARGIN;
   const bottom = insets.bottom + (hasSidePanel ? 0 : cardHeight) + controlsHeight + MARGIN;
   const left = insets.left + (hasSidePanel && cardHeight > 0 ? panelWidth : 0) + 2 * MARGIN;
   const right = insets.right + 2 * MARGIN;
@@ -58,22 +58,14 @@ export function MapChrome({
     [bottom, left, onPaddingChange, right, top],
   );
 
-  const controlArea = (
-    <MapControlArea
-      scaleSubject={scaleSubject}
-      scaleOffset={hasSidePanel && cardHeight === 0 ? panelWidth + MARGIN : 0}
-      onCoveredHeightChange={setControlsHeight}
-    >
-      {controls}
-    </MapControlArea>
-  );
+  const besidePanel = hasSidePanel && { marginLeft: panelWidth + MARGIN };
+  // Both layouts share one element tree, so that a rotation unmounts no open sheet or dialog.
   return (
     <View
       pointerEvents="box-none"
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={[
         StyleSheet.absoluteFill,
-        styles.chrome,
         {
           paddingTop: insets.top + SPACING.sm,
           paddingRight: insets.right + MARGIN,
@@ -86,52 +78,60 @@ export function MapChrome({
         pointerEvents="none"
         style={[styles.statusBarScrim, { height: insets.top, backgroundColor: colors.background }]}
       />
-      <View
-        pointerEvents="box-none"
-        style={hasSidePanel ? [styles.sidePanel, { width: panelWidth }] : styles.fill}
-      >
+      <View pointerEvents="box-none" style={styles.fill}>
         <View
           pointerEvents="box-none"
           onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
-          style={styles.header}
+          style={[styles.header, hasSidePanel && [styles.sideHeader, { width: panelWidth }]]}
         >
           {header}
-          {!hasSidePanel && status}
         </View>
-        {!hasSidePanel && controlArea}
         <View
           pointerEvents="box-none"
-          onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
-          style={styles.card}
+          onLayout={event => setStatusHeight(event.nativeEvent.layout.height)}
+          style={[styles.status, hasSidePanel && styles.sideStatus, besidePanel]}
         >
-          {card}
+          {status}
         </View>
-      </View>
-      {hasSidePanel && (
-        <View pointerEvents="box-none" style={[styles.fill, styles.besidePanel]}>
+        <MapControlArea
+          // The controls' own bottom gap would lift them above the side panel's edge.
+          style={[besidePanel, hasSidePanel && styles.sideControlArea]}
+          scaleSubject={scaleSubject}
+          scaleOffset={hasSidePanel && cardHeight === 0 ? panelWidth + MARGIN : 0}
+          onCoveredHeightChange={setControlsHeight}
+        >
+          {controls}
+        </MapControlArea>
+        <View
+          pointerEvents="box-none"
+          style={
+            hasSidePanel
+              ? [styles.sidePanel, { top: headerHeight, width: panelWidth }]
+              : styles.card
+          }
+        >
           <View
             pointerEvents="box-none"
-            onLayout={event => setSideStatusHeight(event.nativeEvent.layout.height)}
-            style={[styles.header, styles.sideStatus]}
+            onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
+            style={styles.card}
           >
-            {status}
+            {card}
           </View>
-          {controlArea}
         </View>
-      )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chrome: { flexDirection: 'row', gap: MARGIN },
   // The status bar's icons follow the theme, and the map under them may be light or dark.
   statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.6 },
   fill: { flex: 1 },
-  sidePanel: { justifyContent: 'space-between' },
-  // The controls' own bottom gap would lift them above the card's edge.
-  besidePanel: { marginBottom: -SPACING.sm },
-  header: { gap: SPACING.sm, paddingBottom: SPACING.sm },
-  sideStatus: { paddingTop: SPACING.sm },
+  header: { paddingBottom: SPACING.sm },
+  status: { gap: SPACING.sm },
   card: { flexShrink: 1 },
+  sideHeader: { position: 'absolute', top: 0, left: 0 },
+  sideStatus: { paddingTop: SPACING.sm },
+  sideControlArea: { marginBottom: -SPACING.sm },
+  sidePanel: { position: 'absolute', left: 0, bottom: 0, justifyContent: 'flex-end' },
 });

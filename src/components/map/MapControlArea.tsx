@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SPACING } from '../../styles/theme';
 import { clamp } from '../../utils/clamp';
 import { MAP_CONTROL_SIZE } from './MapControlButton';
@@ -21,6 +21,7 @@ interface Props {
   scaleOffset: number;
   /** Reports how much of the area's bottom the scale and a row of controls cover. */
   onCoveredHeightChange(height: number): void;
+  style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
@@ -29,11 +30,12 @@ export function MapControlArea({
   scaleSubject,
   scaleOffset,
   onCoveredHeightChange,
+  style,
   children,
 }: Props): ReactElement {
   const [area, setArea] = useState({ width: Infinity, height: Infinity });
   const [controlsLength, setControlsLength] = useState(0);
-  const isRow = controlsLength + SPACING.sm > area.height;
+  const isRow = controlsLength + 2 * SPACING.sm > area.height;
   const isScaleAboveRow = isRow && controlsLength + SCALE_WIDTH > area.width + scaleOffset;
   const contentHeight =
     (isRow ? CONTROL_PITCH : 0) + (!isRow || isScaleAboveRow ? SCALE_HEIGHT : 0);
@@ -43,7 +45,7 @@ export function MapControlArea({
     <View
       pointerEvents="box-none"
       onLayout={event => setArea(event.nativeEvent.layout)}
-      style={styles.area}
+      style={[styles.area, style]}
     >
       <View
         pointerEvents="box-none"

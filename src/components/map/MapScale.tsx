@@ -6,7 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { useVisibleBaseLayer } from '../../hooks/useVisibleBaseLayer';
-import { SPACING, TOUCH_TARGET_SIZE } from '../../styles/theme';
+import { FLOATING_SHADOW, SPACING, TOUCH_TARGET_SIZE } from '../../styles/theme';
 import { getMetersPerPixel } from '../../utils/mercator';
 import { getScaleBar } from '../../utils/scaleBar';
 import { AppText } from '../common/AppText';
@@ -40,7 +40,7 @@ export function MapScale({ camera, baseLayer }: Partial<ScaleSubject>): ReactEle
       >
         <View style={styles.pill}>
           <View style={[styles.bar, { width: widthPx }]} />
-          <AppText variant="captionStrong" maxFontSizeMultiplier={1.2} style={styles.text}>
+          <AppText variant="captionStrong" maxFontSizeMultiplier={1.2}>
             {text}
           </AppText>
         </View>
@@ -57,7 +57,7 @@ export function MapScale({ camera, baseLayer }: Partial<ScaleSubject>): ReactEle
   );
 }
 
-const useStyles = createThemedStyles(({ mapColors }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   target: { alignSelf: 'flex-start', minHeight: TOUCH_TARGET_SIZE, justifyContent: 'flex-end' },
   pill: {
     flexDirection: 'row',
@@ -66,8 +66,9 @@ const useStyles = createThemedStyles(({ mapColors }) => ({
     paddingHorizontal: SPACING.sm,
     paddingVertical: 2,
     borderRadius: SPACING.sm,
-    backgroundColor: `${mapColors.labelBackground}C7`,
+    // Opaque, so that a map label below it cannot mix with its text.
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
   },
-  bar: { height: 7, borderWidth: 1.5, borderTopWidth: 0, borderColor: mapColors.label },
-  text: { color: mapColors.label },
+  bar: { height: 7, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.onSurface },
 }));
