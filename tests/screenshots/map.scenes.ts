@@ -1,3 +1,4 @@
+import { FRAMES } from '../../dev/preview/frames';
 import { common } from '../../src/i18n/en/common';
 import { captureScenes } from './support/captureScenes';
 import { test } from './support/party';
@@ -13,6 +14,8 @@ import {
   showText,
   type Step,
 } from './support/steps';
+
+const SMALL_VIEWPORT = { width: FRAMES.smallPhone.width, height: FRAMES.smallPhone.height };
 
 /** Sets the text directly, because `showNotice` would time out during the capture. */
 function setNotice(text: string | null): Step {
@@ -45,6 +48,11 @@ test('map', ({ party: { phone } }) =>
       name: 'map-point',
       variants: 'all',
       steps: [press('Close'), openTab('Points'), press(/^Aspen stand/)],
+    },
+    {
+      name: 'map-pointDetails',
+      variants: 'all',
+      steps: [({ page }) => page.setViewportSize(SMALL_VIEWPORT), press('Show details')],
     },
     {
       name: 'map-busy',
