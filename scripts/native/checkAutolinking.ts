@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import { findCaptures, findMissing, PLATFORMS, readAppSource, runCommand } from './project';
 
 /** The two commands that settings.gradle and the Podfile run. */
@@ -24,8 +24,9 @@ export function checkAutolinking(): string[] {
     const nativePackages = importedPackages.filter(name =>
       existsSync(`node_modules/${name}/${platform}`),
     );
-    return findMissing(nativePackages, listLinkedPackages(platform)).map(
-      name => `The app imports ${name}, which is not linked on ${platform}.`,
-    );
+    return findMissing(
+      [...nativePackages, ...readdirSync('modules')],
+      listLinkedPackages(platform),
+    ).map(name => `The app imports ${name}, which is not linked on ${platform}.`);
   });
 }

@@ -31,8 +31,8 @@ function checkXmlFile(path: string): string[] {
 }
 
 function listNativeFiles(namePattern: RegExp): string[] {
-  return [ANDROID_MAIN, IOS_APP, 'ios/StoreBilling', 'ios/Ridgetine.xcodeproj'].flatMap(directory =>
-    listFiles(directory, namePattern),
+  return [ANDROID_MAIN, IOS_APP, 'ios/StoreBilling', 'ios/Ridgetine.xcodeproj', 'modules'].flatMap(
+    directory => listFiles(directory, namePattern),
   );
 }
 

@@ -7,6 +7,7 @@ const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 const KOTLIN_MODULE = 'android/app/src/main/java/com/ridgetine/billing/StoreBillingModule.kt';
 const INFO_PLIST = 'ios/Ridgetine/Info.plist';
 const XCODE_PROJECT = 'ios/Ridgetine.xcodeproj/project.pbxproj';
+const MODULE_CONFIG = 'modules/screen-rotation/expo-module.config.json';
 
 let projectDirectory;
 
@@ -25,7 +26,7 @@ function expectFailure(checkName, expectedText) {
 
 beforeEach(() => {
   projectDirectory = mkdtempSync(join(tmpdir(), 'ridgetine-project-'));
-  for (const path of ['android', 'ios', 'src', 'package.json']) {
+  for (const path of ['android', 'ios', 'modules', 'src', 'package.json']) {
     cpSync(path, join(projectDirectory, path), {
       recursive: true,
       filter: source => !/\/(Pods|build|\.gradle|\.cxx)$/.test(source),
@@ -57,6 +58,7 @@ test.each([
   ['assets', 'drawable/other', 'src/platform/notificationChannels.ts', 'ic_notification', 'other'],
   ['codegen', 'implement getPurchases', KOTLIN_MODULE, 'fun getPurchases', 'fun other'],
   ['autolinking', 'react-native-keychain', 'package.json', /.*react-native-keychain.*/, ''],
+  ['autolinking', 'screen-rotation', MODULE_CONFIG, '"apple", ', ''],
 ])('the %s check reports "%s"', (checkName, expectedText, path, searchValue, replacement) => {
   replaceText(path, searchValue, replacement);
 
