@@ -41,8 +41,13 @@ body > div[style*='safe-area-inset-top'] {
 }
 
 /* react-native-web has no font scale. Its outermost text elements have `dir`; icons keep their size. */
-:is([dir='auto'], input, textarea):not([style*='MaterialDesignIcons']) {
+[dir='auto']:not(input, textarea, [style*='MaterialDesignIcons']) {
   zoom: var(--font-scale);
+}
+
+input,
+textarea {
+  font-size: calc(16px * var(--font-scale)) !important;
 }
 
 /* The `maxFontSizeMultiplier` of the tab labels, which react-native-web ignores. */

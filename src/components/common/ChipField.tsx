@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../styles/theme';
 import { AppText } from './AppText';
-import { Column, Row } from './Stack';
+import { Column } from './Stack';
 
 interface Props {
   role: 'group' | 'radiogroup';
@@ -16,11 +17,13 @@ export function ChipField({ role, label, children }: Props): ReactElement {
       <AppText variant="labelStrong" color="onSurfaceVariant">
         {label}
       </AppText>
-      <Row role={role} aria-label={label} style={styles.chips}>
+      <View role={role} aria-label={label} style={styles.chips}>
         {children}
-      </Row>
+      </View>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ chips: { flexWrap: 'wrap', rowGap: 0 } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+});

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { useIsLandscapePhone } from '../../hooks/useIsShortLayout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { RADII, SPACING } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -27,6 +28,11 @@ export function Dialog({
   onClose,
 }: Props): ReactElement {
   const styles = useStyles();
+  // In landscape the keyboard leaves no room for buttons that stay in view.
+  const areButtonsScrolled = useIsLandscapePhone();
+  const buttonRow = (
+    <Row style={[styles.buttons, !areButtonsScrolled && styles.pinnedButtons]}>{buttons}</Row>
+  );
   return (
     <ModalFrame label={title} justifyContent="center" isInline={isInline} onClose={onClose}>
       <SlideInView style={styles.dialog}>
@@ -36,8 +42,9 @@ export function Dialog({
           </AppText>
           {message && <AppText color="onSurfaceVariant">{message}</AppText>}
           {children}
-          <Row style={styles.buttons}>{buttons}</Row>
+          {areButtonsScrolled && buttonRow}
         </ScrollView>
+        {!areButtonsScrolled && buttonRow}
       </SlideInView>
     </ModalFrame>
   );
@@ -54,6 +61,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  content: { padding: SPACING.xl, gap: SPACING.md },
-  buttons: { flexWrap: 'wrap', marginTop: SPACING.sm },
+  content: { padding: SPACING.xl, paddingBottom: SPACING.sm, gap: SPACING.md },
+  buttons: { flexWrap: 'wrap', paddingTop: SPACING.md, paddingBottom: SPACING.lg },
+  pinnedButtons: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl },
 }));

@@ -9,16 +9,18 @@ interface Props {
   subtitle?: string;
   /** Aligns the row with neighbors that lead with an IconBadge. */
   hasBadge?: boolean;
+  isDestructive?: boolean;
   onPress(): void;
   isDisabled?: boolean;
 }
 
 /** A row in Settings or a sheet that opens something else. */
-export function LinkRow({ icon, hasBadge, ...rowProps }: Props): ReactElement {
+export function LinkRow({ icon, hasBadge, isDestructive, ...rowProps }: Props): ReactElement {
+  const color = isDestructive ? 'error' : 'primaryStrong';
   return (
     <ListRow
       {...rowProps}
-      leading={hasBadge ? <IconBadge icon={icon} /> : <Icon name={icon} color="primaryStrong" />}
+      leading={hasBadge ? <IconBadge icon={icon} /> : <Icon name={icon} color={color} />}
       trailing={<Icon name="chevron-right" color="onSurfaceVariant" />}
     />
   );

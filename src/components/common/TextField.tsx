@@ -1,8 +1,8 @@
-import { useState, type ReactElement, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
-import { RADII, SPACING, TYPOGRAPHY } from '../../styles/theme';
+import { RADII, SPACING, TOUCH_TARGET_SIZE, TYPOGRAPHY } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
@@ -12,12 +12,15 @@ export interface TextFieldProps extends TextInputProps {
   label: string;
   hint?: string;
   error?: string;
+  /** An IconButton inside the field's right end. */
+  trailing?: ReactNode;
 }
 
 export function TextField({
   label,
   hint,
   error,
+  trailing,
   onBlur,
   style,
   ...inputProps
@@ -31,25 +34,29 @@ export function TextField({
       <AppText variant="labelStrong" color="onSurfaceVariant" aria-hidden>
         {label}
       </AppText>
-      <TextInput
-        aria-label={label}
-        keyboardAppearance={themeName === 'light' ? 'light' : 'dark'}
-        placeholderTextColor={colors.onSurfaceVariant}
-        selectionColor={colors.primaryStrong}
-        {...inputProps}
-        onFocus={() => setIsFocused(true)}
-        onBlur={event => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-        style={[
-          styles.input,
-          inputProps.multiline && styles.multiline,
-          isFocused && styles.focused,
-          !!error && styles.invalid,
-          style,
-        ]}
-      />
+      <View>
+        <TextInput
+          aria-label={label}
+          keyboardAppearance={themeName === 'light' ? 'light' : 'dark'}
+          placeholderTextColor={colors.onSurfaceVariant}
+          selectionColor={colors.primaryStrong}
+          {...inputProps}
+          onFocus={() => setIsFocused(true)}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            isFocused && styles.focused,
+            !!error && styles.invalid,
+            !!trailing && styles.beforeTrailing,
+            style,
+          ]}
+        />
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
+      </View>
       {error ? (
         <Row gap="xs" role="alert" accessible>
           <Icon name="alert-circle" size={16} color="error" />
@@ -89,5 +96,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   focused: { borderWidth: 2, paddingHorizontal: SPACING.md + 1, borderColor: colors.primaryStrong },
   invalid: { borderColor: colors.error },
+  beforeTrailing: { paddingRight: TOUCH_TARGET_SIZE },
+  trailing: { position: 'absolute', top: 0, right: 2, bottom: 0, justifyContent: 'center' },
   message: { flexShrink: 1 },
 }));
