@@ -54,6 +54,15 @@ test("a Bluetooth receiver's mocked position becomes a fix", () => {
   });
 });
 
+test("Android's altitude becomes an elevation above sea level", () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  // EGM96 puts sea level 31.6 m below the ellipsoid in St. Louis.
+  emitPosition({ latitude: 38.628155, longitude: -90.220845, altitude: 110.4 });
+
+  expect(onFix.mock.calls[0][0].elevationM).toBeCloseTo(142, -0.5);
+});
+
 test.each([
   ['ios', { speed: -1, heading: -1, altitudeAccuracy: -1 }],
   ['android', { speed: 0, heading: 0, altitude: 0 }],

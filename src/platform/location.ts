@@ -3,6 +3,7 @@ import { isLocationEnabled } from 'react-native-device-info';
 import { PositionError, type GeoError, type GeoPosition } from 'react-native-geolocation-service';
 import type { Fix } from '../domain/fix';
 import type { LocationError, LocationService } from '../interfaces/LocationService';
+import { getGeoidHeightM } from '../utils/geoid';
 import { hasElapsed } from '../utils/hasElapsed';
 import { watchGeolocation } from './watchGeolocation';
 
@@ -13,14 +14,22 @@ function readMeasurement(value: number | null): number | null {
   return value === null || value < 0 || (value === 0 && Platform.OS === 'android') ? null : value;
 }
 
+/** Charts and iOS measure from sea level, and Android from the WGS 84 ellipsoid. */
+function readElevationM(coords: GeoPosition['coords']): number | null {
+  const { altitude, altitudeAccuracy, latitude: lat, longitude: lon } = coords;
+  if (!altitude || (altitudeAccuracy ?? 0) < 0) {
+    return null;
+  }
+  return Platform.OS === 'android' ? altitude - getGeoidHeightM({ lat, lon }) : altitude;
+}
+
 function convertPosition({ coords, timestamp }: GeoPosition): Fix {
-  const hasElevation = coords.altitude !== 0 && (coords.altitudeAccuracy ?? 0) >= 0;
   return {
     lat: coords.latitude,
     lon: coords.longitude,
     timeMs: Math.round(timestamp),
     accuracyM: readMeasurement(coords.accuracy),
-    elevationM: hasElevation ? coords.altitude : null,
+    elevationM: readElevationM(coords),
     speedMps: readMeasurement(coords.speed),
     courseDeg: readMeasurement(coords.heading),
   };
