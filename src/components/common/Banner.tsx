@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import type { ColorToken } from '../../styles/colors';
 import { FLOATING_SHADOW, FORM_MAX_WIDTH, RADII, SPACING } from '../../styles/theme';
@@ -37,10 +38,11 @@ export function Banner({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const { fill, accent } = TONE_COLORS[tone];
+  // The other banners are a screen's own content, which is read in its order.
+  useAnnouncement(tone === 'error' || isFloating ? (title ?? message) : null);
   return (
     <Row
       gap="md"
-      aria-live="polite"
       style={[
         styles.banner,
         { backgroundColor: colors[fill] },

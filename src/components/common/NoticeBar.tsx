@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useIsLandscapePhone } from '../../hooks/useIsShortLayout';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
@@ -22,12 +23,13 @@ export function NoticeBar(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const topOffset = useIsLandscapePhone() ? LANDSCAPE_TOP_OFFSET : TOP_OFFSET;
   const text = useAppStore('notices', state => state.text);
+  useAnnouncement(text);
   if (!text) {
     return null;
   }
   return (
     <View pointerEvents="none" style={[styles.container, { top: insets.top + topOffset }]}>
-      <SlideInView role="alert" aria-live="assertive" style={styles.bar}>
+      <SlideInView role="alert" style={styles.bar}>
         <Icon name="information-outline" size={20} color={contentColor} />
         <AppText variant="labelStrong" color={contentColor} style={styles.text}>
           {text}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { RADII, SPACING } from '../../styles/theme';
@@ -28,12 +29,12 @@ interface Props {
 export function AlertBanner({ kind, title, details, onPress, onCollapse }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  useAnnouncement(title);
   const isShortLayout = useIsShortLayout();
   const { icon, color, fill } = APPEARANCES[kind];
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }]}>
       <Touchable
-        aria-live="assertive"
         onPress={onPress}
         style={[
           styles.content,
