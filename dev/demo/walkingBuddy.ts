@@ -31,6 +31,15 @@ function findTrailStretch(anchor: Coordinate): Coordinate[] {
 export function startWalkingBuddy(user: ApiUser, groupId: string, anchor: Coordinate): void {
   const stretch = findTrailStretch(anchor);
   const samples = samplePath([...stretch, ...stretch.toReversed()], SPEED_MPS * PUBLISH_INTERVAL_S);
+  startPublishing(user, groupId, samples);
+}
+
+/** Publishes `samples` in a loop as the positions of `user`, until the process ends. */
+export function startPublishing(
+  user: ApiUser,
+  groupId: string,
+  samples: (Coordinate & { courseDeg?: number })[],
+): void {
   const socket = new Socket(`${user.apiUrl.replace(/^http/, 'ws')}/socket`, {
     authToken: user.token,
     transport: WebSocket,

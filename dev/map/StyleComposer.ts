@@ -1,12 +1,13 @@
-import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { GeoJSONSource, Map as MapLibreMap, MapMouseEvent } from 'maplibre-gl';
 import { createContext } from 'react';
 import type { MapOverlayProps } from '../../src/interfaces/MapRenderer';
+import { insertOverlayLayers } from '../../src/styles/map/overlayTiers';
 
 /** Half of the phone's 44-point hit box. */
 const HIT_RADIUS_PX = 22;
 
-/** Keeps a map's style equal to the base style followed by the mounted overlays. */
+/** Keeps a map's style equal to the base style with the mounted overlays inserted. */
 export class StyleComposer {
   private readonly overlays = new Map<string, MapOverlayProps>();
   private isUpdateScheduled = false;
@@ -69,19 +70,14 @@ export class StyleComposer {
 
   private composeStyle(): StyleSpecification {
     const sources = { ...this.baseStyle.sources };
-    const layers = [...this.baseStyle.layers];
-    for (const { id, data, cluster, layers: overlayLayers } of this.overlays.values()) {
-      sources[id] = {
-        type: 'geojson',
-        data,
-        ...(cluster && {
-          cluster: true,
-          clusterRadius: cluster.radiusPx,
-          clusterMaxZoom: cluster.maxZoom,
-        }),
-      };
-      layers.push(...overlayLayers.map(layer => ({ ...layer, source: id }) as LayerSpecification));
+    const overlays = [...this.overlays.values()];
+    for (const { id, data } of overlays) {
+      sources[id] = { type: 'geojson', data };
     }
+    const layers = insertOverlayLayers(
+      this.baseStyle.layers,
+      overlays.flatMap(overlay => overlay.layers.map(layer => ({ ...layer, source: overlay.id }))),
+    );
     return { ...this.baseStyle, sources, layers };
   }
 }

@@ -20,7 +20,6 @@ export const SPRITE_PALETTES = {
     stalePosition: '#6F8284',
     square: '#C9CED0',
     squareBorder: '#B4BBBE',
-    squareText: '#454F52',
   },
   night: {
     casing: '#000000',
@@ -30,7 +29,6 @@ export const SPRITE_PALETTES = {
     stalePosition: '#000000',
     square: '#0A0A0A',
     squareBorder: '#3D0907',
-    squareText: '#FF5A48',
   },
 };
 
@@ -83,12 +81,13 @@ export function createSpriteImages(palette: Palette): SpriteImage[] {
       cornerRadius: 6,
       svgContent: `<rect width="24" height="16" rx="6" fill="${palette.casing}"/>`,
     },
+    // Transparent: it gives a circle layer, which has none, a collision box.
+    { name: 'collision-box', width: 10, height: 10, svgContent: '' },
     {
       name: 'not-downloaded',
       width: 128,
       height: 128,
-      svgContent: `<rect width="128" height="128" fill="${palette.square}" stroke="${palette.squareBorder}"/>
-        <text x="64" y="68" text-anchor="middle" font-family="Roboto, sans-serif" font-size="11" fill="${palette.squareText}">Not downloaded</text>`,
+      svgContent: `<rect width="128" height="128" fill="${palette.square}" stroke="${palette.squareBorder}"/>`,
     },
   ];
 }

@@ -33,13 +33,15 @@ export interface MapViewProps {
 type WithoutSource<Layer> = Layer extends { source: string } ? Omit<Layer, 'source'> : never;
 export type OverlayLayer = WithoutSource<LayerSpecification>;
 
-/** Overlays draw in mount order: mount each once, with an empty collection when it has nothing to show. */
+/**
+ * Layers draw by tier (see `styles/map/overlayTiers.ts`), and within a tier in mount order: mount
+ * each overlay once, with an empty collection when it has nothing to show.
+ */
 export interface MapOverlayProps {
   id: string;
   /** Serialized at each change of identity: memoize it. */
   data: FeatureCollection;
   layers: OverlayLayer[];
-  cluster?: { radiusPx: number; maxZoom: number };
   onFeaturePress?(properties: Record<string, unknown>, coordinate: Coordinate): void;
 }
 

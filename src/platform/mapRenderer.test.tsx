@@ -24,6 +24,7 @@ jest.mock('@maplibre/maplibre-react-native', () => {
       useEffect(() => void mockOnSourceMount(props.id), [props.id]);
       return createElement('GeoJSONSource', { ...props, testID: props.id });
     },
+    Layer: (props: { id: string }) => createElement('Layer', { ...props, testID: props.id }),
     ViewAnnotation: (props: { id: string }) =>
       createElement('ViewAnnotation', { ...props, testID: props.id }),
   };
@@ -70,6 +71,22 @@ test('a camera move waits for the map to load', async () => {
   expect(mockSetStop.mock.calls).toStrictEqual([
     [{ center: [-110, 45], padding: MOVE_OPTIONS.padding, duration: 0, easing: 'ease' }],
   ]);
+});
+
+test('a later move before the load keeps the zoom of an earlier one', async () => {
+  const ref = createRef<MapHandle>();
+  renderMap({ ref });
+  ref.current!.moveCamera({ zoom: 14 }, MOVE_OPTIONS);
+  ref.current!.moveCamera({ center: CENTER }, MOVE_OPTIONS);
+  await loadStyle();
+  expect(mockSetStop.mock.calls).toMatchObject([[{ center: [-110, 45], zoom: 14 }]]);
+});
+
+test('a layer is inserted below the anchor of its tier', async () => {
+  const layers = [{ id: 'line', type: 'line' as const }];
+  renderMap({ children: <MapOverlay id="route" {...EMPTY_OVERLAY} layers={layers} /> });
+  await loadStyle();
+  expect(screen.getByTestId('line').props.beforeId).toBe('shape-anchor');
 });
 
 test('the first viewport reported is that of the loaded map', async () => {

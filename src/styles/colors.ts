@@ -93,6 +93,7 @@ export const DAY_MAP_COLORS = {
   sos: '#B8122F',
   label: '#FFFFFF',
   labelBackground: '#061314',
+  missingTileLabel: '#454F52',
 };
 
 export type MapColors = typeof DAY_MAP_COLORS;
@@ -113,4 +114,5 @@ export const NIGHT_MAP_COLORS: MapColors = {
   sos: '#FF5A48',
   label: '#FF5A48',
   labelBackground: '#000000',
+  missingTileLabel: '#FF5A48',
 };

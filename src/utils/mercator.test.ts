@@ -1,6 +1,13 @@
 import { measureBox } from './boundingBox';
 import type { BoundingBox } from './geodesy';
-import { fitCamera, getMetersPerPixel, getVisibleBounds, offsetCamera } from './mercator';
+import {
+  fitCamera,
+  getMetersPerPixel,
+  getVisibleBounds,
+  offsetCamera,
+  projectBox,
+  unprojectOffset,
+} from './mercator';
 import { getRectangleSize } from './pixelRectangle';
 
 const VIEW_SIZE = { width: 390, height: 844 };
@@ -19,4 +26,23 @@ test('a box fitted into an off-center rectangle fills its width and lies within 
   expect([minLon, maxLon]).toEqual([expect.closeTo(-110.2, 6), expect.closeTo(-110, 6)]);
   expect(minLat).toBeLessThan(44.98);
   expect((minLat + maxLat) / 2).toBeCloseTo(45, 3);
+});
+
+test('projectBox inverts getVisibleBounds', () => {
+  const camera = { center: { lat: 45, lon: -110 }, zoom: 12 };
+  const size = { width: 390, height: 760 };
+  const bbox = getVisibleBounds(camera, size, { left: 20, top: 90, right: 300, bottom: 400 });
+  expect(projectBox(camera, size, bbox)).toEqual({
+    left: expect.closeTo(20),
+    top: expect.closeTo(90),
+    right: expect.closeTo(300),
+    bottom: expect.closeTo(400),
+  });
+});
+
+test('at a bearing of 90°, an offset toward the top of the view is due east', () => {
+  const camera = { center: { lat: 45, lon: -110 }, zoom: 12, bearingDeg: 90 };
+  const { lat, lon } = unprojectOffset(camera, { x: 0, y: -100 });
+  expect(lat).toBeCloseTo(45, 8);
+  expect(lon).toBeGreaterThan(-110);
 });

@@ -33,6 +33,12 @@ export function getMetersPerPixel({ center, zoom }: NorthUpCamera): number {
   return parallelLengthM / (WORLD_SIZE_PX * 2 ** zoom);
 }
 
+/** The distance on screen between two coordinates at `zoom`. */
+export function getPixelDistance(from: Coordinate, to: Coordinate, zoom: number): number {
+  const [start, end] = [toWorldPoint(from), toWorldPoint(to)];
+  return Math.hypot(end.x - start.x, end.y - start.y) * WORLD_SIZE_PX * 2 ** zoom;
+}
+
 /** What a view of `size` shows inside `rectangle`, by default the whole view. */
 export function getVisibleBounds(
   camera: NorthUpCamera,
@@ -51,10 +57,43 @@ export function getVisibleBounds(
   return [southWest.lon, southWest.lat, northEast.lon, northEast.lat];
 }
 
+/** Where a view of `size` shows the box: the inverse of `getVisibleBounds`. */
+export function projectBox(
+  camera: NorthUpCamera,
+  size: PixelSize,
+  [minLon, minLat, maxLon, maxLat]: BoundingBox,
+): PixelRectangle {
+  const center = toWorldPoint(camera.center);
+  const worldSizePx = WORLD_SIZE_PX * 2 ** camera.zoom;
+  const topLeft = toWorldPoint({ lat: maxLat, lon: minLon });
+  const bottomRight = toWorldPoint({ lat: minLat, lon: maxLon });
+  return {
+    left: size.width / 2 + (topLeft.x - center.x) * worldSizePx,
+    top: size.height / 2 + (topLeft.y - center.y) * worldSizePx,
+    right: size.width / 2 + (bottomRight.x - center.x) * worldSizePx,
+    bottom: size.height / 2 + (bottomRight.y - center.y) * worldSizePx,
+  };
+}
+
+/** The coordinate that is `offsetPx` right of and below the center of the camera's view. */
+export function unprojectOffset(
+  { center, zoom, bearingDeg }: NorthUpCamera & { bearingDeg: number },
+  offsetPx: { x: number; y: number },
+): Coordinate {
+  const { x, y } = toWorldPoint(center);
+  const worldSizePx = WORLD_SIZE_PX * 2 ** zoom;
+  const [sine, cosine] = [Math.sin(toRadians(bearingDeg)), Math.cos(toRadians(bearingDeg))];
+  return fromWorldPoint({
+    x: x + (offsetPx.x * cosine - offsetPx.y * sine) / worldSizePx,
+    y: y + (offsetPx.x * sine + offsetPx.y * cosine) / worldSizePx,
+  });
+}
+
 /** The closest camera at which a view of `size` shows all of the box. */
 export function fitCamera(
   [minLon, minLat, maxLon, maxLat]: BoundingBox,
   size: PixelSize,
+  maxZoom = MAX_FIT_ZOOM,
 ): NorthUpCamera {
   const topLeft = toWorldPoint({ lat: maxLat, lon: minLon });
   const bottomRight = toWorldPoint({ lat: minLat, lon: maxLon });
@@ -67,7 +106,7 @@ export function fitCamera(
       x: (topLeft.x + bottomRight.x) / 2,
       y: (topLeft.y + bottomRight.y) / 2,
     }),
-    zoom: Math.min(MAX_FIT_ZOOM, Math.log2(worldSizePx / WORLD_SIZE_PX)),
+    zoom: Math.min(maxZoom, Math.log2(worldSizePx / WORLD_SIZE_PX)),
   };
 }
 

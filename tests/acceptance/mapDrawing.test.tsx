@@ -1,6 +1,8 @@
 import { validateStyleMin, type StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { screen } from '@testing-library/react-native';
 import type { Polygon } from 'geojson';
+import type { FakeMap } from '../../dev/map/FakeMap';
+import { insertOverlayLayers } from '../../src/styles/map/overlayTiers';
 import { getDistanceM } from '../../src/utils/geodesy';
 import { fromLonLat } from '../../src/utils/geoJson';
 import { ORIGIN } from '../support/records';
@@ -62,4 +64,26 @@ test('the scale credits the provider of the visible layer', async () => {
   await pressByRole('radio', /^Road/);
   await pressButton(/map scale and credits/);
   expect(screen.getByText(/OpenFreeMap.*OpenMapTiles.*OpenStreetMap/)).toBeOnTheScreen();
+});
+
+function listDrawnLayers(map: FakeMap) {
+  const overlayLayers = [...map.overlays.values()].flatMap(({ layers }) => layers);
+  return insertOverlayLayers(map.getStyle().layers, overlayLayers);
+}
+
+test('every line is below every label', async () => {
+  const layers = listDrawnLayers((await launchWithFix()).map);
+  expect(layers.findLastIndex(({ type }) => type === 'line')).toBeLessThan(
+    layers.findIndex(({ layout }) => layout && 'icon-text-fit' in layout),
+  );
+});
+
+test('the position dot is above every other marker', async () => {
+  const layers = listDrawnLayers((await launchWithFix()).map);
+  expect(layers.findLast(({ type }) => type !== 'background')!.id).toBe('position-disc');
+});
+
+test('the text of a missing tile is below the tiles', async () => {
+  const layers = listDrawnLayers((await launchWithFix()).map);
+  expect(layers.find(({ type }) => type !== 'background')!.id).toBe('not-downloaded-text');
 });

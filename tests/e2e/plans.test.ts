@@ -60,7 +60,7 @@ test('a plan is shared, added, updated, used offline and deleted', async ({
     await expect(ben.page.getByText('Cañón stand')).toBeVisible();
     await expect(ben.page.getByRole('button', { name: 'Delete plan' })).toHaveCount(0);
     await ben.pressButton('Preview on the map');
-    await expect.poll(() => ben.map.getRenderedFeatures('plan')).not.toEqual([]);
+    await expect.poll(() => ben.map.getRenderedFeatures('point-labels')).not.toEqual([]);
     await ben.map.waitUntilIdle();
     await ben.pressButton('Add to my map');
     expect(await listPointNames(ben)).toEqual(['Cañón stand', 'Creek blind']);

@@ -4,7 +4,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { createFeatureCollection, createPointFeature } from '../../utils/geoJson';
 import { MapOverlay } from '../map/MapOverlay';
-import { createLabelLayer } from '../map/overlayLayers';
+import { createCenteredLabelLayer } from '../map/overlayLayers';
 import { AreaShapes } from './AreaShapes';
 
 const MIN_LABEL_ZOOM = 10;
@@ -25,7 +25,7 @@ export function AreasOverlay(): ReactElement {
   const labelLayers = useMemo(
     () => [
       {
-        ...createLabelLayer({ id: 'area-labels', colors, offsetEm: -0.5 }),
+        ...createCenteredLabelLayer({ id: 'area-labels', colors }),
         minzoom: MIN_LABEL_ZOOM,
       },
     ],

@@ -1,29 +1,21 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  getActiveStand,
-  getFirstName,
-  getInitials,
-  getVisiblePosition,
-  isPositionStale,
-  type SharedPosition,
-} from '../../domain/buddies/member';
+import { clusterMarkers, getClusterCenter } from '../../domain/buddies/markerClusters';
+import { getActiveStand, getVisiblePosition } from '../../domain/buddies/member';
 import { useAppStore, useStores } from '../../hooks/useAppStore';
 import { useMappedBuddies } from '../../hooks/useBuddies';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useTheme } from '../../hooks/useTheme';
-import { formatAge, HOUR_MS } from '../../utils/formatTime';
-import type { Coordinate } from '../../utils/geodesy';
-import { createFeatureCollection, createPointFeature } from '../../utils/geoJson';
+import { HOUR_MS } from '../../utils/formatTime';
+import { createFeatureCollection } from '../../utils/geoJson';
 import { MapOverlay } from '../map/MapOverlay';
+import { createBuddyFeatures, type BuddyMarker } from './buddyFeatures';
 import { createBuddyLayers } from './buddyLayers';
 
-const CLUSTER = { radiusPx: 44, maxZoom: 11 };
 export const MARKER_AGE_INTERVAL_MS = 5000;
-
-export function formatMarkerLabel(name: string, { timeMs }: SharedPosition, nowMs: number): string {
-  return `${getFirstName(name)} · ${formatAge(nowMs - timeMs)}`;
-}
+/** A press lists the members of a cluster that is still whole at this zoom, and zooms in on any other. */
+const MAX_EXPANSION_ZOOM = 15;
+const EXPANSION_ZOOM_STEP = 2;
 
 export function BuddiesOverlay(): ReactElement {
   const { t } = useTranslation();
@@ -31,46 +23,49 @@ export function BuddiesOverlay(): ReactElement {
   const colors = useTheme().mapColors;
   const buddies = useMappedBuddies();
   const buddyAlerts = useAppStore('sos', state => state.buddyAlerts);
+  const zoom = useAppStore('map', state => Math.round(state.camera.zoom * 10) / 10);
   const nowMs = useNowMs(buddies.length > 0 ? MARKER_AGE_INTERVAL_MS : HOUR_MS);
   const layers = useMemo(() => createBuddyLayers(colors), [colors]);
-  const data = useMemo(() => {
-    const features = buddies.flatMap(buddy => {
-      const position = getVisiblePosition(buddy, nowMs);
-      // The SOS marker, which is never clustered, stands for its sender.
-      if (!position || buddyAlerts.some(({ userId }) => userId === buddy.userId)) {
-        return [];
-      }
-      const stand = getActiveStand(buddy, nowMs);
-      const labelLines = [
-        formatMarkerLabel(buddy.displayName, position, nowMs),
-        ...(stand ? [t('stand.on', { name: stand.name })] : []),
-      ];
-      return createPointFeature(position, {
-        id: buddy.userId,
-        initials: getInitials(buddy.displayName),
-        label: labelLines.join('\n'),
-        isStale: isPositionStale(position, nowMs),
-      });
-    });
-    return createFeatureCollection(features);
-  }, [buddies, buddyAlerts, nowMs, t]);
+  const markers = useMemo(
+    () =>
+      buddies.flatMap((buddy): BuddyMarker[] => {
+        const { userId, displayName } = buddy;
+        const position = getVisiblePosition(buddy, nowMs);
+        // The SOS marker, which is never clustered, stands for its sender.
+        if (!position || buddyAlerts.some(alert => alert.userId === userId)) {
+          return [];
+        }
+        return [
+          { ...position, userId, displayName, standName: getActiveStand(buddy, nowMs)?.name },
+        ];
+      }),
+    [buddies, buddyAlerts, nowMs],
+  );
+  const data = useMemo(
+    () => createFeatureCollection(createBuddyFeatures(markers, { zoom, nowMs, t })),
+    [markers, nowMs, t, zoom],
+  );
 
-  function handlePress({ id }: Record<string, unknown>, center: Coordinate): void {
-    const { camera, moveCamera, setSelection } = map.getState();
-    if (typeof id === 'string') {
-      setSelection({ kind: 'buddy', id });
+  function handlePress({ id }: Record<string, unknown>): void {
+    const { moveCamera, setSelection } = map.getState();
+    const members = clusterMarkers(markers, zoom).find(cluster =>
+      cluster.some(({ userId }) => userId === id),
+    );
+    if (!members) {
+      return;
+    }
+    if (members.length === 1) {
+      setSelection({ kind: 'buddy', id: members[0].userId });
+      return;
+    }
+    const center = getClusterCenter(members, zoom);
+    if (clusterMarkers(members, Math.max(zoom, MAX_EXPANSION_ZOOM)).length > 1) {
+      moveCamera({ center, zoom: zoom + EXPANSION_ZOOM_STEP });
     } else {
-      moveCamera({ center, zoom: camera.zoom + 2 });
+      setSelection({ kind: 'buddyCluster', userIds: members.map(({ userId }) => userId) });
+      moveCamera({ center });
     }
   }
 
-  return (
-    <MapOverlay
-      id="buddies"
-      data={data}
-      layers={layers}
-      cluster={CLUSTER}
-      onFeaturePress={handlePress}
-    />
-  );
+  return <MapOverlay id="buddies" data={data} layers={layers} onFeaturePress={handlePress} />;
 }

@@ -1,9 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { Member } from '../../domain/buddies/member';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useMappedBuddies } from '../../hooks/useBuddies';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useNowMs } from '../../hooks/useNowMs';
 import { SPACING } from '../../styles/theme';
 import { SECOND_MS } from '../../utils/formatTime';
@@ -12,6 +13,10 @@ import { ListRow } from '../common/ListRow';
 import { MapCard, MapCardHeader } from '../map/MapCard';
 import { BuddyAvatar } from './BuddyAvatar';
 import { useBuddyStatus } from './useBuddyStatus';
+
+/** Both leave the cluster in view, and end inside a row to show that the list scrolls. */
+const LIST_HEIGHT = 240;
+const SHORT_LIST_HEIGHT = 120;
 
 function ClusterMemberRow({ buddy, nowMs }: { buddy: Member; nowMs: number }): ReactElement {
   const fix = useAppStore('location', state => state.fix);
@@ -34,6 +39,7 @@ export function BuddyClusterCard({ userIds }: { userIds: string[] }): ReactEleme
   const buddies = useMappedBuddies().filter(({ userId }) => userIds.includes(userId));
   const setSelection = useAppStore('map', state => state.setSelection);
   const nowMs = useNowMs(SECOND_MS);
+  const maxHeight = useIsShortLayout() ? SHORT_LIST_HEIGHT : LIST_HEIGHT;
   const isEmpty = buddies.length === 0;
   useEffect(() => {
     if (isEmpty) {
@@ -46,11 +52,11 @@ export function BuddyClusterCard({ userIds }: { userIds: string[] }): ReactEleme
         title={t('mapLabels.buddyCount', { count: buddies.length })}
         onClose={() => setSelection(null)}
       />
-      <View style={styles.rows}>
+      <ScrollView nestedScrollEnabled persistentScrollbar style={[styles.rows, { maxHeight }]}>
         {buddies.map(buddy => (
           <ClusterMemberRow key={buddy.userId} buddy={buddy} nowMs={nowMs} />
         ))}
-      </View>
+      </ScrollView>
     </MapCard>
   );
 }

@@ -2,10 +2,11 @@ import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { OverlayLayer } from '../../interfaces/MapRenderer';
 import type { MapColors } from '../../styles/colors';
 import { LABEL_FONT } from '../../styles/map/labelFont';
+import { assignTier } from '../../styles/map/overlayTiers';
 import { createCasedLineLayers, createDiscLayers, createLabelLayer } from '../map/overlayLayers';
 
-const IS_CLUSTER: ExpressionSpecification = ['has', 'point_count'];
-const IS_BUDDY: ExpressionSpecification = ['!', IS_CLUSTER];
+const BUDDY_RADIUS_PX = 16;
+const HAS_DISC: ExpressionSpecification = ['has', 'hasDisc'];
 const IS_STALE: ExpressionSpecification = ['==', ['get', 'isStale'], true];
 const IS_POINT: ExpressionSpecification = ['==', ['geometry-type'], 'Point'];
 
@@ -30,49 +31,38 @@ function createDiscTextLayer(
   };
 }
 
+/** Draws the features of `createBuddyFeatures`. */
 export function createBuddyLayers(colors: MapColors): OverlayLayer[] {
-  const clusterText: ExpressionSpecification = ['concat', '×', ['get', 'point_count']];
-  // The hunter's own marker often covers the middle of a cluster, so the count goes below it too.
-  const clusterLabel = createLabelLayer({
-    id: 'buddies-cluster-label',
-    colors,
-    offsetEm: 2.2,
-    allowOverlap: true,
-    filter: IS_CLUSTER,
-  });
+  const contentColor: ExpressionSpecification = ['case', IS_STALE, colors.band, colors.casing];
   return [
-    ...createDiscLayers({
-      id: 'buddies-cluster',
-      colors,
-      color: colors.buddy,
-      radiusPx: 20,
-      filter: IS_CLUSTER,
-    }),
-    createDiscTextLayer('buddies-count', clusterText, colors.casing, IS_CLUSTER),
-    {
-      ...clusterLabel,
-      layout: { ...clusterLabel.layout, 'text-field': clusterText },
-    } as OverlayLayer,
     createLabelLayer({
       id: 'buddies-label',
       colors,
-      offsetEm: 1.9,
+      offsetEm: 2.2,
       allowOverlap: true,
-      filter: IS_BUDDY,
+      filter: ['has', 'label'],
     }),
     ...createDiscLayers({
       id: 'buddies',
       colors,
-      color: ['case', IS_STALE, colors.staleBuddy, colors.buddy],
-      radiusPx: 16,
-      filter: IS_BUDDY,
+      color: colors.staleBuddy,
+      radiusPx: BUDDY_RADIUS_PX,
+      filter: HAS_DISC,
     }),
-    createDiscTextLayer(
-      'buddies-initials',
-      ['get', 'initials'],
-      ['case', IS_STALE, colors.band, colors.casing],
-      IS_BUDDY,
-    ),
+    // Within a cluster, a stale disc never covers a current one.
+    {
+      id: 'buddies-current-disc',
+      type: 'circle',
+      filter: ['all', HAS_DISC, ['!', IS_STALE]],
+      paint: { 'circle-color': colors.buddy, 'circle-radius': BUDDY_RADIUS_PX },
+    },
+    {
+      id: 'buddies-dot',
+      type: 'circle',
+      filter: ['==', ['get', 'hasDot'], true],
+      paint: { 'circle-color': contentColor, 'circle-radius': 2.5 },
+    },
+    createDiscTextLayer('buddies-initials', ['get', 'initials'], contentColor, ['has', 'initials']),
   ];
 }
 
@@ -88,18 +78,18 @@ export function createSosLayers(colors: MapColors): OverlayLayer[] {
       pattern: 'dashed',
       filter: ['!', IS_POINT],
     }),
-    {
+    assignTier('shape', {
       id: 'sos-halo',
       type: 'circle',
       filter: IS_POINT,
       paint: { 'circle-color': colors.sos, 'circle-opacity': 0.35, 'circle-radius': 54 },
-    },
+    }),
     ...createDiscLayers({ id: 'sos', colors, color: colors.sos, radiusPx: 21, filter: IS_POINT }),
     createDiscTextLayer('sos-text', ['get', 'title'], textColor, IS_POINT),
     createLabelLayer({
       id: 'sos-label',
       colors,
-      offsetEm: 2.3,
+      offsetEm: 2.6,
       allowOverlap: true,
       filter: IS_POINT,
     }),

@@ -50,7 +50,7 @@ export function RangeRingsOverlay(): ReactElement {
       createLabelLayer({
         id: 'range-ring-labels',
         colors,
-        offsetEm: -0.6,
+        anchors: ['center'],
         filter: ['>=', ['zoom'], ['get', 'minZoom']],
       }),
     ],

@@ -1,4 +1,5 @@
 import { use, useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { toTileZoom } from '../../domain/chartCoverage';
 import type { MapViewport } from '../../domain/mapCamera';
 import type { BaseLayer } from '../../domain/settings';
@@ -7,24 +8,28 @@ import { useServices } from '../../hooks/useServices';
 import { useVisibleBaseLayer } from '../../hooks/useVisibleBaseLayer';
 import type { MapViewProps } from '../../interfaces/MapRenderer';
 import { getBoundingBox } from '../../utils/boundingBox';
+import type { PixelSize } from '../../utils/pixelRectangle';
 import { ChartOutlines } from '../charts/ChartOutlines';
+import { NotDownloadedOverlay } from './NotDownloadedOverlay';
 import { ScaleSubjectContext } from './ScaleSubjectContext';
 
-interface Props extends Omit<MapViewProps, 'mapStyle'> {
+export interface BaseMapProps extends Omit<MapViewProps, 'mapStyle'> {
   /** Replaces the layer that the user chose. */
   baseLayer?: BaseLayer;
   /** Outlines the downloaded regions at every zoom, not only from afar. */
   areChartsOutlined?: boolean;
+  onSizeChange?(size: PixelSize): void;
 }
 
 /** Fills its parent. Its children are overlays and markers. */
 export function BaseMap({
   baseLayer: layerOverride,
   areChartsOutlined,
+  onSizeChange,
   onViewportChange,
   children,
   ...mapProps
-}: Props): ReactElement {
+}: BaseMapProps): ReactElement {
   const { mapRenderer } = useServices();
   const visibleLayer = useVisibleBaseLayer();
   const baseLayer = layerOverride ?? visibleLayer;
@@ -41,16 +46,21 @@ export function BaseMap({
   );
 
   return (
-    <mapRenderer.MapView
-      {...mapProps}
-      mapStyle={mapStyle}
-      onViewportChange={nextViewport => {
-        setViewport(nextViewport);
-        onViewportChange?.(nextViewport);
-      }}
-    >
-      <ChartOutlines tileZoom={areChartsOutlined ? 0 : toTileZoom(viewport.zoom)} />
-      {children}
-    </mapRenderer.MapView>
+    <View style={styles.map} onLayout={event => onSizeChange?.(event.nativeEvent.layout)}>
+      <mapRenderer.MapView
+        {...mapProps}
+        mapStyle={mapStyle}
+        onViewportChange={nextViewport => {
+          setViewport(nextViewport);
+          onViewportChange?.(nextViewport);
+        }}
+      >
+        <NotDownloadedOverlay viewport={viewport} />
+        <ChartOutlines tileZoom={areChartsOutlined ? 0 : toTileZoom(viewport.zoom)} />
+        {children}
+      </mapRenderer.MapView>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ map: { flex: 1 } });

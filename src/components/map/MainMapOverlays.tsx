@@ -14,7 +14,7 @@ import { ScentConeOverlay } from '../wind/ScentConeOverlay';
 import { PointsOverlay } from './PointsOverlay';
 import { PositionOverlay } from './PositionOverlay';
 
-/** In drawing order, bottom first. */
+/** In drawing order within each tier, bottom first. */
 export function MainMapOverlays(): ReactElement {
   const setSelection = useAppStore('map', state => state.setSelection);
   return (
@@ -30,8 +30,8 @@ export function MainMapOverlays(): ReactElement {
       <PointsOverlay onPointPress={id => setSelection({ kind: 'point', id })} />
       <StandsOverlay />
       <BuddiesOverlay />
-      <PositionOverlay />
       <SosOverlay />
+      <PositionOverlay />
     </>
   );
 }

@@ -1,84 +1,9 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useTheme } from '../../hooks/useTheme';
-import type { OverlayLayer } from '../../interfaces/MapRenderer';
-import type { MapColors } from '../../styles/colors';
-import { createFeatureCollection, createPointFeature } from '../../utils/geoJson';
-import { MapOverlay } from './MapOverlay';
-import { createLabelLayer } from './overlayLayers';
+import { PinsOverlay } from './PinsOverlay';
 
-/** Below this zoom there are no labels, and a pin that would overlap another is drawn as its dot alone. */
-const DETAIL_ZOOM = 12;
-/** A longer label wraps, collides with its neighbors and is then not drawn at all. */
-const MAX_LABEL_LENGTH = 24;
-
-function shortenLabel(name: string): string {
-  return name.length > MAX_LABEL_LENGTH
-    ? `${[...name]
-        .slice(0, MAX_LABEL_LENGTH - 3)
-        .join('')
-        .trimEnd()}...`
-    : name;
-}
-
-function createPinLayers(colors: MapColors): OverlayLayer[] {
-  return [
-    {
-      id: 'points-dot',
-      type: 'circle',
-      maxzoom: DETAIL_ZOOM,
-      paint: {
-        'circle-radius': 2.5,
-        'circle-color': colors.point,
-        'circle-stroke-color': colors.band,
-        'circle-stroke-width': 1,
-      },
-    },
-    {
-      id: 'points-pin',
-      type: 'symbol',
-      layout: {
-        'icon-image': ['get', 'icon'],
-        'icon-anchor': 'bottom',
-        'icon-allow-overlap': ['step', ['zoom'], false, DETAIL_ZOOM, true],
-      },
-    },
-  ];
-}
-
-/** Pins and labels have a source each: on the phone, a glyph failure drops every symbol of its source. */
+/** The user's saved points. */
 export function PointsOverlay({ onPointPress }: { onPointPress?(id: string): void }): ReactElement {
   const points = useAppStore('points', state => state.points);
-  const colors = useTheme().mapColors;
-  const pinLayers = useMemo(() => createPinLayers(colors), [colors]);
-  const labelLayers = useMemo(
-    () => [{ ...createLabelLayer({ id: 'point-labels', colors }), minzoom: DETAIL_ZOOM }],
-    [colors],
-  );
-  const data = useMemo(
-    () =>
-      createFeatureCollection(
-        points.map(point =>
-          createPointFeature(point, {
-            id: point.id,
-            label: shortenLabel(point.name),
-            icon: `pin-${point.category}`,
-          }),
-        ),
-      ),
-    [points],
-  );
-  const onFeaturePress =
-    onPointPress && (({ id }: Record<string, unknown>) => onPointPress(String(id)));
-  return (
-    <>
-      <MapOverlay
-        id="point-labels"
-        data={data}
-        layers={labelLayers}
-        onFeaturePress={onFeaturePress}
-      />
-      <MapOverlay id="points" data={data} layers={pinLayers} onFeaturePress={onFeaturePress} />
-    </>
-  );
+  return <PinsOverlay points={points} onPointPress={onPointPress} />;
 }

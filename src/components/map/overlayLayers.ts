@@ -2,6 +2,7 @@ import type { ColorSpecification, ExpressionSpecification } from '@maplibre/mapl
 import type { OverlayLayer } from '../../interfaces/MapRenderer';
 import type { MapColors } from '../../styles/colors';
 import { LABEL_FONT } from '../../styles/map/labelFont';
+import { assignTier } from '../../styles/map/overlayTiers';
 
 interface LayerOptions {
   /** Unique on the map. Builders of several layers use it as a prefix. */
@@ -23,12 +24,19 @@ interface DiscOptions extends LayerOptions {
   radiusPx: number;
 }
 
+type LabelAnchor = 'center' | 'top' | 'bottom' | 'left' | 'right' | 'top-left' | 'top-right';
+
 interface LabelOptions extends LayerOptions {
-  /** From the feature down to the top of the text. */
+  /** From the feature to the nearest edge of the text. */
   offsetEm?: number;
-  /** For labels that must never give way to others. */
+  /** The sides of the text that may face the feature. The first that causes no collision is used. */
+  anchors?: LabelAnchor[];
+  /** Draws the label at its first anchor when all of them collide, instead of hiding it. */
   allowOverlap?: boolean;
 }
+
+const SIDE_ANCHORS: LabelAnchor[] = ['top', 'bottom', 'left', 'right'];
+const COLLISION_BOX_IMAGE_SIZE_PX = 10;
 
 /** In line widths. */
 const DASH_ARRAYS = { dashed: [2, 1.5], dotted: [0.01, 2] };
@@ -70,7 +78,7 @@ export function createCasedLineLayers({
   ];
 }
 
-/** A disc inside a light band and a dark casing. */
+/** A disc inside a light band and a dark casing, which labels avoid. Overlapping discs share one outline. */
 export function createDiscLayers({
   id,
   color,
@@ -78,22 +86,24 @@ export function createDiscLayers({
   radiusPx,
   filter,
 }: DiscOptions): OverlayLayer[] {
+  const createCircleLayer = (suffix: string, fill: LayerColor, outsetPx: number): OverlayLayer => ({
+    ...identifyLayer(`${id}-${suffix}`, filter),
+    type: 'circle',
+    paint: { 'circle-color': fill, 'circle-radius': radiusPx + outsetPx },
+  });
   return [
     {
-      ...identifyLayer(`${id}-casing`, filter),
-      type: 'circle',
-      paint: { 'circle-color': colors.casing, 'circle-radius': radiusPx + 3.5 },
-    },
-    {
-      ...identifyLayer(`${id}-disc`, filter),
-      type: 'circle',
-      paint: {
-        'circle-color': color,
-        'circle-radius': radiusPx,
-        'circle-stroke-color': colors.band,
-        'circle-stroke-width': 2.25,
+      ...identifyLayer(`${id}-collision-box`, filter),
+      type: 'symbol',
+      layout: {
+        'icon-image': 'collision-box',
+        'icon-size': (2 * radiusPx) / COLLISION_BOX_IMAGE_SIZE_PX,
+        'icon-allow-overlap': true,
       },
     },
+    createCircleLayer('casing', colors.casing, 3.5),
+    createCircleLayer('band', colors.band, 2.25),
+    createCircleLayer('disc', color, 0),
   ];
 }
 
@@ -101,19 +111,20 @@ export function createDiscLayers({
 export function createLabelLayer({
   id,
   colors,
-  offsetEm = 0.7,
+  offsetEm = 0,
+  anchors = SIDE_ANCHORS,
   allowOverlap = false,
   filter,
 }: LabelOptions): OverlayLayer {
-  return {
+  return assignTier('label', {
     ...identifyLayer(id, filter),
     type: 'symbol',
     layout: {
       'text-field': ['get', 'label'],
       'text-font': [LABEL_FONT],
       'text-size': 12.5,
-      'text-anchor': 'top',
-      'text-offset': [0, offsetEm],
+      'text-variable-anchor': anchors,
+      'text-radial-offset': offsetEm,
       'text-max-width': 14,
       'text-allow-overlap': allowOverlap,
       'icon-image': 'label',
@@ -123,5 +134,10 @@ export function createLabelLayer({
     },
     // A halo in the text's color stands in for a bold face.
     paint: { 'text-color': colors.label, 'text-halo-color': colors.label, 'text-halo-width': 0.2 },
-  };
+  });
+}
+
+/** The label of a line or an area. It moves aside when a marker occupies its position. */
+export function createCenteredLabelLayer(options: LayerOptions): OverlayLayer {
+  return createLabelLayer({ ...options, anchors: ['center', ...SIDE_ANCHORS], offsetEm: 2.2 });
 }

@@ -38,9 +38,8 @@ export function PlanMap({ preview }: { preview: LoadedPreview }): ReactElement {
       controls={<LayerControl />}
       onPaddingChange={fitItems}
       card={
-        <MapCard>
+        <MapCard actions={<AddPlanButton preview={preview} />}>
           <MapCardHeader title={preview.plan.name} subtitle={description} />
-          <AddPlanButton preview={preview} />
         </MapCard>
       }
     >

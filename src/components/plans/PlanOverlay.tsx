@@ -1,49 +1,48 @@
 import type { Feature } from 'geojson';
 import { type ReactElement, useMemo } from 'react';
+import { getAreaCenter } from '../../domain/area';
 import type { Item } from '../../domain/item';
+import { splitLegs } from '../../domain/routeLegs';
 import { useTheme } from '../../hooks/useTheme';
-import {
-  createFeatureCollection,
-  createLineFeature,
-  createPointFeature,
-} from '../../utils/geoJson';
-import { closeRing } from '../../utils/polygon';
+import { createFeatureCollection, createPointFeature } from '../../utils/geoJson';
+import { getVertex, interpolatePath, measurePath } from '../../utils/measuredPath';
+import { AreaShapes } from '../areas/AreaShapes';
 import { MapOverlay } from '../map/MapOverlay';
-import { createCasedLineLayers, createDiscLayers, createLabelLayer } from '../map/overlayLayers';
+import { createCenteredLabelLayer } from '../map/overlayLayers';
+import { PinsOverlay } from '../map/PinsOverlay';
+import { RouteLegsOverlay } from '../routes/RouteLegsOverlay';
 
-function createFeatures({ kind, record }: Item): Feature[] {
-  switch (kind) {
-    case 'point':
-      return [createPointFeature(record, { kind, label: record.name })];
-    case 'route':
-      return [createLineFeature(record.geometry, { kind })];
-    case 'area':
-      return record.rings.map(({ vertices }) => createLineFeature(closeRing(vertices), { kind }));
-    case 'track':
-      return [];
+function createLabelFeatures({ kind, record }: Item): Feature[] {
+  if (kind === 'route') {
+    const path = measurePath(record.geometry);
+    const midpoint = interpolatePath(path, getVertex(path, path.length - 1).alongM / 2);
+    return [createPointFeature(midpoint, { label: record.name })];
   }
+  return kind === 'area' ? [createPointFeature(getAreaCenter(record), { label: record.name })] : [];
 }
 
+/** A plan's items, drawn as they will be on the main map, and each with its name. */
 export function PlanOverlay({ items }: { items: Item[] }): ReactElement {
   const { mapColors: colors } = useTheme();
-  const data = useMemo(() => createFeatureCollection(items.flatMap(createFeatures)), [items]);
-  const layers = useMemo(() => {
-    const getOptions = (kind: Item['kind']): Parameters<typeof createLabelLayer>[0] => ({
-      id: `plan-${kind}`,
-      colors,
-      filter: ['==', ['get', 'kind'], kind],
-    });
-    return [
-      ...createCasedLineLayers({
-        ...getOptions('area'),
-        color: colors.band,
-        widthPx: 2,
-        pattern: 'dashed',
-      }),
-      ...createCasedLineLayers({ ...getOptions('route'), color: colors.route }),
-      ...createDiscLayers({ ...getOptions('point'), color: colors.route, radiusPx: 6 }),
-      createLabelLayer({ ...getOptions('point'), offsetEm: 1.1 }),
-    ];
-  }, [colors]);
-  return <MapOverlay id="plan" data={data} layers={layers} />;
+  const { areas, legs, points, labels } = useMemo(
+    () => ({
+      areas: items.flatMap(({ kind, record }) => (kind === 'area' ? [record] : [])),
+      legs: items.flatMap(({ kind, record }) => (kind === 'route' ? splitLegs(record) : [])),
+      points: items.flatMap(({ kind, record }) => (kind === 'point' ? [record] : [])),
+      labels: createFeatureCollection(items.flatMap(createLabelFeatures)),
+    }),
+    [items],
+  );
+  const labelLayers = useMemo(
+    () => [createCenteredLabelLayer({ id: 'plan-labels', colors })],
+    [colors],
+  );
+  return (
+    <>
+      <AreaShapes areas={areas} />
+      <RouteLegsOverlay id="plan-routes" legs={legs} />
+      <MapOverlay id="plan-labels" data={labels} layers={labelLayers} />
+      <PinsOverlay points={points} minLabelZoom={0} />
+    </>
+  );
 }

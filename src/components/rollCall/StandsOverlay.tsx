@@ -17,7 +17,7 @@ export function StandsOverlay(): ReactElement {
   const layers = useMemo(
     () => [
       ...createDiscLayers({ id: 'stands', colors, color: colors.buddy, radiusPx: 7 }),
-      createLabelLayer({ id: 'stands-label', colors, offsetEm: 1.2 }),
+      createLabelLayer({ id: 'stands-label', colors, offsetEm: 1.6 }),
     ],
     [colors],
   );

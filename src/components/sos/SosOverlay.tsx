@@ -10,7 +10,8 @@ import {
   createLineFeature,
   createPointFeature,
 } from '../../utils/geoJson';
-import { formatMarkerLabel, MARKER_AGE_INTERVAL_MS } from '../buddies/BuddiesOverlay';
+import { MARKER_AGE_INTERVAL_MS } from '../buddies/BuddiesOverlay';
+import { formatMarkerLabel } from '../buddies/buddyFeatures';
 import { createSosLayers } from '../buddies/buddyLayers';
 import { MapOverlay } from '../map/MapOverlay';
 

@@ -3,4 +3,6 @@ export const mapLabels = {
   buddyCount_other: '{{count}} buddies',
   truncatedNames: '{{names}} +{{number}}',
   notDownloaded: 'Not downloaded',
+  trackStart: 'Start',
+  trackEnd: 'End',
 } as const;

@@ -1,6 +1,7 @@
 import { GeoJSONSource, Layer, type LayerProps } from '@maplibre/maplibre-react-native';
 import { use, useMemo, type ReactElement } from 'react';
 import type { MapOverlayProps } from '../../interfaces/MapRenderer';
+import { findAnchorId } from '../../styles/map/overlayTiers';
 import { fromLonLat } from '../../utils/geoJson';
 import { StyleRevisionContext } from './StyleRevisionContext';
 
@@ -8,14 +9,16 @@ export function NativeMapOverlay({
   id,
   data,
   layers,
-  cluster,
   onFeaturePress,
 }: MapOverlayProps): ReactElement | null {
   const styleRevision = use(StyleRevisionContext);
   // `GeoJSONSource` would serialize an object at each render.
   const serializedData = useMemo(() => JSON.stringify(data), [data]);
   const layerElements = useMemo(
-    () => layers.map(layer => <Layer key={layer.id} {...(layer as LayerProps)} />),
+    () =>
+      layers.map(layer => (
+        <Layer key={layer.id} {...(layer as LayerProps)} beforeId={findAnchorId(layer)} />
+      )),
     [layers],
   );
   if (styleRevision === 0) {
@@ -27,11 +30,6 @@ export function NativeMapOverlay({
       key={styleRevision}
       id={id}
       data={serializedData}
-      {...(cluster && {
-        cluster: true,
-        clusterRadius: cluster.radiusPx,
-        clusterMaxZoom: cluster.maxZoom,
-      })}
       onPress={
         onFeaturePress &&
         (event => {

@@ -28,6 +28,11 @@ function toCameraStop(
   return target.center ? { ...stop, center: toLonLat(target.center) } : stop;
 }
 
+/** A move that names no zoom keeps that of the `earlier` one, as it would on a loaded map. */
+function mergeStops(earlier: CameraStop | null, later: CameraStop): CameraStop {
+  return !earlier || 'bounds' in earlier || 'bounds' in later ? later : { ...earlier, ...later };
+}
+
 function toViewport({ center, zoom, bearing, bounds }: ViewState): MapViewport {
   return { center: fromLonLat(center), zoom, bearingDeg: bearing, bounds };
 }
@@ -63,7 +68,7 @@ export function NativeMapView({
         if (isLoaded.current) {
           void cameraRef.current?.setStop(stop);
         } else {
-          pendingStop.current = stop;
+          pendingStop.current = mergeStops(pendingStop.current, stop);
         }
       },
     }),

@@ -28,7 +28,9 @@ const OPTIONS: MapStyleOptions = {
 };
 
 function getLayerIds(options: Partial<MapStyleOptions>) {
-  return createMapStyle({ ...OPTIONS, ...options }).layers.map(layer => layer.id);
+  return createMapStyle({ ...OPTIONS, ...options })
+    .layers.filter(layer => layer.layout?.visibility !== 'none')
+    .map(layer => layer.id);
 }
 
 test.each(BASE_LAYERS)('the %s style is valid by day and by night', baseLayer => {

@@ -7,6 +7,7 @@ import type {
 import type { BaseLayer } from '../../domain/settings';
 import type { TileSources } from '../../interfaces/AppConfig';
 import type { BoundingBox } from '../../utils/geodesy';
+import { createAnchorLayer } from './overlayTiers';
 import { createRoadLayers, ROAD_PALETTES } from './roadLayers';
 
 /** One region's tiles on disk. */
@@ -49,7 +50,7 @@ function createRasterSource(urlTemplate: string, maxzoom: number): RasterSourceS
   return { type: 'raster', tiles: [urlTemplate], tileSize: 256, maxzoom };
 }
 
-/** From the bottom: ground, unfinished regions, network, complete regions, night tint. */
+/** From the bottom: ground, unfinished regions, network, complete regions, night tint, overlays. */
 export function createMapStyle(options: MapStyleOptions): StyleSpecification {
   const { baseLayer, themeName, tileSources, isOnline, isViewDownloaded } = options;
   const isNight = themeName === 'night';
@@ -58,6 +59,7 @@ export function createMapStyle(options: MapStyleOptions): StyleSpecification {
   const layers: LayerSpecification[] = [
     { id: 'ground', type: 'background', paint: { 'background-color': palette.land } },
     ...(isOnline ? [] : [NOT_DOWNLOADED_LAYER]),
+    createAnchorLayer('underlay'),
   ];
 
   function addRaster(id: string, source: RasterSourceSpecification): void {
@@ -97,6 +99,10 @@ export function createMapStyle(options: MapStyleOptions): StyleSpecification {
     glyphs: 'asset://glyphs/{fontstack}/{range}.pbf',
     sprite: `asset://sprites/${isNight ? 'night' : 'day'}`,
     sources,
-    layers: isNight ? [...layers, NIGHT_TINT_LAYER] : layers,
+    layers: [
+      ...layers,
+      ...(isNight ? [NIGHT_TINT_LAYER] : []),
+      ...(['shape', 'label', 'marker'] as const).map(createAnchorLayer),
+    ],
   };
 }

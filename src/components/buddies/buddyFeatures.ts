@@ -1,0 +1,100 @@
+import type { Feature } from 'geojson';
+import type { TFunction } from 'i18next';
+import { clusterMarkers, getClusterCenter } from '../../domain/buddies/markerClusters';
+import {
+  getFirstName,
+  getInitials,
+  isPositionStale,
+  type SharedPosition,
+} from '../../domain/buddies/member';
+import { formatAge } from '../../utils/formatTime';
+import { createPointFeature } from '../../utils/geoJson';
+import { getPixelDistance } from '../../utils/mercator';
+
+export interface BuddyMarker extends SharedPosition {
+  userId: string;
+  displayName: string;
+  standName?: string;
+}
+
+interface FeatureOptions {
+  zoom: number;
+  nowMs: number;
+  t: TFunction;
+}
+
+const MAX_LABEL_NAME_COUNT = 6;
+/** Closer to the cluster's center, a member's dot would overprint the count. */
+const MIN_DOT_OFFSET_PX = 14;
+
+export function formatMarkerLabel(name: string, { timeMs }: SharedPosition, nowMs: number): string {
+  return `${getFirstName(name)} · ${formatAge(nowMs - timeMs)}`;
+}
+
+/** "Jo, Max · 12 s", with the age of the oldest position. */
+function formatMemberLine(members: BuddyMarker[], { nowMs, t }: FeatureOptions): string {
+  const names = members
+    .map(({ displayName }) => getFirstName(displayName))
+    .sort()
+    .slice(0, MAX_LABEL_NAME_COUNT)
+    .join(', ');
+  const omittedCount = members.length - MAX_LABEL_NAME_COUNT;
+  const nameList =
+    omittedCount > 0 ? t('mapLabels.truncatedNames', { names, number: omittedCount }) : names;
+  return `${nameList} · ${formatAge(nowMs - Math.min(...members.map(({ timeMs }) => timeMs)))}`;
+}
+
+function createSingleFeature(marker: BuddyMarker, { nowMs, t }: FeatureOptions): Feature {
+  const labelLines = [
+    formatMarkerLabel(marker.displayName, marker, nowMs),
+    ...(marker.standName ? [t('stand.on', { name: marker.standName })] : []),
+  ];
+  return createPointFeature(marker, {
+    id: marker.userId,
+    hasDisc: true,
+    initials: getInitials(marker.displayName),
+    label: labelLines.join('\n'),
+    isStale: isPositionStale(marker, nowMs),
+  });
+}
+
+function createClusterFeatures(members: BuddyMarker[], options: FeatureOptions): Feature[] {
+  const { nowMs, zoom } = options;
+  const center = getClusterCenter(members, zoom);
+  const staleMembers = members.filter(member => isPositionStale(member, nowMs));
+  const currentMembers = members.filter(member => !staleMembers.includes(member));
+  const label = [currentMembers, staleMembers]
+    .filter(group => group.length > 0)
+    .map(group => formatMemberLine(group, options))
+    .join('\n');
+  // An outermost member has a free side for the label at any bearing of the map.
+  const labeledMember = members.reduce((a, b) => (b.lat < a.lat ? b : a));
+  return [
+    ...members.map(member =>
+      createPointFeature(member, {
+        id: member.userId,
+        hasDisc: true,
+        hasDot: getPixelDistance(member, center, zoom) >= MIN_DOT_OFFSET_PX,
+        isStale: staleMembers.includes(member),
+        ...(member === labeledMember && { label }),
+      }),
+    ),
+    createPointFeature(center, {
+      id: labeledMember.userId,
+      initials: `×${members.length}`,
+      isStale: currentMembers.length === 0,
+    }),
+  ];
+}
+
+/**
+ * Every disc is at its buddy's own position. Overlapping discs merge into one shape, with one count
+ * and one label, so a cluster never shows a buddy at an averaged position.
+ */
+export function createBuddyFeatures(markers: BuddyMarker[], options: FeatureOptions): Feature[] {
+  return clusterMarkers(markers, options.zoom).flatMap(members =>
+    members.length === 1
+      ? createSingleFeature(members[0], options)
+      : createClusterFeatures(members, options),
+  );
+}
