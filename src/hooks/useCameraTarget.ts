@@ -7,16 +7,18 @@ const CAMERA_MOVE_DURATION_MS = 500;
 
 /** Makes the moves that the map store asks for, without rendering. */
 export function useCameraTarget(mapRef: RefObject<MapHandle | null>, padding: EdgePadding): void {
-  const { device, map } = useStores();
+  const { device, location, map } = useStores();
   const durationMs = useReducedMotion() ? 0 : CAMERA_MOVE_DURATION_MS;
 
-  // A card that opens together with a move is measured only after it.
+  // A card that opens together with a move is measured only after it, and any card can cover the followed position.
   useEffect(() => {
-    const { fittedTarget } = map.getState();
-    if (fittedTarget) {
-      mapRef.current?.moveCamera(fittedTarget, { padding, durationMs });
+    const { fittedTarget, isFollowing } = map.getState();
+    const { fix } = location.getState();
+    const target = isFollowing && fix ? { center: { lat: fix.lat, lon: fix.lon } } : fittedTarget;
+    if (target) {
+      mapRef.current?.moveCamera(target, { padding, durationMs });
     }
-  }, [durationMs, map, mapRef, padding]);
+  }, [durationMs, location, map, mapRef, padding]);
 
   useEffect(() => {
     function applyCameraTarget(): void {

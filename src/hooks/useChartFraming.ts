@@ -1,22 +1,35 @@
-import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import type { MapCamera } from '../domain/mapCamera';
-import type { EdgePadding, MapHandle } from '../interfaces/MapRenderer';
+import type { MapHandle } from '../interfaces/MapRenderer';
 import { clampBox } from '../utils/boundingBox';
 import type { BoundingBox } from '../utils/geodesy';
-import { fitCamera, getVisibleBounds, offsetCamera } from '../utils/mercator';
+import {
+  fitCamera,
+  getPixelDistance,
+  getVisibleBounds,
+  offsetCamera,
+  projectBox,
+} from '../utils/mercator';
 import { getRectangleSize, type PixelRectangle, type PixelSize } from '../utils/pixelRectangle';
 import { useStores } from './useAppStore';
+import { JUMP_OPTIONS, useMapLayout, type MapLayout } from './useMapLayout';
 
 /** The rectangle then spans about six miles: a day's hunt. */
 const DEFAULT_ZOOM = 11;
 const MAX_FIT_ZOOM = 13;
 const MAX_VERTICAL_INSET_PX = 60;
 const HORIZONTAL_INSET_PX = 20;
-const NO_PADDING: EdgePadding = { top: 0, right: 0, bottom: 0, left: 0 };
-const JUMP_OPTIONS = { padding: NO_PADDING, durationMs: 0 };
 
-interface ChartFraming {
+type NorthUpCamera = Omit<MapCamera, 'bearingDeg'>;
+
+/** The area that the user chose, and its rectangle in the layout of `limits`. */
+interface Selection {
+  bbox: BoundingBox;
+  rectangle: PixelRectangle;
+  limits: PixelRectangle;
+}
+
+interface ChartFraming extends Pick<MapLayout, 'setPadding' | 'setSize'> {
   mapRef: RefObject<MapHandle | null>;
   initialCamera: MapCamera;
   rectangle: PixelRectangle;
@@ -24,10 +37,7 @@ interface ChartFraming {
   limits: PixelRectangle;
   /** The ground inside `rectangle`. */
   bbox: BoundingBox;
-  markAdjusted(): void;
   setCamera(camera: MapCamera): void;
-  setMapSize(size: PixelSize): void;
-  setPadding(padding: EdgePadding): void;
   setRectangle(rectangle: PixelRectangle): void;
   /** Zooms about the middle of the rectangle. */
   zoomBy(zoomDelta: number): void;
@@ -43,9 +53,39 @@ function getDefaultRectangle(limits: PixelRectangle): PixelRectangle {
   };
 }
 
+/** Null when `limits` is empty: during a rotation the old padding can exceed the new size. */
+function fitBox(
+  bbox: BoundingBox,
+  size: PixelSize,
+  limits: PixelRectangle,
+  maxZoom?: number,
+): NorthUpCamera | null {
+  const target = getDefaultRectangle(limits);
+  const targetSize = getRectangleSize(target);
+  return targetSize.width > 0 && targetSize.height > 0
+    ? offsetCamera(fitCamera(bbox, targetSize, maxZoom), size, target)
+    : null;
+}
+
+function getRectangle(
+  selection: Selection | null,
+  size: PixelSize,
+  limits: PixelRectangle,
+): PixelRectangle {
+  if (selection?.limits === limits) {
+    return selection.rectangle;
+  }
+  const camera = selection && fitBox(selection.bbox, size, limits);
+  return camera ? projectBox(camera, size, selection.bbox) : getDefaultRectangle(limits);
+}
+
+function isSameCamera(a: NorthUpCamera, b: NorthUpCamera): boolean {
+  return Math.abs(a.zoom - b.zoom) < 0.01 && getPixelDistance(a.center, b.center, a.zoom) < 1;
+}
+
 /**
  * A rectangle fixed to the screen over a north-up map. It first frames `initialBox`, or the main
- * map's center. The camera never gets padding, so its center is always that of the whole view.
+ * map's center. Once the user adjusts the area, a change of layout fits the rectangle to that area.
  */
 export function useChartFraming(initialBox?: BoundingBox): ChartFraming {
   const { map } = useStores();
@@ -55,38 +95,34 @@ export function useChartFraming(initialBox?: BoundingBox): ChartFraming {
     return { center, zoom: Math.min(zoom, DEFAULT_ZOOM), bearingDeg: 0 };
   });
   const [camera, setCamera] = useState(initialCamera);
-  const [{ width, height }, setMapSize] = useState<PixelSize>(useWindowDimensions());
-  const [padding, setPadding] = useState(NO_PADDING);
-  const limits = useMemo(
-    () => ({
-      left: padding.left,
-      top: padding.top,
-      right: width - padding.right,
-      bottom: height - padding.bottom,
-    }),
-    [height, padding, width],
-  );
-  // A rectangle dragged in another layout, such as before a rotation, no longer applies.
-  const [dragged, setDragged] = useState<{ limits: PixelRectangle; rectangle: PixelRectangle }>();
-  const rectangle = dragged?.limits === limits ? dragged.rectangle : getDefaultRectangle(limits);
-  const getBox = (forCamera: MapCamera, forRectangle: PixelRectangle): BoundingBox =>
-    clampBox(getVisibleBounds(forCamera, { width, height }, forRectangle));
-  const bbox = getBox(camera, rectangle);
-  // Set once the user adjusts the area, so that a change of layout frames their choice again.
-  const chosenBox = useRef<BoundingBox>(null);
+  const { size, uncoveredArea: limits, setSize, setPadding } = useMapLayout();
+  const [selection, setSelection] = useState<Selection | null>(null);
+  // The last reported camera, and the jumps requested since. Any other report is a gesture.
+  const expectedCameras = useRef<NorthUpCamera[]>([initialCamera]);
+  const rectangle = getRectangle(selection, size, limits);
+  const getBox = (forCamera: NorthUpCamera, forRectangle: PixelRectangle): BoundingBox =>
+    clampBox(getVisibleBounds(forCamera, size, forRectangle));
+  const bbox = selection?.bbox ?? getBox(camera, rectangle);
 
-  useEffect(() => {
-    const target = getDefaultRectangle(limits);
-    const size = getRectangleSize(target);
-    // During a rotation the old padding can exceed the new size, and no zoom fits that.
-    if (size.width <= 0 || size.height <= 0) {
-      return;
+  function selectArea(forCamera: NorthUpCamera, forRectangle: PixelRectangle): void {
+    setSelection({ bbox: getBox(forCamera, forRectangle), rectangle: forRectangle, limits });
+  }
+
+  function jumpTo(target: NorthUpCamera): void {
+    expectedCameras.current.push(target);
+    mapRef.current?.moveCamera(target, JUMP_OPTIONS);
+  }
+
+  const frameArea = useEffectEvent(() => {
+    const box = selection?.bbox ?? initialBox;
+    const target = box
+      ? fitBox(box, size, limits, selection ? undefined : MAX_FIT_ZOOM)
+      : offsetCamera(initialCamera, size, rectangle);
+    if (target) {
+      jumpTo(target);
     }
-    const box = chosenBox.current ?? initialBox;
-    const fitted = box ? fitCamera(box, size) : initialCamera;
-    const limited = { center: fitted.center, zoom: Math.min(fitted.zoom, MAX_FIT_ZOOM) };
-    mapRef.current?.moveCamera(offsetCamera(limited, { width, height }, target), JUMP_OPTIONS);
-  }, [height, initialBox, initialCamera, limits, width]);
+  });
+  useEffect(() => frameArea(), [initialBox, limits]);
 
   return {
     mapRef,
@@ -94,26 +130,24 @@ export function useChartFraming(initialBox?: BoundingBox): ChartFraming {
     rectangle,
     limits,
     bbox,
-    setMapSize,
+    setSize,
     setPadding,
-    markAdjusted() {
-      chosenBox.current = bbox;
-    },
     setCamera(nextCamera) {
-      chosenBox.current &&= getBox(nextCamera, rectangle);
+      const index = expectedCameras.current.findIndex(other => isSameCamera(other, nextCamera));
+      expectedCameras.current = index < 0 ? [nextCamera] : expectedCameras.current.slice(index);
+      if (index < 0) {
+        selectArea(nextCamera, rectangle);
+      }
       setCamera(nextCamera);
     },
     setRectangle(nextRectangle) {
-      chosenBox.current = getBox(camera, nextRectangle);
-      setDragged({ limits, rectangle: nextRectangle });
+      selectArea(camera, nextRectangle);
     },
     zoomBy(zoomDelta) {
-      chosenBox.current = bbox;
-      const zoomed = {
-        center: fitCamera(bbox, { width, height }).center,
-        zoom: camera.zoom + zoomDelta,
-      };
-      mapRef.current?.moveCamera(offsetCamera(zoomed, { width, height }, rectangle), JUMP_OPTIONS);
+      const zoomed = { center: fitCamera(bbox, size).center, zoom: camera.zoom + zoomDelta };
+      const target = offsetCamera(zoomed, size, rectangle);
+      selectArea(target, rectangle);
+      jumpTo(target);
     },
   };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AreaEditorCard } from '../components/areas/AreaEditorCard';
 import { AreaEditorControls } from '../components/areas/AreaEditorControls';
 import { AreaShapes } from '../components/areas/AreaShapes';
+import { Crosshair } from '../components/areas/Crosshair';
 import { SaveAreaDialog } from '../components/areas/SaveAreaDialog';
 import { VertexHandles } from '../components/areas/VertexHandles';
 import { useDiscardGuard } from '../components/common/useDiscardGuard';
@@ -13,9 +14,9 @@ import { PointsOverlay } from '../components/map/PointsOverlay';
 import { PositionOverlay } from '../components/map/PositionOverlay';
 import type { Area } from '../domain/area';
 import { insertVertex, listVertexHandles } from '../domain/areaOutline';
-import type { MapViewport } from '../domain/mapCamera';
 import { useStores } from '../hooks/useAppStore';
 import { useAreaOutline } from '../hooks/useAreaOutline';
+import { useEditorCamera } from '../hooks/useEditorCamera';
 import { useServices } from '../hooks/useServices';
 import { useShowArea } from '../hooks/useShowArea';
 import type { Coordinate } from '../utils/geodesy';
@@ -25,18 +26,18 @@ export function AreaEditorScreen({
 }: StaticScreenProps<ReactNavigation.RootParamList['AreaEditor']>): ReactElement {
   const { t } = useTranslation();
   const { generateId } = useServices();
-  const { areas, map } = useStores();
+  const { areas } = useStores();
   const showArea = useShowArea();
   const [areaId] = useState(() => route.params.areaId ?? generateId());
   const [savedArea] = useState(() => areas.getState().areas.find(({ id }) => id === areaId));
-  const [initialCamera] = useState(map.getState().camera);
-  const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [isNaming, setIsNaming] = useState(false);
   const editor = useAreaOutline(savedArea);
   const { allowLeaving, discardDialog } = useDiscardGuard(editor.hasChanges, editor.closeDraft);
-  const { rings } = editor.outline;
+  const { rings, selection } = editor.outline;
   const shapes = useMemo(() => [{ id: areaId, rings }], [areaId, rings]);
-  const handles = listVertexHandles(rings, viewport?.bounds ?? null);
+  const vertices = useMemo(() => rings.flatMap(ring => ring.vertices), [rings]);
+  const camera = useEditorCamera(vertices, selection);
+  const handles = listVertexHandles(rings, camera.viewport?.bounds ?? null);
 
   function addVertex(coordinate: Coordinate): void {
     if (handles) {
@@ -59,10 +60,7 @@ export function AreaEditorScreen({
       <MapScreenFrame
         title={t(savedArea ? 'areas.editor.editTitle' : 'areas.draw')}
         controls={
-          <AreaEditorControls
-            mapCenter={(viewport ?? initialCamera).center}
-            onAddVertex={addVertex}
-          />
+          <AreaEditorControls editor={editor} mapCenter={camera.center} onAddVertex={addVertex} />
         }
         card={
           <AreaEditorCard
@@ -71,13 +69,15 @@ export function AreaEditorScreen({
             onSaveRequest={() => setIsNaming(true)}
           />
         }
+        onPaddingChange={camera.setPadding}
       >
-        <BaseMap initialCamera={initialCamera} onPress={addVertex} onViewportChange={setViewport}>
+        <BaseMap {...camera.mapProps} onPress={addVertex}>
           <AreaShapes areas={shapes} />
           <PointsOverlay />
           <PositionOverlay />
           <VertexHandles editor={editor} handles={handles ?? []} />
         </BaseMap>
+        <Crosshair padding={camera.padding} />
       </MapScreenFrame>
       {isNaming && (
         <SaveAreaDialog

@@ -1,7 +1,6 @@
 import type { RouteProp } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { ChartDownloadCard } from '../components/charts/ChartDownloadCard';
 import { ChartRectangle } from '../components/charts/ChartRectangle';
 import { describeRefusal } from '../components/charts/describeRefusal';
@@ -53,29 +52,25 @@ export function ChartDownloadScreen({ route }: Props): ReactElement {
       }
       onPaddingChange={framing.setPadding}
     >
-      <View style={styles.map} onLayout={event => framing.setMapSize(event.nativeEvent.layout)}>
-        <BaseMap
-          ref={mapRef}
-          areChartsOutlined
-          baseLayer={plan.layer}
-          initialCamera={framing.initialCamera}
-          isRotationEnabled={false}
-          onUserPan={framing.markAdjusted}
-          onViewportChange={framing.setCamera}
-        >
-          <PointsOverlay />
-          <PositionOverlay />
-        </BaseMap>
-        <ChartRectangle
-          rectangle={framing.rectangle}
-          limits={framing.limits}
-          sizeLabel={formatBoxSize(plan.bbox, units)}
-          onChange={framing.setRectangle}
-          onZoom={framing.zoomBy}
-        />
-      </View>
+      <BaseMap
+        ref={mapRef}
+        areChartsOutlined
+        baseLayer={plan.layer}
+        initialCamera={framing.initialCamera}
+        isRotationEnabled={false}
+        onSizeChange={framing.setSize}
+        onViewportChange={framing.setCamera}
+      >
+        <PointsOverlay />
+        <PositionOverlay />
+      </BaseMap>
+      <ChartRectangle
+        rectangle={framing.rectangle}
+        limits={framing.limits}
+        sizeLabel={formatBoxSize(plan.bbox, units)}
+        onChange={framing.setRectangle}
+        onZoom={framing.zoomBy}
+      />
     </MapScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({ map: { flex: 1 } });

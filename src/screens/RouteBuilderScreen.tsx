@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../components/common/useDiscardGuard';
 import { MapScreenFrame } from '../components/map/MapScreenFrame';
@@ -8,25 +8,26 @@ import { BuilderCard } from '../components/routes/builder/BuilderCard';
 import { BuilderControls } from '../components/routes/builder/BuilderControls';
 import { BuilderMap } from '../components/routes/builder/BuilderMap';
 import { SelectedWaypointCard } from '../components/routes/builder/SelectedWaypointCard';
-import type { MapCamera } from '../domain/mapCamera';
 import { useStores } from '../hooks/useAppStore';
+import { useEditorCamera } from '../hooks/useEditorCamera';
 import { useRouteBuilder } from '../hooks/useRouteBuilder';
-import type { EdgePadding, MapHandle } from '../interfaces/MapRenderer';
 
 export function RouteBuilderScreen({
   route: { params },
 }: StaticScreenProps<{ routeId?: string }>): ReactElement {
   const { t } = useTranslation();
-  const { map, routes } = useStores();
+  const { routes } = useStores();
   const [route] = useState(() =>
     params.routeId ? routes.getState().loadRoute(params.routeId) : null,
   );
   const builder = useRouteBuilder(route);
   const { allowLeaving, discardDialog } = useDiscardGuard(builder.hasChanges, builder.closeDraft);
-  const mapRef = useRef<MapHandle>(null);
-  const [camera, setCamera] = useState<MapCamera>(map.getState().camera);
-  const [padding, setPadding] = useState<EdgePadding>({ top: 0, right: 0, bottom: 0, left: 0 });
   const { draft, legs, selectedIndex, editDraft } = builder;
+  const vertices = useMemo(
+    () => [...draft.waypoints, ...legs.flatMap(leg => leg.geometry)],
+    [draft, legs],
+  );
+  const camera = useEditorCamera(vertices, selectedIndex);
   const waypoint = selectedIndex === null ? undefined : draft.waypoints[selectedIndex];
 
   function finishEditing(): void {
@@ -45,11 +46,7 @@ export function RouteBuilderScreen({
         />
       }
       controls={
-        <BuilderControls
-          builder={builder}
-          mapCenter={camera.center}
-          onCenter={center => mapRef.current?.moveCamera({ center }, { padding, durationMs: 0 })}
-        />
+        <BuilderControls builder={builder} mapCenter={camera.center} onCenter={camera.centerOn} />
       }
       card={
         waypoint && selectedIndex !== null ? (
@@ -63,14 +60,9 @@ export function RouteBuilderScreen({
           <BuilderCard builder={builder} onSaved={finishEditing} />
         )
       }
-      onPaddingChange={setPadding}
+      onPaddingChange={camera.setPadding}
     >
-      <BuilderMap
-        ref={mapRef}
-        builder={builder}
-        initialCamera={camera}
-        onViewportChange={setCamera}
-      />
+      <BuilderMap {...camera.mapProps} builder={builder} />
       {discardDialog}
     </MapScreenFrame>
   );

@@ -18,13 +18,17 @@ const CORNERS = [pressMap(20, 600), pressMap(110, 450), pressMap(200, 400), pres
 
 test('areas and search', async ({ openPhone }) =>
   captureScenes(await openPhone(), [
-    { name: 'areaEditor-empty', steps: [openTool('Draw an area'), showText(/^Tap the map at/)] },
+    {
+      name: 'areaEditor-empty',
+      variants: 'portrait',
+      steps: [openTool('Draw an area'), showText(/^Tap the map at/)],
+    },
     { name: 'areaEditor-content', variants: 'all', steps: [centerMap(13.5), ...CORNERS] },
     {
       name: 'areaEditor-save',
       steps: [press('Name and save'), fillField('Name', 'Schultz lease')],
     },
-    { name: 'map-area', variants: 'portrait', steps: [press('Save')] },
+    { name: 'map-area', variants: 'all', steps: [press('Save')] },
     { name: 'search-empty', steps: [press('Close'), press('Search the map')] },
     {
       name: 'search-noMatches',

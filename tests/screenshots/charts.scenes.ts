@@ -39,6 +39,13 @@ test('charts', async ({ openPhone }) =>
     },
     { name: 'map-offline', steps: [press('Back'), centerMap(13, offsetFromCenter(90, 3600))] },
     {
+      name: 'map-offlineRotated',
+      steps: [
+        callAction('map', 'moveCamera', { bearingDeg: 160, zoom: 13.4 }),
+        ({ map }) => map.waitUntilIdle(),
+      ],
+    },
+    {
       name: 'map-offlineLayer',
       variants: 'portrait',
       steps: [press('Map layers'), press(/^Road/, 'radio')],

@@ -25,12 +25,18 @@ test('routes', async ({ openPhone }) => {
       variants: 'all',
       steps: [centerMap(13.5), pressMap(0, 0), pressMap(290, 600), pressMap(340, 1000)],
     },
-    { name: 'routeBuilder-waypoint', steps: [press('Waypoint 2')] },
+    { name: 'routeBuilder-waypoint', variants: 'all', steps: [press('Waypoint 2')] },
     { name: 'routeBuilder-addWaypoint', steps: [press('Close'), press('Add a waypoint')] },
     {
       name: 'routeBuilder-offline',
-      variants: 'portrait',
-      steps: [press('Close'), setOnline(false), pressMap(30, 800), showText(/offline/)],
+      variants: 'all',
+      steps: [
+        press('Close'),
+        setOnline(false),
+        centerMap(13.5),
+        pressMap(30, 800),
+        showText(/offline/),
+      ],
     },
     { name: 'navigation-route', variants: 'all', steps: [setOnline(true), press('Start')] },
     {
@@ -55,6 +61,6 @@ test('routes', async ({ openPhone }) => {
     },
     { name: 'routes-rename', steps: [press(/^Rename/), fillField('Name', LONG_NAME)] },
     { name: 'routes-longName', steps: [press('Save')] },
-    { name: 'map-route', variants: 'portrait', steps: [press(/^Grandpa/)] },
+    { name: 'map-route', variants: 'all', steps: [press(/^Grandpa/)] },
   ]);
 });

@@ -40,13 +40,6 @@ export function AreaEditorCard({ editor, hasHandles, onSaveRequest }: Props): Re
         />
         <IconButton
           isOutlined
-          icon="undo"
-          label={t('areas.editor.undo')}
-          isDisabled={!editor.hasChanges}
-          onPress={editor.undoEdit}
-        />
-        <IconButton
-          isOutlined
           icon="minus-circle-outline"
           label={t('areas.editor.removeCorner')}
           isDisabled={!hasHandles || outline.selection.vertexIndex < 0}

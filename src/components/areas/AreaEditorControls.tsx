@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { AreaOutlineEditor } from '../../hooks/useAreaOutline';
 import { useGpsFix } from '../../hooks/useGpsFix';
 import { useLocationStatus } from '../../hooks/useLocationStatus';
 import type { Coordinate } from '../../utils/geodesy';
@@ -7,11 +8,12 @@ import { LayerControl } from '../map/LayerControl';
 import { MapControlButton } from '../map/MapControlButton';
 
 interface Props {
+  editor: AreaOutlineEditor;
   mapCenter: Coordinate;
   onAddVertex(coordinate: Coordinate): void;
 }
 
-export function AreaEditorControls({ mapCenter, onAddVertex }: Props): ReactElement {
+export function AreaEditorControls({ editor, mapCenter, onAddVertex }: Props): ReactElement {
   const { t } = useTranslation();
   const hasFix = useLocationStatus() === 'ready';
   const readGpsFix = useGpsFix();
@@ -36,6 +38,12 @@ export function AreaEditorControls({ mapCenter, onAddVertex }: Props): ReactElem
         label={t('areas.editor.addAtPosition')}
         isDisabled={!hasFix}
         onPress={addVertexAtPosition}
+      />
+      <MapControlButton
+        icon="undo"
+        label={t('areas.editor.undo')}
+        isDisabled={!editor.hasChanges}
+        onPress={editor.undoEdit}
       />
     </>
   );

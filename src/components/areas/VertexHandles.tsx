@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { moveVertex, type VertexHandle } from '../../domain/areaOutline';
 import type { AreaOutlineEditor } from '../../hooks/useAreaOutline';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { RADII, TOUCH_TARGET_SIZE } from '../../styles/theme';
+import { RADII } from '../../styles/theme';
+import { HandleTarget } from '../map/HandleTarget';
 import { MapMarker } from '../map/MapMarker';
 
 interface Props {
@@ -29,26 +30,19 @@ export function VertexHandles({ editor, handles }: Props): ReactElement[] {
         onPress={() => editor.selectVertex(address)}
         onDragEnd={target => editor.applyEdit(outline => moveVertex(outline, address, target))}
       >
-        <View
+        <HandleTarget
           accessible
           role="img"
           aria-label={t('areas.editor.corner', { number: address.vertexIndex + 1 })}
-          style={styles.target}
         >
           <View style={[styles.handle, isSelected && styles.selectedHandle]} />
-        </View>
+        </HandleTarget>
       </MapMarker>
     );
   });
 }
 
 const useStyles = createThemedStyles(({ mapColors }) => ({
-  target: {
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   handle: {
     width: 18,
     height: 18,

@@ -6,7 +6,8 @@ import { estimateBytes, findFittingMaxZoom, type ChartRefusal } from '../../doma
 import { CHART_LAYERS, type ChartPlan } from '../../domain/chartRegion';
 import { useStores } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
-import { measureBytes } from '../../utils/formatBytes';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
+import { formatBytes, measureBytes } from '../../utils/formatBytes';
 import { formatInteger } from '../../utils/formatDistance';
 import { countTiles } from '../../utils/tileMath';
 import { AppText } from '../common/AppText';
@@ -38,6 +39,7 @@ export function ChartDownloadCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { units } = useFormatters();
+  const isShortLayout = useIsShortLayout();
   const { charts, notices } = useStores();
   const [name, setName] = useState(
     initialName ??
@@ -59,20 +61,45 @@ export function ChartDownloadCard({
     }
   }
 
+  const tileCount = formatTileCount(countTiles(plan));
+  const estimatedBytes = estimateBytes(plan);
+  const summary = t('charts.download.summary', {
+    tileCount,
+    estimated: formatBytes(estimatedBytes),
+    free: freeBytes === null ? '–' : formatBytes(freeBytes),
+  });
   return (
-    <MapCard>
-      <Column>
-        <Row>
-          <AppText role="heading" variant="subheading" numberOfLines={1} style={styles.fill}>
-            {name}
-          </AppText>
-          <IconButton
-            icon="pencil-outline"
-            label={t('common.rename')}
-            onPress={() => setIsRenaming(true)}
-          />
-        </Row>
-        <Row style={styles.options}>
+    <>
+      <MapCard
+        actions={
+          fittingZoom === undefined ? (
+            <Button
+              icon="download"
+              label={t('charts.download.start')}
+              isDisabled={refusal !== null}
+              isLoading={isStarting}
+              onPress={startDownload}
+            />
+          ) : (
+            <Button
+              icon="magnify-minus-outline"
+              label={t('charts.refusals.useZoom', { maxZoom: fittingZoom })}
+              onPress={() => onChange({ maxZoom: fittingZoom })}
+            />
+          )
+        }
+      >
+        <Column>
+          <Row>
+            <AppText role="heading" variant="subheading" numberOfLines={1} style={styles.fill}>
+              {name}
+            </AppText>
+            <IconButton
+              icon="pencil-outline"
+              label={t('common.rename')}
+              onPress={() => setIsRenaming(true)}
+            />
+          </Row>
           <Row role="radiogroup" aria-label={t('charts.download.layer')}>
             {CHART_LAYERS.map(layer => (
               <Chip
@@ -84,37 +111,35 @@ export function ChartDownloadCard({
               />
             ))}
           </Row>
-          <AppText variant="label" color="onSurfaceVariant" style={styles.zoomRange}>
-            {t('charts.download.zoomRange', { minZoom, maxZoom })}
-          </AppText>
-        </Row>
-        <ZoomRangeSlider minZoom={minZoom} maxZoom={maxZoom} onChange={onChange} />
-        <FigureRow>
-          <Figure value={formatTileCount(countTiles(plan))} caption={t('charts.download.tiles')} />
-          <Figure {...measureBytes(estimateBytes(plan))} caption={t('charts.download.estimated')} />
-          <Figure
-            {...(freeBytes === null ? { value: '–' } : measureBytes(freeBytes))}
-            caption={t('charts.download.free')}
-          />
-        </FigureRow>
-      </Column>
-      <Row>
-        {fittingZoom !== undefined && (
-          <Button
-            isFlexible
-            label={t('charts.refusals.useZoom', { maxZoom: fittingZoom })}
-            onPress={() => onChange({ maxZoom: fittingZoom })}
-          />
-        )}
-        <Button
-          isFlexible
-          icon={fittingZoom === undefined ? 'download' : undefined}
-          label={t('charts.download.start')}
-          isDisabled={refusal !== null}
-          isLoading={isStarting}
-          onPress={startDownload}
-        />
-      </Row>
+          <Row gap="md">
+            <AppText variant="label" color="onSurfaceVariant" style={styles.numerals}>
+              {t('charts.download.zoomRange', { minZoom, maxZoom })}
+            </AppText>
+            <Column isFlexible>
+              <ZoomRangeSlider minZoom={minZoom} maxZoom={maxZoom} onChange={onChange} />
+            </Column>
+          </Row>
+          {isShortLayout ? (
+            <AppText
+              variant="labelStrong"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.numerals}
+            >
+              {summary}
+            </AppText>
+          ) : (
+            <FigureRow>
+              <Figure value={tileCount} caption={t('charts.download.tiles')} />
+              <Figure {...measureBytes(estimatedBytes)} caption={t('charts.download.estimated')} />
+              <Figure
+                {...(freeBytes === null ? { value: '–' } : measureBytes(freeBytes))}
+                caption={t('charts.download.free')}
+              />
+            </FigureRow>
+          )}
+        </Column>
+      </MapCard>
       {isRenaming && (
         <NameDialog
           title={t('charts.download.nameTitle')}
@@ -126,7 +151,7 @@ export function ChartDownloadCard({
           onClose={() => setIsRenaming(false)}
         />
       )}
-    </MapCard>
+    </>
   );
 }
 
@@ -140,6 +165,5 @@ function formatTileCount(tileCount: number): string {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  options: { flexWrap: 'wrap', rowGap: 0 },
-  zoomRange: { flexGrow: 1, textAlign: 'right' },
+  numerals: { fontVariant: ['tabular-nums'] },
 });

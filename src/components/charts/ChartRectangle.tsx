@@ -16,6 +16,9 @@ const CORNERS: Corner[] = [
 ];
 const ZOOM_STEP = 0.5;
 const SIZE_ROW_WIDTH = 320;
+/** In a narrower rectangle the size row would touch the bottom handles, so it moves above them. */
+const MIN_INLINE_WIDTH = 220;
+const SIZE_ROW_LIFT = 32;
 
 interface Props {
   rectangle: PixelRectangle;
@@ -31,6 +34,7 @@ export function ChartRectangle({ sizeLabel, onZoom, ...handleProps }: Props): Re
   const styles = useStyles();
   const { left, top, right, bottom } = handleProps.rectangle;
   const { width, height } = getRectangleSize(handleProps.rectangle);
+  const sizeRowTop = width < MIN_INLINE_WIDTH ? bottom - SIZE_ROW_LIFT : bottom;
 
   function renderSizeButton(sign: string, label: string, zoomDelta: number): ReactElement {
     return (
@@ -53,7 +57,7 @@ export function ChartRectangle({ sizeLabel, onZoom, ...handleProps }: Props): Re
       </View>
       <View
         pointerEvents="box-none"
-        style={[styles.sizeRow, { left: left + width / 2, top: bottom }]}
+        style={[styles.sizeRow, { left: left + width / 2, top: sizeRowTop }]}
       >
         <View style={styles.sizePill}>
           {renderSizeButton('−', t('charts.download.smallerArea'), ZOOM_STEP)}

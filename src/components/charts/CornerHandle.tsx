@@ -4,6 +4,7 @@ import { useDragResponder } from '../../hooks/useDragResponder';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { FLOATING_SHADOW, RADII, TOUCH_TARGET_SIZE } from '../../styles/theme';
 import { moveCorner, type Corner, type PixelRectangle } from '../../utils/pixelRectangle';
+import { HandleTarget } from '../map/HandleTarget';
 
 interface Props {
   corner: Corner;
@@ -19,25 +20,18 @@ export function CornerHandle({ corner, rectangle, limits, onChange }: Props): Re
     () => (deltaX, deltaY) => onChange(moveCorner(rectangle, corner, deltaX, deltaY, limits)),
   );
   return (
-    <View
+    <HandleTarget
       {...responderProps}
       testID={`handle-${corner.yEdge}-${corner.xEdge}`}
       style={[styles.target, { left: rectangle[corner.xEdge], top: rectangle[corner.yEdge] }]}
     >
       <View style={styles.handle} />
-    </View>
+    </HandleTarget>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, mapColors }) => ({
-  target: {
-    position: 'absolute',
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    margin: -TOUCH_TARGET_SIZE / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  target: { position: 'absolute', margin: -TOUCH_TARGET_SIZE / 2 },
   handle: {
     width: 26,
     height: 26,

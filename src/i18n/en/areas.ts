@@ -17,7 +17,7 @@ export const areas = {
     tooFewVertices: 'Tap the map at each corner, in order. An area needs at least three.',
     edgesCross: 'The line crosses itself. Move or remove a corner.',
     zoomIn: 'Zoom in to move the corners.',
-    hint: 'Drag a corner to move it. A tap on the map adds one after the marked corner.',
+    hint: 'Drag a corner, or tap to add one.',
     corner: 'Corner {{number}}',
     addAtCenter: 'Add a corner at the map center',
     addAtPosition: 'Add a corner where I stand',

@@ -23,6 +23,7 @@ export const charts = {
     tiles: 'tiles',
     estimated: 'estimated',
     free: 'free',
+    summary: '{{tileCount}} tiles · {{estimated}} · {{free}} free',
     start: 'Download',
   },
   refusals: {

@@ -29,11 +29,13 @@ export const routes = {
     appendAgain: 'Return here',
     remove: 'Remove',
     start: 'Start',
+    summary: '{{length}} · {{duration}} on foot',
     straightLegs: 'Straight lines between waypoints',
     snapping: 'Finding trails…',
     waypointLimit: 'A route holds up to {{limit}} waypoints.',
     detour:
       'Waypoint {{number}} is {{length}} by trail, but {{straight}} in a straight line. Turn off Snap to trail to cut across.',
+    shortDetour: 'Waypoint {{number}} is {{length}} by trail, but {{straight}} in a straight line.',
     draftRestored: 'Your unsaved route is back.',
     fallbackReasons: {
       noTrailNearby: 'No trail near a waypoint, so the dashed leg is straight.',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { DraftLeg } from '../../../domain/draftLegs';
 import { findLastDetour } from '../../../domain/routeLegs';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsShortLayout } from '../../../hooks/useIsShortLayout';
 import { Banner } from '../../common/Banner';
 
 interface Props {
@@ -15,6 +16,7 @@ interface Props {
 export function BuilderBanner({ waypointCount, legs, onRetry }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
+  const isShortLayout = useIsShortLayout();
   if (waypointCount < 2) {
     return (
       <Banner
@@ -30,7 +32,7 @@ export function BuilderBanner({ waypointCount, legs, onRetry }: Props): ReactEle
   const detour = findLastDetour(legs);
   if (detour) {
     messages.push(
-      t('routes.builder.detour', {
+      t(isShortLayout ? 'routes.builder.shortDetour' : 'routes.builder.detour', {
         number: detour.legIndex + 2,
         length: formatDistance(detour.lengthM),
         straight: formatDistance(detour.straightM),
@@ -45,7 +47,7 @@ export function BuilderBanner({ waypointCount, legs, onRetry }: Props): ReactEle
       isFloating
       tone="neutral"
       icon="vector-line"
-      message={messages.join('\n')}
+      message={messages.slice(0, isShortLayout ? 1 : undefined).join('\n')}
       action={
         reasons.includes('unavailable') ? { label: t('common.retry'), onPress: onRetry } : undefined
       }

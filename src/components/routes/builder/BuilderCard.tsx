@@ -1,13 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getTravelTimeMs } from '../../../domain/guidance/speed';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsShortLayout } from '../../../hooks/useIsShortLayout';
 import type { RouteBuilder } from '../../../hooks/useRouteBuilder';
 import { useShowRoute } from '../../../hooks/useShowRoute';
 import { useStartNavigation } from '../../../hooks/useStartNavigation';
+import { formatDuration } from '../../../utils/formatTime';
+import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
 import { Chip } from '../../common/Chip';
 import { IconButton } from '../../common/IconButton';
 import { NameDialog } from '../../common/NameDialog';
-import { Row } from '../../common/Stack';
+import { Column, Row } from '../../common/Stack';
 import { MapCard, MapCardHeader } from '../../map/MapCard';
 import { RouteFigures } from '../RouteFigures';
 
@@ -20,9 +25,11 @@ export function BuilderCard({
 }): ReactElement {
   const { t } = useTranslation();
   const { canNavigate, startNavigation } = useStartNavigation();
+  const { formatDistance } = useFormatters();
+  const isShortLayout = useIsShortLayout();
   const showRoute = useShowRoute();
   const [isRenaming, setIsRenaming] = useState(false);
-  const { draft, legs, name } = builder;
+  const { distanceM, draft, legs, name } = builder;
   const isSnapping = legs.some(leg => leg.isPending);
   const canSave = legs.length > 0 && !isSnapping;
 
@@ -40,45 +47,67 @@ export function BuilderCard({
   }
 
   const snappingStatus = t(isSnapping ? 'routes.builder.snapping' : 'routes.trailCredit');
+  const status = draft.snapped ? snappingStatus : t('routes.builder.straightLegs');
+  const summary = t('routes.builder.summary', {
+    length: formatDistance(distanceM),
+    duration: formatDuration(getTravelTimeMs(distanceM)),
+  });
+  const snapChip = (
+    <Chip
+      role="checkbox"
+      icon={draft.snapped ? 'check' : 'vector-line'}
+      label={t('routes.builder.snapToTrail')}
+      isSelected={draft.snapped}
+      onPress={() => builder.editDraft({ type: 'setSnapped', snapped: !draft.snapped })}
+    />
+  );
   return (
-    <MapCard>
-      <MapCardHeader
-        title={name}
-        subtitle={draft.snapped ? snappingStatus : t('routes.builder.straightLegs')}
-        trailing={
-          <IconButton
-            icon="pencil-outline"
-            label={t('routes.renameTitle')}
-            onPress={() => setIsRenaming(true)}
-          />
+    <>
+      <MapCard
+        actions={
+          <Row>
+            <Button
+              isFlexible
+              variant="outlined"
+              icon="check"
+              label={t('common.save')}
+              isDisabled={!canSave}
+              onPress={() => saveRoute(showRoute)}
+            />
+            <Button
+              isFlexible
+              icon="near-me"
+              label={t('routes.builder.start')}
+              isDisabled={!canSave || !canNavigate}
+              onPress={() => saveRoute(id => startNavigation({ type: 'route', id }))}
+            />
+          </Row>
         }
-      />
-      <RouteFigures distanceM={builder.distanceM}>
-        <Chip
-          role="checkbox"
-          icon={draft.snapped ? 'check' : 'vector-line'}
-          label={t('routes.builder.snapToTrail')}
-          isSelected={draft.snapped}
-          onPress={() => builder.editDraft({ type: 'setSnapped', snapped: !draft.snapped })}
+      >
+        <MapCardHeader
+          title={name}
+          subtitle={isShortLayout ? summary : status}
+          trailing={
+            <IconButton
+              icon="pencil-outline"
+              label={t('routes.renameTitle')}
+              onPress={() => setIsRenaming(true)}
+            />
+          }
         />
-      </RouteFigures>
-      <Row>
-        <Button
-          isFlexible
-          variant="outlined"
-          icon="check"
-          label={t('common.save')}
-          isDisabled={!canSave}
-          onPress={() => saveRoute(showRoute)}
-        />
-        <Button
-          isFlexible
-          icon="near-me"
-          label={t('routes.builder.start')}
-          isDisabled={!canSave || !canNavigate}
-          onPress={() => saveRoute(id => startNavigation({ type: 'route', id }))}
-        />
-      </Row>
+        {isShortLayout ? (
+          <Row gap="md">
+            {snapChip}
+            <Column isFlexible>
+              <AppText variant="caption" color="onSurfaceVariant">
+                {status}
+              </AppText>
+            </Column>
+          </Row>
+        ) : (
+          <RouteFigures distanceM={distanceM}>{snapChip}</RouteFigures>
+        )}
+      </MapCard>
       {isRenaming && (
         <NameDialog
           title={t('routes.renameTitle')}
@@ -87,6 +116,6 @@ export function BuilderCard({
           onClose={() => setIsRenaming(false)}
         />
       )}
-    </MapCard>
+    </>
   );
 }

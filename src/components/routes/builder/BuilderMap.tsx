@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 import { createWaypoint } from '../../../domain/routeDraft';
 import { useStores } from '../../../hooks/useAppStore';
 import type { RouteBuilder } from '../../../hooks/useRouteBuilder';
-import type { MapViewProps } from '../../../interfaces/MapRenderer';
 import type { Waypoint } from '../../../domain/route';
-import { BaseMap } from '../../map/BaseMap';
+import { BaseMap, type BaseMapProps } from '../../map/BaseMap';
 import { PointsOverlay } from '../../map/PointsOverlay';
 import { PositionOverlay } from '../../map/PositionOverlay';
 import { RouteLegsOverlay } from '../RouteLegsOverlay';
 import { WaypointMarkers } from './WaypointMarkers';
 
-interface Props extends Pick<MapViewProps, 'ref' | 'initialCamera' | 'onViewportChange'> {
+interface Props extends BaseMapProps {
   builder: RouteBuilder;
 }
 

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Waypoint } from '../../../domain/route';
 import { createThemedStyles } from '../../../hooks/useTheme';
-import { RADII, TOUCH_TARGET_SIZE } from '../../../styles/theme';
+import { RADII } from '../../../styles/theme';
 import type { Coordinate } from '../../../utils/geodesy';
 import { AppText } from '../../common/AppText';
+import { HandleTarget } from '../../map/HandleTarget';
 import { MapMarker } from '../../map/MapMarker';
 
 interface Props {
@@ -32,11 +33,10 @@ export function WaypointMarkers({
       onPress={() => onSelect(index)}
       onDragEnd={coordinate => onMove(index, coordinate)}
     >
-      <View
+      <HandleTarget
         accessible
         role="button"
         aria-label={t('routes.waypointName', { number: index + 1 })}
-        style={styles.target}
       >
         <View style={[styles.disc, index === selectedIndex && styles.selectedDisc]}>
           <AppText
@@ -47,18 +47,12 @@ export function WaypointMarkers({
             {index + 1}
           </AppText>
         </View>
-      </View>
+      </HandleTarget>
     </MapMarker>
   ));
 }
 
 const useStyles = createThemedStyles(({ mapColors }) => ({
-  target: {
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   disc: {
     width: 28,
     height: 28,
