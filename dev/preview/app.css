@@ -11,12 +11,22 @@ body,
 #root {
   display: flex;
   flex-direction: column;
-  height: calc(100% - var(--keyboard-height, 0px));
 }
 
-/* The room that an on-screen keyboard takes from the screens and from modals. */
-body {
+/* An on-screen keyboard. A stack screen or a modal makes room for it, and it covers the tabs. */
+body::after {
+  content: '';
+  position: fixed;
+  inset: auto 0 0;
+  z-index: 10000;
+  height: var(--keyboard-height, 0);
   background: #c9ced0;
+  /* Chromium's software renderer drops a map that an opaque layer partly covers. */
+  opacity: 0.99;
+}
+
+[style*='display: flex']:has(:focus):not(:has([role='tablist'])) {
+  padding-bottom: var(--keyboard-height, 0) !important;
 }
 
 [aria-modal='true']:not(#root *) {

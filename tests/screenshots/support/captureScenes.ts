@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect } from '@playwright/test';
 import { findSeriousViolations, findSmallTargets } from '../../e2e/support/accessibility';
@@ -42,18 +43,35 @@ async function waitUntilSettled({ page }: Phone): Promise<void> {
   await page.waitForTimeout(SETTLE_DELAY_MS);
 }
 
+/** Scrolls as a phone does when the keyboard opens, and returns the field's bottom edge. */
+function revealFocusedField({ page }: Phone): Promise<number> {
+  return page.locator('input:focus, textarea:focus').evaluate(field => {
+    field.scrollIntoView({ block: 'nearest' });
+    return Math.floor(field.getBoundingClientRect().bottom);
+  });
+}
+
 async function captureScene(phone: Phone, { name, variants = 'themes' }: Scene): Promise<void> {
   const { page } = phone;
   for (const variant of VARIANT_SETS[variants]) {
     const fileName = formatFileName(name, variant);
     await applyVariant(phone, variant);
     await waitUntilSettled(phone);
+    if (variant.keyboardHeightPx) {
+      const keyboardTop = variant.frame.height - variant.keyboardHeightPx;
+      expect.soft(await revealFocusedField(phone), fileName).toBeLessThanOrEqual(keyboardTop);
+    }
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
     // The error boundary keeps a render error out of `phone.errors`.
     expect(await page.getByText('Something went wrong').count(), fileName).toBe(0);
     expect.soft(await findSmallTargets(page), fileName).toEqual([]);
     if (variant === BASE_VARIANT) {
       expect.soft(await findSeriousViolations(page), fileName).toEqual([]);
+      // The roles and names, in the order that a screen reader follows.
+      await writeFile(
+        path.join(OUTPUT_DIRECTORY, `${name}.yml`),
+        await page.locator('body').ariaSnapshot(),
+      );
     }
   }
   await applyVariant(phone, BASE_VARIANT);

@@ -6,6 +6,7 @@ interface Variant {
   frame: Frame;
   theme: ThemeName;
   fontScale?: number;
+  keyboardHeightPx?: number;
 }
 
 function rotateFrame({ width, height, insetBottomPx }: Frame): Frame {
@@ -35,16 +36,23 @@ export const VARIANT_SETS = {
     { frame: rotateFrame(FRAMES.phone), theme: 'light' },
     { frame: FRAMES.tablet, theme: 'light' },
   ],
+  keyboard: [
+    { frame: FRAMES.phone, theme: 'light', keyboardHeightPx: 336 },
+    { frame: FRAMES.smallPhone, theme: 'light', keyboardHeightPx: 260 },
+    { frame: FRAMES.smallPhone, theme: 'light', keyboardHeightPx: 260, fontScale: 1.3 },
+    { frame: rotateFrame(FRAMES.phone), theme: 'light', keyboardHeightPx: 200 },
+  ],
 } satisfies Record<string, Variant[]>;
 
 /** Changes the open page, so that a scene is entered only once. */
 export async function applyVariant({ page }: Phone, variant: Variant): Promise<void> {
   await page.setViewportSize({ width: variant.frame.width, height: variant.frame.height });
-  await page.evaluate(({ frame, theme, fontScale = 1 }) => {
+  await page.evaluate(({ frame, theme, fontScale = 1, keyboardHeightPx = 0 }) => {
     const { style } = document.documentElement;
     style.setProperty('--font-scale', `${fontScale}`);
     style.setProperty('--inset-top', `${frame.insetTopPx}px`);
     style.setProperty('--inset-bottom', `${frame.insetBottomPx}px`);
+    style.setProperty('--keyboard-height', `${keyboardHeightPx}px`);
     const { updateSettings } = window.preview.stores.settings.getState();
     updateSettings(theme === 'night' ? { nightMode: true } : { nightMode: false, theme });
   }, variant);
