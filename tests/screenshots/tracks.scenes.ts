@@ -7,14 +7,14 @@ const WALK = [offsetFromCenter(300, 250), offsetFromCenter(335, 420), offsetFrom
 test('tracks', async ({ openPhone }) => {
   const phone = await openPhone();
   await captureScenes(phone, [
-    { name: 'recording-firstRun', steps: [press('Record track')] },
+    { name: 'recording-firstRun', variants: 'all', steps: [press('Record track')] },
     {
       name: 'recording-content',
       variants: 'all',
       steps: [press('Start recording'), () => phone.walk(WALK), press('Open the recording')],
     },
-    { name: 'recording-paused', steps: [press('Pause')] },
-    { name: 'map-paused', steps: [press('Close')] },
+    { name: 'recording-paused', variants: 'all', steps: [press('Pause')] },
+    { name: 'map-paused', variants: 'portrait', steps: [press('Close')] },
     { name: 'recording-save', steps: [press('Open the recording'), press('Stop and save')] },
     {
       name: 'tracks-content',

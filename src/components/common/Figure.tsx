@@ -47,7 +47,7 @@ export function FigureRow({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs },
   // Three figures then share one line at 130% text on a small phone.
-  compact: { fontSize: 24, lineHeight: 28 },
+  compact: { fontSize: 22, lineHeight: 28 },
   figure: { flexGrow: 1 },
   // A nested line height would replace the figure's own on a phone.
   unit: { lineHeight: undefined },

@@ -6,6 +6,7 @@ import type { GuidancePlan } from '../../domain/guidance/plan';
 import type { GuidanceProgress } from '../../domain/guidance/progress';
 import { useStores } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { SPACING } from '../../styles/theme';
 import { formatDuration } from '../../utils/formatTime';
 import { AppText } from '../common/AppText';
@@ -25,6 +26,7 @@ export function DestinationRow({ routeName, plan, progress, guidance }: Props): 
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const { stepWaypoint } = useStores().navigation.getState();
+  const textVariant = useIsShortLayout() ? 'caption' : 'label';
   const lastIndex = plan.waypoints.length - 1;
   return (
     <Row gap="xs" style={styles.row}>
@@ -40,10 +42,15 @@ export function DestinationRow({ routeName, plan, progress, guidance }: Props): 
           progress={progress.alongM / Math.max(plan.lengthM, 1)}
         />
         <Row>
-          <AppText variant="label" color="onSurfaceVariant" numberOfLines={1} style={styles.name}>
+          <AppText
+            variant={textVariant}
+            color="onSurfaceVariant"
+            numberOfLines={1}
+            style={styles.name}
+          >
             {plan.waypoints[lastIndex]?.name ?? routeName}
           </AppText>
-          <AppText variant="label" color="onSurfaceVariant">
+          <AppText variant={textVariant} color="onSurfaceVariant">
             {`${formatDistance(guidance.destinationDistanceM)} · ${formatDuration(guidance.destinationTravelTimeMs)}`}
           </AppText>
         </Row>
@@ -59,6 +66,6 @@ export function DestinationRow({ routeName, plan, progress, guidance }: Props): 
 }
 
 const styles = StyleSheet.create({
-  row: { margin: -SPACING.md, marginTop: -SPACING.sm },
+  row: { marginHorizontal: -SPACING.md, marginVertical: -SPACING.sm },
   name: { flex: 1 },
 });

@@ -38,40 +38,47 @@ export function RecordingActions({ track }: { track: Track }): ReactElement {
   }
 
   const isPaused = track.state === 'paused';
-  const pauseAction: Action = { icon: 'pause', label: t('tracks.pause'), onPress: pauseRecording };
-  const resumeAction: Action = {
-    icon: 'play',
-    label: t('tracks.resume'),
-    isDisabled: !canNavigate,
-    onPress: resumeRecording,
-  };
-  const backtrackAction: Action = {
-    icon: 'arrow-u-left-top',
-    label: t('tracks.backtrack'),
-    isDisabled: !canNavigate || track.sampleCount === 0,
-    onPress: backtrack,
-  };
+  const pauseAction: Action = isPaused
+    ? {
+        icon: 'play',
+        label: t('tracks.resume'),
+        isDisabled: !canNavigate,
+        onPress: resumeRecording,
+      }
+    : { icon: 'pause', label: t('tracks.pause'), onPress: pauseRecording };
   const stopAction: Action = {
     icon: 'stop',
     label: t('tracks.stopAndSave'),
     onPress: () => setOpenDialog('save'),
   };
-  const mainAction = isPaused ? resumeAction : backtrackAction;
-  const secondaryActions = [isPaused ? backtrackAction : pauseAction, stopAction];
 
   return (
     <>
       {!isShortLayout && (
         <Row style={styles.buttons}>
-          {secondaryActions.map(action => (
-            <Button key={action.icon} isFlexible variant="outlined" {...action} />
-          ))}
+          <Button isFlexible variant={isPaused ? 'primary' : 'outlined'} {...pauseAction} />
+          <Button isFlexible variant="outlined" {...stopAction} />
         </Row>
       )}
       <Row gap={isShortLayout ? 'xs' : 'sm'}>
-        <Button isFlexible {...mainAction} icon={isShortLayout ? undefined : mainAction.icon} />
-        {isShortLayout &&
-          secondaryActions.map(action => <IconButton key={action.icon} isOutlined {...action} />)}
+        <Button
+          isFlexible
+          variant={isPaused ? 'outlined' : 'primary'}
+          icon={isShortLayout ? undefined : 'arrow-u-left-top'}
+          label={t('tracks.backtrack')}
+          isDisabled={!canNavigate || track.sampleCount === 0}
+          onPress={backtrack}
+        />
+        {isShortLayout && (
+          <>
+            <IconButton
+              isOutlined
+              color={isPaused ? 'primaryStrong' : undefined}
+              {...pauseAction}
+            />
+            <IconButton isOutlined {...stopAction} />
+          </>
+        )}
         <IconButton
           isOutlined
           icon="trash-can-outline"
