@@ -34,14 +34,16 @@ test('map', ({ party: { phone } }) =>
       variants: 'portrait',
       steps: [press('Map layers'), press(/^Topo/, 'radio'), press('Tools')],
     },
-    { name: 'wind-content', variants: 'all', steps: [press('Wind'), press('west', 'radio')] },
+    { name: 'wind-empty', variants: 'portrait', steps: [press('Wind')] },
+    { name: 'wind-content', variants: 'all', steps: [press('west', 'radio')] },
     {
       name: 'ruler-empty',
+      variants: 'portrait',
       steps: [press('Close'), openTool('Ruler')],
     },
     {
       name: 'ruler-content',
-      variants: 'portrait',
+      variants: 'all',
       steps: [centerMap(13.5), pressMap(270, 700), pressMap(340, 500), pressMap(80, 400)],
     },
     {
@@ -78,7 +80,7 @@ test('map', ({ party: { phone } }) =>
 test('alerts and notices', ({ party: { phone, groupId, buddies } }) =>
   captureScenes(phone, [
     { name: 'map-notice', variants: 'all', steps: [setNotice(common.saveFailed)] },
-    { name: 'buddies-notice', variants: 'portrait', steps: [openTab('Buddies')] },
+    { name: 'buddies-notice', variants: 'all', steps: [openTab('Buddies')] },
     {
       name: 'map-overdueNotice',
       variants: 'all',

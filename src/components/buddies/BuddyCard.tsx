@@ -10,6 +10,8 @@ import { SECOND_MS } from '../../utils/formatTime';
 import { getBearingDeg, getDistanceM } from '../../utils/geodesy';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { Icon } from '../common/Icon';
+import { Column, Row } from '../common/Stack';
 import { MapCard, MapCardHeader } from '../map/MapCard';
 import { MapCardDetails } from '../map/MapCardDetails';
 import { BuddyAvatar } from './BuddyAvatar';
@@ -55,7 +57,12 @@ function CardContent({ buddy, onClose }: { buddy: Member; onClose(): void }): Re
         subtitle={direction.join(' · ')}
         onClose={onClose}
       />
-      <AppText variant="label">{text}</AppText>
+      <Row>
+        <Icon name="clock-outline" size={18} color="onSurfaceVariant" />
+        <Column isFlexible>
+          <AppText variant="label">{text}</AppText>
+        </Column>
+      </Row>
       {position && (
         <MapCardDetails>
           <AppText variant="label" color="onSurfaceVariant" selectable>

@@ -21,6 +21,10 @@ export function MapCard({ actions, children }: Props): ReactElement {
   const styles = useStyles();
   const padding = useIsLandscapePhone() ? SPACING.sm : SPACING.md;
   const [isExpanded, setIsExpanded] = useState(false);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The tolerance absorbs the rounding of both heights to device pixels.
+  const isOverflowing = viewportHeight > 0 && contentHeight > viewportHeight + 2;
   const expansion = useMemo(() => ({ isExpanded, setIsExpanded }), [isExpanded]);
   return (
     <CardExpansionContext value={expansion}>
@@ -28,6 +32,8 @@ export function MapCard({ actions, children }: Props): ReactElement {
         <ScrollView
           bounces={false}
           persistentScrollbar
+          onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_, height) => setContentHeight(height)}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.section,
@@ -36,7 +42,13 @@ export function MapCard({ actions, children }: Props): ReactElement {
         >
           {children}
         </ScrollView>
-        {actions && <View style={[styles.section, { paddingBottom: padding }]}>{actions}</View>}
+        {actions && (
+          <View
+            style={[styles.section, { paddingBottom: padding }, isOverflowing && styles.divided]}
+          >
+            {actions}
+          </View>
+        )}
       </SlideInView>
     </CardExpansionContext>
   );
@@ -96,5 +108,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: FLOATING_SHADOW,
   },
   section: { paddingHorizontal: SPACING.lg, gap: SPACING.sm },
+  divided: { paddingTop: SPACING.sm, borderTopWidth: 1, borderColor: colors.divider },
   headerButtons: { flexDirection: 'row', marginLeft: -SPACING.md, marginRight: -SPACING.sm },
 }));

@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../hooks/useTheme';
 import type { EdgePadding } from '../../interfaces/MapRenderer';
 import { FLOATING_SHADOW, RADII, SPACING, TOUCH_TARGET_SIZE } from '../../styles/theme';
@@ -37,6 +38,7 @@ export function MapScreenFrame({
   const navigation = useNavigation();
   const styles = useStyles();
   const [scaleSubject, setScaleSubject] = useState<ScaleSubject>();
+  useAnnouncement(error);
   return (
     <View style={styles.screen}>
       <ScaleSubjectContext value={setScaleSubject}>{children}</ScaleSubjectContext>

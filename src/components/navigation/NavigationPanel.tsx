@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore, useStores } from '../../hooks/useAppStore';
 import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useNowMs } from '../../hooks/useNowMs';
@@ -25,11 +26,14 @@ export function NavigationPanel(): ReactElement | null {
   const isFixStale = useAppStore('location', state => state.isFixStale);
   const isShortLayout = useIsShortLayout();
   const nowMs = useNowMs(SECOND_MS);
-  if (!session) {
+  const description = session && describeSession(t, session, nowMs);
+  useAnnouncement(description?.title);
+  if (!session || !description) {
     return null;
   }
   const { name, plan, progress } = session;
-  const { status, title } = describeSession(t, session, nowMs);
+  const { status, title } = description;
+  const statusVariant = isShortLayout ? 'caption' : 'label';
 
   return (
     <MapCard>
@@ -45,17 +49,12 @@ export function NavigationPanel(): ReactElement | null {
         )}
         <Column isFlexible>
           <AppText
-            variant={progress.hasArrived ? 'labelStrong' : isShortLayout ? 'caption' : 'label'}
+            variant={progress.hasArrived ? 'labelStrong' : statusVariant}
             color={progress.hasArrived ? 'success' : 'onSurfaceVariant'}
           >
             {status}
           </AppText>
-          <AppText
-            role="heading"
-            aria-live="polite"
-            variant="subheading"
-            numberOfLines={isShortLayout ? 1 : 2}
-          >
+          <AppText role="heading" variant="subheading" numberOfLines={isShortLayout ? 1 : 2}>
             {title}
           </AppText>
         </Column>
