@@ -65,6 +65,7 @@ export function AccountScreen(): ReactElement | null {
           onPress={() => setDialog('signOut')}
         />
         <LinkRow
+          isDestructive
           icon="account-remove-outline"
           title={t('account.deletion.action')}
           subtitle={t('account.deletion.hint')}

@@ -45,12 +45,21 @@ test('a map chip leads from an open list back to the one tab bar', async ({
   openPhone,
 }) => {
   const hunter = await createAccount('Ann');
-  await createGroup('Elk camp', hunter, []);
+  await createGroup('Elk camp', hunter, [await createAccount('Ben')]);
   const tablet = await openPhone({ frame: 'tablet', email: hunter.email });
   await tablet.pressButton('Search the map');
 
-  await tablet.pressButton(/^Not sharing/);
+  await tablet.pressButton(/0 of 1 visible/);
 
   await expect(tablet.page.getByRole('heading', { name: 'Elk camp' })).toBeVisible();
   await expect(tablet.page.getByRole('tablist', { includeHidden: true })).toHaveCount(1);
+});
+
+test('“Open the map” in an empty list gives the map the whole width', async ({ openPhone }) => {
+  const tablet = await openPhone({ frame: 'tablet' });
+  await tablet.openTab('Points');
+
+  await tablet.pressButton('Open the map');
+
+  await expect(tablet.page.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
 });

@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { SPACING, TOUCH_TARGET_SIZE, TYPOGRAPHY } from '../../styles/theme';
 import { FormTextField } from '../common/FormTextField';
 import { IconButton } from '../common/IconButton';
 
@@ -41,36 +39,24 @@ export function PasswordField<Values extends FieldValues>({
   const { t } = useTranslation();
   const [isRevealed, setIsRevealed] = useState(false);
   return (
-    <View>
-      <FormTextField
-        {...fieldProps}
-        label={label}
-        hint={isNew ? t('account.passwordHint') : undefined}
-        secureTextEntry={!isRevealed}
-        autoComplete={isNew ? 'new-password' : 'current-password'}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="go"
-        onSubmitEditing={() => onSubmit()}
-        style={styles.input}
-      />
-      <View style={styles.toggle}>
+    <FormTextField
+      {...fieldProps}
+      label={label}
+      hint={isNew ? t('account.passwordHint') : undefined}
+      secureTextEntry={!isRevealed}
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="go"
+      onSubmitEditing={() => onSubmit()}
+      trailing={
         <IconButton
           icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
           color="onSurfaceVariant"
           label={t(isRevealed ? 'account.hidePassword' : 'account.showPassword')}
           onPress={() => setIsRevealed(!isRevealed)}
         />
-      </View>
-    </View>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  input: { paddingRight: TOUCH_TARGET_SIZE },
-  toggle: {
-    position: 'absolute',
-    right: 2,
-    top: TYPOGRAPHY.labelStrong.lineHeight + SPACING.xs + 2,
-  },
-});

@@ -41,6 +41,7 @@ export function GroupSettingsSection({ group }: { group: Group }): ReactElement 
           />
         )}
         <LinkRow
+          isDestructive
           icon="exit-run"
           title={t('groups.leave.action')}
           onPress={() => setDialog('leave')}

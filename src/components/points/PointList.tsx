@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,7 +11,6 @@ import {
 } from '../../domain/pointList';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useListOrigin } from '../../hooks/useListOrigin';
-import { useOpenMap } from '../../hooks/useOpenMap';
 import { useShowOnMap } from '../../hooks/useShowOnMap';
 import { AreaRow } from '../areas/AreaRow';
 import { DeleteAreaDialog } from '../areas/DeleteAreaDialog';
@@ -25,7 +25,7 @@ const NO_FILTER: PointFilter = { query: '', category: null };
 export function PointList(): ReactElement {
   const { t } = useTranslation();
   const showOnMap = useShowOnMap();
-  const openMap = useOpenMap();
+  const navigation = useNavigation();
   const origin = useListOrigin();
   const points = useAppStore('points', state => state.points);
   const areas = useAppStore('areas', state => state.areas);
@@ -46,7 +46,11 @@ export function PointList(): ReactElement {
       <EmptyState
         icon="binoculars"
         message={t('points.empty')}
-        action={{ label: t('points.openMap'), icon: 'map-outline', onPress: openMap }}
+        action={{
+          label: t('points.openMap'),
+          icon: 'map-outline',
+          onPress: () => navigation.navigate('Tabs', { screen: 'Map' }),
+        }}
       />
     );
   }

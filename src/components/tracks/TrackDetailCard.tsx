@@ -4,12 +4,13 @@ import { createElevationProfile } from '../../domain/elevationProfile';
 import type { Track, TrackVertex } from '../../domain/track';
 import { useFormatters } from '../../hooks/useFormatters';
 import { measureHeight } from '../../utils/formatDistance';
-import { formatDate, formatDuration } from '../../utils/formatTime';
+import { formatDate, measureDuration } from '../../utils/formatTime';
 import { AppText } from '../common/AppText';
 import { Figure, FigureRow } from '../common/Figure';
 import { Row } from '../common/Stack';
 import { ExportButton } from '../files/ExportButton';
 import { MapCard, MapCardHeader } from '../map/MapCard';
+import { MapCardDetails } from '../map/MapCardDetails';
 import { ElevationChart } from './ElevationChart';
 import { TrackGuidanceButtons } from './TrackGuidanceButtons';
 
@@ -24,23 +25,32 @@ export function TrackDetailCard({
   const { measureDistance, units } = useFormatters();
   const profile = useMemo(() => createElevationProfile(line), [line]);
   return (
-    <MapCard>
-      <MapCardHeader title={track.name} subtitle={formatDate(track.startedAt)} />
+    <MapCard
+      actions={
+        <Row>
+          <TrackGuidanceButtons track={track} />
+          <ExportButton kind="track" id={track.id} name={track.name} />
+        </Row>
+      }
+    >
+      <MapCardHeader
+        hasDetails={!!profile || !!track.notes}
+        title={track.name}
+        subtitle={formatDate(track.startedAt)}
+      />
       <FigureRow>
         <Figure isSmall {...measureDistance(track.distanceM)} caption={t('tracks.distance')} />
         {track.durationMs > 0 && (
-          <Figure isSmall value={formatDuration(track.durationMs)} caption={t('tracks.duration')} />
+          <Figure isSmall {...measureDuration(track.durationMs)} caption={t('tracks.duration')} />
         )}
         {profile && (
           <Figure isSmall {...measureHeight(profile.climbM, units)} caption={t('tracks.climb')} />
         )}
       </FigureRow>
-      {profile && <ElevationChart profile={profile} />}
-      {track.notes && <AppText variant="label">{track.notes}</AppText>}
-      <Row>
-        <TrackGuidanceButtons track={track} />
-        <ExportButton kind="track" id={track.id} name={track.name} />
-      </Row>
+      <MapCardDetails>
+        {profile && <ElevationChart profile={profile} />}
+        {track.notes && <AppText variant="label">{track.notes}</AppText>}
+      </MapCardDetails>
     </MapCard>
   );
 }

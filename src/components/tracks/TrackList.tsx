@@ -5,7 +5,6 @@ import type { Track } from '../../domain/track';
 import { useAppStore, useStores } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHasLocationPermission } from '../../hooks/useLocationStatus';
-import { useOpenMap } from '../../hooks/useOpenMap';
 import { useSavedTracks } from '../../hooks/useSavedTracks';
 import { useStartRecording } from '../../hooks/useStartRecording';
 import { formatDate, formatDuration } from '../../utils/formatTime';
@@ -22,7 +21,6 @@ export function TrackList(): ReactElement {
   const { formatDistance } = useFormatters();
   const tracks = useSavedTracks();
   const { deleteTrack, renameTrack } = useStores().tracks.getState();
-  const openMap = useOpenMap();
   const startRecording = useStartRecording();
   const hasLocationPermission = useHasLocationPermission();
   const isRecordingOpen = useAppStore('recording', state => state.track !== null);
@@ -51,7 +49,11 @@ export function TrackList(): ReactElement {
         action={
           hasLocationPermission && !isRecordingOpen
             ? action
-            : { label: t('points.openMap'), icon: 'map-outline', onPress: openMap }
+            : {
+                label: t('points.openMap'),
+                icon: 'map-outline',
+                onPress: () => navigation.navigate('Tabs', { screen: 'Map' }),
+              }
         }
       />
     );

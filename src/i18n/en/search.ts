@@ -35,7 +35,7 @@ export const coordinates = {
   share: 'Share location',
   shareFailed: 'Couldn’t open sharing. Try again.',
   errors: {
-    unrecognized: 'Enter latitude and longitude, like 35.28473, -111.63211.',
+    unrecognized: 'Enter latitude and longitude, like 35.28473,\u00a0-111.63211.',
     latitudeOutOfRange: 'Latitude must be between -90 and 90.',
     longitudeOutOfRange: 'Longitude must be between -180 and 180.',
     minutesOutOfRange: 'Minutes and seconds must be below 60.',
