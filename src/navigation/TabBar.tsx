@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SharingIndicator } from '../components/buddies/SharingIndicator';
 import { AppText } from '../components/common/AppText';
 import { Icon, type IconName } from '../components/common/Icon';
@@ -26,37 +26,43 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { t } = useTranslation();
   const styles = useStyles();
   const isRail = useIsWideLayout();
-  const railStyle = [styles.rail, { width: TAB_RAIL_WIDTH + insets.left, paddingTop: insets.top }];
-  return (
-    <View
-      role="tablist"
-      style={[
-        isRail ? railStyle : [styles.bar, { paddingRight: insets.right }],
-        { paddingBottom: insets.bottom, paddingLeft: insets.left },
-      ]}
+  const tabs = state.routes.map((route, index) => {
+    const name = route.name as keyof TabParameters;
+    const isSelected = index === state.index;
+    const color = isSelected ? 'primaryStrong' : 'onSurfaceVariant';
+    return (
+      <Touchable
+        key={route.key}
+        role="tab"
+        aria-selected={isSelected}
+        onPress={() => navigation.navigate(name)}
+        style={[styles.tab, isRail && styles.railTab]}
+      >
+        <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+          <Icon name={TAB_ICONS[name]} color={color} />
+          {name === 'Buddies' && <SharingIndicator />}
+        </View>
+        <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={1.15} isCentered>
+          {t(`common.tabs.${name}`)}
+        </AppText>
+      </Touchable>
+    );
+  });
+  const edgePadding = { paddingBottom: insets.bottom, paddingLeft: insets.left };
+  // Under an alert banner, a landscape phone is shorter than the rail.
+  return isRail ? (
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={[styles.rail, { width: TAB_RAIL_WIDTH + insets.left }]}
+      contentContainerStyle={[styles.railContent, edgePadding, { paddingTop: insets.top }]}
     >
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParameters;
-        const isSelected = index === state.index;
-        const color = isSelected ? 'primaryStrong' : 'onSurfaceVariant';
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-            style={[styles.tab, isRail && styles.railTab]}
-          >
-            <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-              <Icon name={TAB_ICONS[name]} color={color} />
-              {name === 'Buddies' && <SharingIndicator />}
-            </View>
-            <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={1.15} isCentered>
-              {t(`common.tabs.${name}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      <View role="tablist" style={[styles.railContent, styles.railTabs]}>
+        {tabs}
+      </View>
+    </ScrollView>
+  ) : (
+    <View role="tablist" style={[styles.bar, edgePadding, { paddingRight: insets.right }]}>
+      {tabs}
     </View>
   );
 }
@@ -68,10 +74,9 @@ const useStyles = createThemedStyles(({ colors, name }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  rail: {
-    justifyContent: 'center',
-    backgroundColor: colors.surface,
-  },
+  rail: { flexGrow: 0, flexShrink: 0, backgroundColor: colors.surface },
+  railContent: { flexGrow: 1 },
+  railTabs: { justifyContent: 'center' },
   tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingVertical: 6 },
   railTab: { maxHeight: 84, paddingHorizontal: SPACING.sm },
   indicator: {
