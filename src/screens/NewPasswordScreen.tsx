@@ -28,7 +28,7 @@ export function NewPasswordScreen(): ReactElement {
   return (
     <StackScreen
       isModal
-      title={t('account.changePassword')}
+      title={t('account.newPassword')}
       footer={
         <>
           <ErrorBanner message={errorMessage} />

@@ -70,7 +70,7 @@ export function PaywallScreen(): ReactElement {
       }
     >
       {!isShortLayout && <RidgeIllustration icon="star" />}
-      <AppText role="heading" variant="subheading" isCentered>
+      <AppText role="heading" variant="subheading" isCentered maxFontSizeMultiplier={1.15}>
         {t('paywall.heading')}
       </AppText>
       <BenefitList />

@@ -9,6 +9,7 @@ import { OffsetRow } from '../components/light/OffsetRow';
 import { useCoarsePosition } from '../hooks/useCoarsePosition';
 import { useShootingLight } from '../hooks/useShootingLight';
 import { formatClockTime, formatDuration } from '../utils/formatTime';
+import { preventLineBreaks } from '../utils/lineBreaks';
 
 export function SunAndMoonScreen(): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +22,7 @@ export function SunAndMoonScreen(): ReactElement {
           icon="timer-sand"
           title={t(`light.chip.${change.kind}`, { duration: formatDuration(change.remainingMs) })}
           message={t(`light.countdown.${change.kind}`, {
-            time: formatClockTime(change.timeMs),
+            time: preventLineBreaks(formatClockTime(change.timeMs)),
           })}
         />
       )}

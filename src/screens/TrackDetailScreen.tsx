@@ -7,6 +7,7 @@ import { MapScreenFrame } from '../components/map/MapScreenFrame';
 import { PointsOverlay } from '../components/map/PointsOverlay';
 import { PositionOverlay } from '../components/map/PositionOverlay';
 import { TrackDetailCard } from '../components/tracks/TrackDetailCard';
+import { TrackEndsOverlay } from '../components/tracks/TrackEndsOverlay';
 import { TrackLineOverlay } from '../components/tracks/TrackLineOverlay';
 import { createFramingTarget, FIELD_ZOOM } from '../domain/mapCamera';
 import { useAppStore, useStores } from '../hooks/useAppStore';
@@ -46,6 +47,7 @@ export function TrackDetailScreen({
       <BaseMap ref={mapRef} initialCamera={initialCamera}>
         <TrackLineOverlay id="track" line={line} />
         <PointsOverlay />
+        <TrackEndsOverlay line={line} />
         <PositionOverlay />
       </BaseMap>
     </MapScreenFrame>

@@ -27,7 +27,7 @@ export function createTripStore(
   { clock, crashReporter, database, notifications }: Services,
   { entitlement, notices }: { entitlement: EntitlementStore; notices: NoticeStore },
 ): TripStore {
-  const { attemptSave, showNotice } = notices.getState();
+  const { attemptSave } = notices.getState();
   const storedTrip = createStoredValue<Trip>(database, 'trip');
 
   const store = createStore<TripState>((set, get) => ({
@@ -54,7 +54,6 @@ export function createTripStore(
         timeMs,
       );
       get().updateTrip({ reminderTimeMs: timeMs });
-      showNotice(i18n.t('trip.reminder.scheduled', { time: formatDayAndTime(timeMs) }));
     },
   }));
 

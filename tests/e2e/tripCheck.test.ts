@@ -42,7 +42,7 @@ test('the trip check finds what would fail offline, and its buttons fix it', asy
         page.evaluate(() => window.preview.services.notifications.getScheduledNotifications()),
       )
       .toMatchObject([{ title: 'Open Ridgetine with signal' }]);
-    await expect(getRow(ann, 'subscription')).toContainText('Reminder set for');
+    await expect(getRow(ann, 'subscription')).toContainText('reminder set for');
     await page.getByRole('radio', { name: '3 days' }).click();
     await expect(getRow(ann, 'subscription')).toContainText('works with no signal until');
   });

@@ -82,7 +82,7 @@ test('trip check and shared plans', ({ party: { phone } }) =>
     },
     {
       name: 'tripCheck-reminder',
-      steps: [press('Remind me to find signal'), showText(/^Reminder set for/)],
+      steps: [press('Remind me to find signal'), showText(/^Silent reminder set/)],
     },
     { name: 'tripDestination-content', steps: [press(/^Where are you going/)] },
   ]));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useIsShortLayout } from '../../hooks/useIsShortLayout';
+import { useIsLandscapePhone, useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { AppText } from '../common/AppText';
 import type { IconName } from '../common/Icon';
 import { RidgeIllustration } from '../common/RidgeIllustration';
@@ -15,10 +15,11 @@ export function AccountHeading({
   message: string;
 }): ReactElement {
   const isShortLayout = useIsShortLayout();
+  const isLandscapePhone = useIsLandscapePhone();
   return (
     <Column gap="md">
       {!isShortLayout && <RidgeIllustration icon={icon} />}
-      {title && (
+      {title && !isLandscapePhone && (
         <AppText role="heading" variant="subheading" isCentered>
           {title}
         </AppText>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_MEMBER_COUNT } from '../../domain/buddies/group';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useIsLive, useMembers } from '../../hooks/useBuddies';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Stack';
@@ -10,6 +11,7 @@ import { Column, Row } from '../common/Stack';
 export function GroupStatusLine(): ReactElement {
   const { t } = useTranslation();
   const isLive = useIsLive();
+  const isShortLayout = useIsShortLayout();
   const count = useMembers().length;
   const status = useAppStore('connection', state =>
     state.status === 'live' && !isLive ? 'unreachable' : state.status,
@@ -24,7 +26,7 @@ export function GroupStatusLine(): ReactElement {
       />
       <Column isFlexible>
         <AppText
-          variant="label"
+          variant={isShortLayout ? 'caption' : 'label'}
           color="onSurfaceVariant"
           numberOfLines={1}
           maxFontSizeMultiplier={1.15}

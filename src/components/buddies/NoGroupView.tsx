@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { useAppStore } from '../../hooks/useAppStore';
 import { SPACING } from '../../styles/theme';
 import { AccountBanner } from '../account/AccountBanner';
-import { Banner } from '../common/Banner';
 import { EmptyState } from '../common/EmptyState';
 import { LoadingState } from '../common/LoadingState';
 import { Column } from '../common/Stack';
@@ -31,13 +30,19 @@ export function NoGroupView(): ReactElement {
       />
     );
   }
+  // The account may have groups that this device has never loaded.
+  if (refreshStatus === 'failed') {
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        title={t('buddies.unreachable')}
+        message={t('buddies.groupsUnknown')}
+      />
+    );
+  }
   return (
     <Column isFlexible style={styles.content}>
-      {refreshStatus === 'failed' ? (
-        <Banner icon="cloud-off-outline" tone="error" message={t('buddies.unreachable')} />
-      ) : (
-        <AccountBanner />
-      )}
+      <AccountBanner />
       <EmptyState
         icon="account-group"
         title={t('groups.emptyTitle')}

@@ -7,8 +7,13 @@ import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { LocationBanner } from '../map/LocationBanner';
 
-/** During an SOS, `isEmergency` skips the paywall. */
-export function StartSharingButton({ isEmergency }: { isEmergency?: boolean }): ReactElement {
+interface Props {
+  /** During an SOS, skips the paywall. */
+  isEmergency?: boolean;
+  variant?: 'primary' | 'outlined';
+}
+
+export function StartSharingButton({ isEmergency, variant }: Props): ReactElement {
   const { t } = useTranslation();
   const { hasSeenSafetyNotice, startSharing } = useAppStore('sharing', state => state);
   const hasPermission = useHasLocationPermission();
@@ -19,6 +24,7 @@ export function StartSharingButton({ isEmergency }: { isEmergency?: boolean }): 
     <>
       {!hasPermission && <LocationBanner />}
       <Button
+        variant={variant}
         icon="access-point"
         label={t('sharing.start')}
         isDisabled={!hasPermission}

@@ -6,7 +6,7 @@ import { useAppStore, useStores } from '../../hooks/useAppStore';
 import { useShowChart } from '../../hooks/useShowChart';
 import { SPACING } from '../../styles/theme';
 import { formatBytes } from '../../utils/formatBytes';
-import { joinDetails } from '../../utils/joinDetails';
+import { joinDetails } from '../../utils/lineBreaks';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { DeleteDialog } from '../common/DeleteDialog';

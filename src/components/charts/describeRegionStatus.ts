@@ -3,6 +3,7 @@ import { i18n } from '../../i18n/i18n';
 import type { ColorToken } from '../../styles/colors';
 import { formatInteger } from '../../utils/formatDistance';
 import { formatDate } from '../../utils/formatTime';
+import { preventLineBreaks } from '../../utils/lineBreaks';
 import type { IconName } from '../common/Icon';
 
 interface RegionStatus {
@@ -31,7 +32,7 @@ function describeCompleteRegion(
   if (region.layer === 'topo' && !isSubscriber) {
     return createNeutralStatus('lock-outline', i18n.t('charts.status.locked'));
   }
-  const date = formatDate(region.verifiedAt ?? region.createdAt);
+  const date = preventLineBreaks(formatDate(region.verifiedAt ?? region.createdAt));
   const count = region.gapCount;
   const gaps =
     count > 0 ? `\n${i18n.t('charts.status.gaps', { count, number: formatInteger(count) })}` : '';

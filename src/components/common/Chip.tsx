@@ -46,7 +46,11 @@ export function Chip({
         style={[styles.chip, isSelected && styles.selected, !!columnCount && styles.columnChip]}
       >
         {icon && <Icon name={icon} size={18} color={color} />}
-        <AppText variant="labelStrong" color={color} maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant="labelStrong"
+          color={color}
+          maxFontSizeMultiplier={columnCount ? 1.15 : 1.3}
+        >
           {label}
         </AppText>
       </View>

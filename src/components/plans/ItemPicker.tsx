@@ -69,7 +69,11 @@ export function ItemPicker({ items, pickedIds, onChange, header }: Props): React
           <Row style={styles.actions}>
             <Button
               variant="text"
-              label={t('plans.share.pickShown', { number: formatInteger(shownItems.length) })}
+              label={
+                shownItems.length > 0
+                  ? t('plans.share.pickShown', { number: formatInteger(shownItems.length) })
+                  : t('plans.share.pickAll')
+              }
               isDisabled={shownItems.length === 0}
               onPress={() => onChange(new Set([...pickedIds, ...shownItems.map(({ id }) => id)]))}
             />

@@ -60,7 +60,7 @@ export function PointFilterBar({ filter, totalCount, onChange }: Props): ReactEl
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.lg },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.xs },
   rowSearch: { width: '40%', paddingLeft: SPACING.lg },
   rowChips: { paddingLeft: 0, paddingVertical: 0 },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },

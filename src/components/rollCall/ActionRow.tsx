@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { Icon, type IconName } from '../common/Icon';
@@ -17,8 +18,9 @@ interface Props {
 
 /** A row that opens a sheet, with one button beside it. */
 export function ActionRow({ icon, isWarning, action, ...rowProps }: Props): ReactElement {
+  useAnnouncement(isWarning ? `${rowProps.title}. ${rowProps.subtitle}` : null);
   return (
-    <Row aria-live="polite" style={[styles.row, action && styles.rowWithAction]}>
+    <Row style={[styles.row, action && styles.rowWithAction]}>
       <Column isFlexible style={action && styles.textBesideAction}>
         <ListRow
           {...rowProps}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { clampDeadline, DEADLINE_STEP_MS } from '../../domain/buddies/rollCall';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { RADII, SPACING } from '../../styles/theme';
 import { formatDeadline } from '../../utils/formatDeadline';
@@ -27,11 +28,13 @@ interface Props {
 export function DeadlineStepper({ valueMs, nowMs, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const deadlineText = formatDeadline(valueMs, nowMs);
+  useAnnouncement(deadlineText);
   return (
     <>
       <Column>
-        <AppText variant="figure" isCentered aria-live="polite">
-          {formatDeadline(valueMs, nowMs)}
+        <AppText variant="figure" isCentered>
+          {deadlineText}
         </AppText>
         <AppText color="onSurfaceVariant" isCentered>
           {t('rollCall.picker.remaining', { duration: formatDuration(valueMs - nowMs) })}

@@ -7,6 +7,7 @@ import { useServerNowMs } from '../../hooks/useServerNowMs';
 import { useIsSharing } from '../../hooks/useSharingStatus';
 import { formatDeadline } from '../../utils/formatDeadline';
 import { SECOND_MS } from '../../utils/formatTime';
+import { preventLineBreaks } from '../../utils/lineBreaks';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { ActionRow } from './ActionRow';
 import { DeadlineSheet } from './DeadlineSheet';
@@ -55,7 +56,7 @@ export function ReturnRow(): ReactElement {
         title={
           deadlineMs === null
             ? titleWithoutDeadline
-            : t('rollCall.backBy', { time: formatDeadline(deadlineMs, nowMs) })
+            : t('rollCall.backBy', { time: preventLineBreaks(formatDeadline(deadlineMs, nowMs)) })
         }
         subtitle={details.filter(Boolean).join(' ')}
         onPress={() => setModal('deadline')}

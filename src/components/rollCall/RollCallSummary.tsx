@@ -42,8 +42,8 @@ export function RollCallSummary(): ReactElement {
         return (
           names.length > 0 && (
             <Row key={status} style={styles.entry}>
-              <Icon {...STATUS_ICONS[status]} size={18} />
-              <AppText variant="label" style={styles.entry}>
+              <Icon {...STATUS_ICONS[status]} size={20} />
+              <AppText variant="label" style={styles.names}>
                 <AppText variant="labelStrong">{`${t(`rollCall.statuses.${status}`)}: `}</AppText>
                 {names.join(', ')}
               </AppText>
@@ -64,5 +64,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm + 2,
   },
-  entry: { flexShrink: 1 },
+  entry: { flexShrink: 1, alignItems: 'flex-start' },
+  names: { flexShrink: 1 },
 });

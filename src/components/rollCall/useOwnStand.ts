@@ -3,6 +3,7 @@ import { getActiveStand, STAND_LIFETIME_MS, type Stand } from '../../domain/budd
 import { useAppStore } from '../../hooks/useAppStore';
 import { useIsSharing } from '../../hooks/useSharingStatus';
 import { formatDeadline } from '../../utils/formatDeadline';
+import { preventLineBreaks } from '../../utils/lineBreaks';
 
 /** The hunter's check-in, and a sentence on what the buddies see of it. */
 export function useOwnStand(nowMs: number): { stand: Stand | null; status: string } {
@@ -11,7 +12,7 @@ export function useOwnStand(nowMs: number): { stand: Stand | null; status: strin
   const isPending = useAppStore('stand', state => state.isPending);
   const stand = useAppStore('stand', state => getActiveStand(state, nowMs));
   if (stand) {
-    const time = formatDeadline(stand.timeMs + STAND_LIFETIME_MS, nowMs);
+    const time = preventLineBreaks(formatDeadline(stand.timeMs + STAND_LIFETIME_MS, nowMs));
     return { stand, status: isPending ? t('stand.queued') : t('stand.stored', { time }) };
   }
   const hint = t(isPending ? 'stand.leaveQueued' : 'stand.chooseHint');

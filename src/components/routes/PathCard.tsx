@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../styles/theme';
 import type { Coordinate } from '../../utils/geodesy';
-import { joinDetails } from '../../utils/joinDetails';
+import { joinDetails } from '../../utils/lineBreaks';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';

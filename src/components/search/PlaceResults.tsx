@@ -64,7 +64,7 @@ export function PlaceResults({
           {t('search.credit')}
         </AppText>
       )}
-      {!hasPlaces && !isLoading && !hasOtherResults && (
+      {!hasPlaces && status === 'done' && !hasOtherResults && (
         <EmptyState
           icon="map-search-outline"
           title={t('search.noMatchesTitle')}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { SosAlert } from '../../domain/buddies/sosAlert';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useIsLive } from '../../hooks/useBuddies';
 import { useTheme } from '../../hooks/useTheme';
@@ -29,10 +30,12 @@ export function SosStatusCard({ alert }: { alert: SosAlert }): ReactElement {
   const isDelivered = useAppStore('sos', state => state.isDelivered);
   const isLive = useIsLive();
   const unsentReason = useUnsentReason();
+  const title = t(isDelivered ? 'sos.delivered' : 'sos.notSent');
+  const message = isDelivered ? describeReceipts(t, alert, alert.userId) : unsentReason;
+  useAnnouncement(`${title}. ${message}`);
   return (
     <Row
       gap="lg"
-      aria-live="assertive"
       style={[
         styles.card,
         { backgroundColor: isDelivered ? colors.primaryContainer : colors.errorContainer },
@@ -45,9 +48,9 @@ export function SosStatusCard({ alert }: { alert: SosAlert }): ReactElement {
       />
       <Column isFlexible gap="xs">
         <AppText role="heading" variant="heading">
-          {t(isDelivered ? 'sos.delivered' : 'sos.notSent')}
+          {title}
         </AppText>
-        <AppText>{isDelivered ? describeReceipts(t, alert, alert.userId) : unsentReason}</AppText>
+        <AppText>{message}</AppText>
         <AppText variant="label" color="onSurfaceVariant">
           {t(isDelivered && !isLive ? 'sos.pressedAtOffline' : 'sos.pressedAt', {
             time: formatClockTime(alert.timeMs),

@@ -27,8 +27,8 @@ export function CheckList({
       )}
       {sections.map(({ status, rows }) => (
         <Section key={status} title={`${t(`trip.statuses.${status}`)} · ${rows.length}`}>
-          {rows.map(result => (
-            <CheckRow key={result.check} result={result} fixes={fixes} />
+          {rows.map((result, index) => (
+            <CheckRow key={result.check} result={result} fixes={fixes} isPrimary={index === 0} />
           ))}
         </Section>
       ))}

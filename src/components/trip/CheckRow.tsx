@@ -19,12 +19,20 @@ const BADGES: Record<CheckStatus, ComponentProps<typeof IconBadge>> = {
   notApplicable: { icon: 'minus', color: 'onSurfaceVariant', fill: 'surfaceVariant' },
 };
 
-export function CheckRow({ result, fixes }: { result: CheckResult; fixes: Fixes }): ReactElement {
+interface Props {
+  result: CheckResult;
+  fixes: Fixes;
+  /** The first failure, whose fix is the screen's main action. */
+  isPrimary: boolean;
+}
+
+export function CheckRow({ result, fixes, isPrimary }: Props): ReactElement {
   const { t } = useTranslation();
   const { isRunning, errorMessage, runAction } = useServerAction();
   const { check, outcome, values } = result;
   const status = getStatus(outcome);
   const fix = getFix(outcome);
+  const variant = isPrimary ? 'primary' : 'outlined';
   return (
     <View testID={`check-${check}`}>
       <ListRow
@@ -40,9 +48,10 @@ export function CheckRow({ result, fixes }: { result: CheckResult; fixes: Fixes 
         <Column gap="sm" style={styles.fix}>
           <ErrorBanner message={errorMessage} />
           {fix === 'startSharing' ? (
-            <StartSharingButton />
+            <StartSharingButton variant={variant} />
           ) : (
             <Button
+              variant={variant}
               label={t(`trip.fixes.${fix}`)}
               isLoading={isRunning}
               onPress={() => runAction(async () => fixes[fix]())}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getDayEndMs } from '../../domain/trip/trip';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../styles/theme';
 import { formatDay } from '../../utils/formatTime';
 import { AppText } from '../common/AppText';
@@ -19,6 +20,8 @@ interface Props {
 
 export function EndDatePicker({ endMs, nowMs, onChange }: Props): ReactElement {
   const { t } = useTranslation();
+  const dayText = endMs === null ? null : formatDay(endMs);
+  useAnnouncement(dayText);
   return (
     <Column gap="sm" style={styles.picker}>
       <Row>
@@ -29,12 +32,12 @@ export function EndDatePicker({ endMs, nowMs, onChange }: Props): ReactElement {
           isDisabled={endMs === null || endMs <= getDayEndMs(nowMs, 0)}
           onPress={() => onChange(getDayEndMs(endMs ?? nowMs, -1))}
         />
-        <Column isFlexible aria-live="polite">
+        <Column isFlexible>
           <AppText variant="label" color="onSurfaceVariant" isCentered>
             {t('trip.endDate.label')}
           </AppText>
           <AppText variant="heading" isCentered maxFontSizeMultiplier={1.15}>
-            {endMs === null ? t('trip.endDate.unset') : formatDay(endMs)}
+            {dayText ?? t('trip.endDate.unset')}
           </AppText>
         </Column>
         <IconButton

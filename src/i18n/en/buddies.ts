@@ -5,6 +5,7 @@ export const buddies = {
   loading: 'Loading your groups',
   unreachable: 'Can’t reach server, retrying',
   offline: 'You’re offline. These positions may be old.',
+  groupsUnknown: 'Your groups appear once there’s signal. The map, points and tracks still work.',
   lastKnown: 'These are the last known positions.',
   statuses: {
     live: 'Live',
@@ -16,7 +17,7 @@ export const buddies = {
   alone: 'No one else is here yet. Send your buddies the code {{code}}.',
   member: {
     hidden: 'Location hidden',
-    noPosition: 'Not sharing a position',
+    noPosition: 'No position',
     age: '{{age}} ago',
     lastSeen: 'Last seen {{age}} ago',
     silent: 'Phone not connected',

@@ -55,6 +55,7 @@ export const plans = {
     replaces: 'This replaces your plan of that name. What you leave out is dropped from it.',
     empty: 'You have nothing to share yet. Mark a point, build a route or draw an area first.',
     noMatches: 'Nothing matches.',
+    pickAll: 'Pick all',
     pickShown: 'Pick all {{number}}',
     pickPrevious: 'Pick the same items as before',
     clear: 'Clear',

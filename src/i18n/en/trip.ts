@@ -57,7 +57,7 @@ export const trip = {
     renewalDuringTrip:
       'It’s due to renew {{renewalTime}}. With no signal, topo charts, navigation, recording and location sharing lock {{lockTime}}. Open Ridgetine once with signal between those times. Your position, points and SOS never lock.',
     reminderScheduled:
-      'Reminder set for {{reminderTime}}. Open Ridgetine once with signal after that, or topo charts, navigation, recording and location sharing lock {{lockTime}}.',
+      'Silent reminder set for {{reminderTime}}. Open Ridgetine once with signal after that, or topo charts, navigation, recording and location sharing lock {{lockTime}}.',
     renewalUnconfirmed:
       'The store hasn’t confirmed the renewal due {{renewalTime}}. Without it, topo charts, navigation, recording and location sharing are locked from {{lockTime}}. Get online and check again.',
     locationGranted: 'Precise location is allowed.',
@@ -109,7 +109,6 @@ export const trip = {
   reminder: {
     title: 'Open Ridgetine with signal',
     body: 'Confirm your renewal before {{lockTime}}, or topo charts, navigation, recording and sharing will lock.',
-    scheduled: 'You’ll get a silent reminder {{time}}.',
     notAllowed: 'Allow notifications first, or the reminder can’t show.',
   },
 } as const;

@@ -1,4 +1,4 @@
-import { joinDetails } from './joinDetails';
+import { joinDetails, preventOrphanWord } from './lineBreaks';
 
 test('a line can break only between phrases', () => {
   expect(joinDetails(['0.5 mi', 'Jan 10']).split(' ')).toEqual([
@@ -9,4 +9,8 @@ test('a line can break only between phrases', () => {
 
 test('falsy phrases leave no separator', () => {
   expect(joinDetails([false, 'Topo', null])).toBe('Topo');
+});
+
+test('preventOrphanWord binds only the last two words', () => {
+  expect(preventOrphanWord('to add one.')).toBe('to add\u00a0one.');
 });
