@@ -2,7 +2,7 @@ import type { Feature, Polygon } from 'geojson';
 import { projectCoordinate, type Coordinate } from './geodesy';
 import { createPolygonFeature } from './geoJson';
 
-const VERTEX_COUNT = 36;
+const VERTEX_COUNT = 72;
 
 /** A circle on the ground, which keeps its true size at every zoom. */
 export function createCircleFeature(center: Coordinate, radiusM: number): Feature<Polygon> {

@@ -62,9 +62,7 @@ describe('the download screen', () => {
     await openDownloadScreen();
     phone.mapRenderer.getMap().pan({ zoom: 9 });
     expect(
-      screen.getByText(
-        /^Over 20,000 tiles\. Zoom 15 would fit, or an area of [\d.]+ × [\d.]+ mi\.$/,
-      ),
+      screen.getByText(/^Over 20,000 tiles\. Shrink the area to [\d.]+ × [\d.]+ mi\.$/),
     ).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Download' })).toBeNull();
     await pressButton('Use zoom 15');

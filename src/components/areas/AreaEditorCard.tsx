@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { measureRings } from '../../domain/area';
 import { removeSelectedVertex } from '../../domain/areaOutline';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { AreaOutlineEditor } from '../../hooks/useAreaOutline';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -20,15 +21,13 @@ export function AreaEditorCard({ editor, hasHandles, onSaveRequest }: Props): Re
   const { t } = useTranslation();
   const { outline, problem } = editor;
   const { areaM2, perimeterM } = measureRings(outline.rings);
+  const hint = t(`areas.editor.${problem ?? (hasHandles ? 'hint' : 'zoomIn')}`);
+  useAnnouncement(hint);
   return (
     <MapCard>
       <AreaFigures areaM2={problem ? null : areaM2} perimeterM={perimeterM} />
-      <AppText
-        aria-live="polite"
-        variant="label"
-        color={problem === 'edgesCross' ? 'error' : 'onSurfaceVariant'}
-      >
-        {t(`areas.editor.${problem ?? (hasHandles ? 'hint' : 'zoomIn')}`)}
+      <AppText variant="label" color={problem === 'edgesCross' ? 'error' : 'onSurfaceVariant'}>
+        {hint}
       </AppText>
       <Row>
         <Button

@@ -1,6 +1,5 @@
 import {
   findFittingBox,
-  findFittingMaxZoom,
   getRequiredBytes,
   MAX_REGION_TILE_COUNT,
   type ChartRefusal,
@@ -17,16 +16,11 @@ export function describeRefusal(
   units: UnitSystem,
 ): string {
   switch (refusal) {
-    case 'tooManyTiles': {
-      const maxZoom = findFittingMaxZoom(plan);
-      const values = {
+    case 'tooManyTiles':
+      return i18n.t('charts.refusals.tooManyTiles', {
         limit: formatInteger(MAX_REGION_TILE_COUNT),
         size: formatBoxSize(findFittingBox(plan), units),
-      };
-      return maxZoom === undefined
-        ? i18n.t('charts.refusals.tooManyTiles', values)
-        : i18n.t('charts.refusals.tooManyTilesAtZoom', { ...values, maxZoom });
-    }
+      });
     case 'lowStorage':
       return i18n.t('charts.refusals.lowStorage', {
         size: formatBytes(getRequiredBytes(plan, plan.progress)),

@@ -92,7 +92,7 @@ export function createDiscLayers({
     paint: { 'circle-color': fill, 'circle-radius': radiusPx + outsetPx },
   });
   return [
-    {
+    assignTier('obstacle', {
       ...identifyLayer(`${id}-collision-box`, filter),
       type: 'symbol',
       layout: {
@@ -100,7 +100,7 @@ export function createDiscLayers({
         'icon-size': (2 * radiusPx) / COLLISION_BOX_IMAGE_SIZE_PX,
         'icon-allow-overlap': true,
       },
-    },
+    }),
     createCircleLayer('casing', colors.casing, 3.5),
     createCircleLayer('band', colors.band, 2.25),
     createCircleLayer('disc', color, 0),

@@ -29,8 +29,7 @@ export const charts = {
   refusals: {
     offline: 'Connect to download charts',
     alaskaImagery: 'Satellite imagery of Alaska can’t be downloaded. Topo can.',
-    tooManyTiles: 'Over {{limit}} tiles. An area of {{size}} would fit.',
-    tooManyTilesAtZoom: 'Over {{limit}} tiles. Zoom {{maxZoom}} would fit, or an area of {{size}}.',
+    tooManyTiles: 'Over {{limit}} tiles. Shrink the area to {{size}}.',
     useZoom: 'Use zoom {{maxZoom}}',
     lowStorage: 'Not enough storage. This chart needs {{size}} free.',
   },

@@ -13,7 +13,7 @@ export const routes = {
   length: 'length',
   walkingTime: 'on foot',
   fallbackLegs: 'Dashed legs are straight lines, not trails.',
-  trailCredit: 'Trails © OpenStreetMap contributors',
+  trailCredit: 'Trails © OpenStreetMap',
   builder: {
     defaultName: 'Route {{number}}',
     firstHint: 'Tap the map where the route starts.',
@@ -25,12 +25,12 @@ export const routes = {
     searchPoints: 'Search saved points',
     noPoints: 'No saved points to show.',
     morePoints: 'Nearest first. Search to find the others.',
-    moveHint: 'Drag it, or tap the map to move it there.',
+    moveHint: 'Drag it, or tap its new spot.',
     appendAgain: 'Return here',
     remove: 'Remove',
     start: 'Start',
     summary: '{{length}} · {{duration}} on foot',
-    straightLegs: 'Straight lines between waypoints',
+    straightLegs: 'Legs are straight lines',
     snapping: 'Finding trails…',
     waypointLimit: 'A route holds up to {{limit}} waypoints.',
     detour:

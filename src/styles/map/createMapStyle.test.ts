@@ -54,6 +54,10 @@ test('the night tint covers every tile', () => {
   expect(getLayerIds({ themeName: 'night' }).at(-1)).toBe('night-tint');
 });
 
+test('the road map is not tinted at night', () => {
+  expect(getLayerIds({ baseLayer: 'road', themeName: 'night' })).not.toContain('night-tint');
+});
+
 test('every glyph range is bundled', () => {
   expect(readdirSync(`src/assets/glyphs/${LABEL_FONT}`)).toHaveLength(256);
 });

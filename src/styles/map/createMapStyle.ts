@@ -54,7 +54,9 @@ function createRasterSource(urlTemplate: string, maxzoom: number): RasterSourceS
 export function createMapStyle(options: MapStyleOptions): StyleSpecification {
   const { baseLayer, themeName, tileSources, isOnline, isViewDownloaded } = options;
   const isNight = themeName === 'night';
-  const palette = ROAD_PALETTES[themeName === 'light' ? 'light' : 'dark'];
+  const palette = ROAD_PALETTES[themeName];
+  // The road map has night colors of its own.
+  const isTinted = isNight && baseLayer !== 'road';
   const sources: StyleSpecification['sources'] = {};
   const layers: LayerSpecification[] = [
     { id: 'ground', type: 'background', paint: { 'background-color': palette.land } },
@@ -101,8 +103,8 @@ export function createMapStyle(options: MapStyleOptions): StyleSpecification {
     sources,
     layers: [
       ...layers,
-      ...(isNight ? [NIGHT_TINT_LAYER] : []),
-      ...(['shape', 'label', 'marker'] as const).map(createAnchorLayer),
+      ...(isTinted ? [NIGHT_TINT_LAYER] : []),
+      ...(['shape', 'label', 'obstacle', 'marker'] as const).map(createAnchorLayer),
     ],
   };
 }

@@ -3,9 +3,10 @@ import type { OverlayLayer } from '../../interfaces/MapRenderer';
 
 /**
  * From the bottom: `underlay` is below the tiles, and the others are above them. MapLibre places
- * symbols from the top layer down, so a label yields to every marker.
+ * symbols from the top layer down, so a label yields to every marker, and to the invisible symbols
+ * of `obstacle`, which displace no marker.
  */
-export type OverlayTier = 'underlay' | 'shape' | 'label' | 'marker';
+export type OverlayTier = 'underlay' | 'shape' | 'label' | 'obstacle' | 'marker';
 
 function getAnchorId(tier: OverlayTier): string {
   return `${tier}-anchor`;

@@ -32,6 +32,18 @@ export const ROAD_PALETTES = {
     boundary: '#6F6885',
     text: '#C9D5D6',
   },
+  night: {
+    land: '#1F0303',
+    wood: '#2B0403',
+    water: '#000000',
+    building: '#3D0907',
+    casing: '#000000',
+    minorRoad: '#70130D',
+    majorRoad: '#A31D15',
+    trail: '#C4231A',
+    boundary: '#70130D',
+    text: '#F5382A',
+  },
 };
 
 const MINOR_CLASSES = ['minor', 'service', 'tertiary'];
