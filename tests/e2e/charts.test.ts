@@ -20,7 +20,7 @@ async function downloadChart(phone: Phone) {
   await slider.click({ position: { x: width * 0.66, y: height / 2 } });
   await phone.pressButton('Download');
   await expect(phone.page.getByText(/^Ready offline/)).toBeVisible({ timeout: 120_000 });
-  await expect(phone.page.getByText(/Zoom 10–14/)).toBeVisible();
+  await expect(phone.page.getByText(/Zoom\s10–14/)).toBeVisible();
   await phone.pressButton('Back');
 }
 
