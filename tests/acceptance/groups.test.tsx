@@ -94,3 +94,18 @@ test('the hunter changes the name that buddies see', async () => {
 
   expect(screen.getByText('Al Moss')).toBeOnTheScreen();
 });
+
+test('while the groups cannot be loaded, Buddies does not claim that there are none', async () => {
+  await launchBuddyApp({
+    prepareServer: server => {
+      server.handlers['GET /groups'] = () => {
+        throw new TypeError('Network request failed');
+      };
+    },
+  });
+
+  await openTab('Buddies');
+
+  expect(screen.getByText('Can’t reach server, retrying')).toBeOnTheScreen();
+  expect(screen.queryByText('No group yet')).toBeNull();
+});

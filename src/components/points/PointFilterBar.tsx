@@ -20,7 +20,10 @@ interface Props {
 export function PointFilterBar({ filter, totalCount, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const isWideLayout = useIsWideLayout();
-  const isOneRow = useIsLandscapePhone() && !isWideLayout;
+  const isLandscapePhone = useIsLandscapePhone();
+  const isOneRow = isLandscapePhone && !isWideLayout;
+  // Above the keyboard, a short side panel has room for the chips or for a result.
+  const hasChips = !isLandscapePhone || isOneRow || filter.query === '' || filter.category !== null;
   return (
     <View style={isOneRow && styles.row}>
       <View style={isOneRow ? styles.rowSearch : styles.search}>
@@ -30,30 +33,32 @@ export function PointFilterBar({ filter, totalCount, onChange }: Props): ReactEl
           onChangeText={query => onChange({ ...filter, query })}
         />
       </View>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={t('points.categoryFilter')}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.chips, isOneRow && styles.rowChips]}
-      >
-        <Chip
-          label={t('points.all', { number: formatInteger(totalCount) })}
-          isSelected={filter.category === null}
-          onPress={() => onChange({ ...filter, category: null })}
-        />
-        <CategoryChips
-          value={filter.category === 'area' ? null : filter.category}
-          onChange={category => onChange({ ...filter, category })}
-        />
-        <Chip
-          icon={AREA_ICON}
-          label={t('areas.area')}
-          isSelected={filter.category === 'area'}
-          onPress={() => onChange({ ...filter, category: 'area' })}
-        />
-      </ScrollView>
+      {hasChips && (
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          aria-label={t('points.categoryFilter')}
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.chips, isOneRow && styles.rowChips]}
+        >
+          <Chip
+            label={t('points.all', { number: formatInteger(totalCount) })}
+            isSelected={filter.category === null}
+            onPress={() => onChange({ ...filter, category: null })}
+          />
+          <CategoryChips
+            value={filter.category === 'area' ? null : filter.category}
+            onChange={category => onChange({ ...filter, category })}
+          />
+          <Chip
+            icon={AREA_ICON}
+            label={t('areas.area')}
+            isSelected={filter.category === 'area'}
+            onPress={() => onChange({ ...filter, category: 'area' })}
+          />
+        </ScrollView>
+      )}
     </View>
   );
 }
