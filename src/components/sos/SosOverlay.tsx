@@ -35,7 +35,8 @@ export function SosOverlay(): ReactElement {
       const marker = createPointFeature(position, {
         id,
         title: t('sos.title'),
-        label: formatMarkerLabel(displayName, position, nowMs),
+        // The position dot can cover the title.
+        label: `${t('sos.title')} · ${formatMarkerLabel(displayName, position, nowMs)}`,
       });
       return fix && id === selectedId
         ? [createLineFeature([fix, position], { id }), marker]
