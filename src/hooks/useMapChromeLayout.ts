@@ -15,16 +15,17 @@ interface MapChromeLayout {
 export function useMapChromeLayout(): MapChromeLayout {
   const isShortLayout = useIsShortLayout();
   const selectionKind = useAppStore('map', state => state.selection?.kind);
-  const isNavigating = useAppStore('navigation', state => state.session !== null);
+  const targetType = useAppStore('navigation', state => state.session?.target.type);
   const locationStatus = useLocationStatus();
   const hasAlertBanner = useHasAlertBanner();
 
   const isSosSelected = selectionKind === 'sos';
-  const hasNavigationPanel = isNavigating && !selectionKind;
+  const hasNavigationPanel = targetType !== undefined && !selectionKind;
   // The navigation panel reports a missing fix itself.
   const isReportedByPanel = isShortLayout && hasNavigationPanel && locationStatus === 'searching';
   const hasLocationBanner = locationStatus !== 'ready' && !isSosSelected && !isReportedByPanel;
-  const hasMinimalControls = isSosSelected || (isShortLayout && selectionKind !== undefined);
+  const hasMinimalControls =
+    isSosSelected || (isShortLayout && (selectionKind !== undefined || targetType === 'sos'));
   const hasPanelAndBanner = hasNavigationPanel && (hasAlertBanner || hasLocationBanner);
   return {
     hasMinimalHeader: hasMinimalControls || (isShortLayout && hasPanelAndBanner),

@@ -53,6 +53,17 @@ test('the navigation panel keeps the search box and all controls', async () => {
   expect(screen.getByRole('button', { name: /^Search/ })).toBeOnTheScreen();
 });
 
+test('navigation to an SOS keeps the controls minimal', async () => {
+  const { phone, server, broadcast } = await launchBuddyApp();
+  await runAndSettle(() => phone.emitFix(ORIGIN));
+  await broadcast('sos', createAlert(server.getTimeMs()));
+
+  await pressButton('On my way');
+
+  expect(screen.getByRole('button', { name: 'End' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Tools' })).toBeNull();
+});
+
 test('a collapsed SOS card reports an unsent reply', async () => {
   const { phone, server, broadcast, setOnline } = await launchBuddyApp();
   await broadcast('sos', createAlert(server.getTimeMs()));

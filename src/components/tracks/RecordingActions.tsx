@@ -1,11 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import type { Track } from '../../domain/track';
 import { useStores } from '../../hooks/useAppStore';
 import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useHasLocationPermission } from '../../hooks/useLocationStatus';
 import { useRecordingBacktrack } from '../../hooks/useRecordingBacktrack';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { RADII } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { DeleteDialog } from '../common/DeleteDialog';
 import type { IconName } from '../common/Icon';
@@ -23,6 +25,7 @@ interface Action {
 /** Two rows of buttons, or one row in a short layout. */
 export function RecordingActions({ track }: { track: Track }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { map, recording } = useStores();
   const { discardRecording, pauseRecording, resumeRecording, saveRecording } = recording.getState();
   const canNavigate = useHasLocationPermission();
@@ -71,11 +74,13 @@ export function RecordingActions({ track }: { track: Track }): ReactElement {
         />
         {isShortLayout && (
           <>
-            <IconButton
-              isOutlined
-              color={isPaused ? 'primaryStrong' : undefined}
-              {...pauseAction}
-            />
+            <View style={isPaused && styles.resumeFill}>
+              <IconButton
+                isOutlined={!isPaused}
+                color={isPaused ? 'onPrimary' : undefined}
+                {...pauseAction}
+              />
+            </View>
             <IconButton isOutlined {...stopAction} />
           </>
         )}
@@ -109,4 +114,7 @@ export function RecordingActions({ track }: { track: Track }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ buttons: { flexWrap: 'wrap' } });
+const useStyles = createThemedStyles(({ colors }) => ({
+  buttons: { flexWrap: 'wrap' },
+  resumeFill: { borderRadius: RADII.pill, backgroundColor: colors.primary },
+}));

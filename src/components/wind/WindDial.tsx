@@ -77,7 +77,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  selected: { backgroundColor: colors.primary },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));
