@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/useTheme';
 import type { EdgePadding } from '../../interfaces/MapRenderer';
-import { SIDE_PANEL_WIDTH, SPACING } from '../../styles/theme';
+import { SIDE_PANEL_WIDTH, SPACING, TOUCH_TARGET_SIZE } from '../../styles/theme';
 import { MapControlArea } from './MapControlArea';
 import type { ScaleSubject } from './ScaleSubjectContext';
 
@@ -59,6 +59,8 @@ export function MapChrome({
   );
 
   const besidePanel = hasSidePanel && { marginLeft: panelWidth + MARGIN };
+  // Centers the chips on a header that is taller than a touch target, and is 0 beside a title bar.
+  const sideStatusOffset = Math.max(0, headerHeight - SPACING.sm - TOUCH_TARGET_SIZE);
   // Both layouts share one element tree, so that a rotation unmounts no open sheet or dialog.
   return (
     <View
@@ -89,7 +91,7 @@ export function MapChrome({
         <View
           pointerEvents="box-none"
           onLayout={event => setStatusHeight(event.nativeEvent.layout.height)}
-          style={[styles.status, hasSidePanel && styles.sideStatus, besidePanel]}
+          style={[styles.status, hasSidePanel && { paddingTop: sideStatusOffset }, besidePanel]}
         >
           {status}
         </View>
@@ -131,7 +133,6 @@ const styles = StyleSheet.create({
   status: { gap: SPACING.sm },
   card: { flexShrink: 1 },
   sideHeader: { position: 'absolute', top: 0, left: 0 },
-  sideStatus: { paddingTop: SPACING.sm },
   sideControlArea: { marginBottom: -SPACING.sm },
   sidePanel: { position: 'absolute', left: 0, bottom: 0, justifyContent: 'flex-end' },
 });

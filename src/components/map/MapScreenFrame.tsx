@@ -48,11 +48,7 @@ export function MapScreenFrame({
         insets={useSafeAreaInsets()}
         status={banner}
         header={
-          <Row gap="xs" style={[styles.titleBar, !!error && styles.errorBar]}>
-            <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
-            <AppText role="heading" variant="subheading" numberOfLines={1} style={styles.title}>
-              {title}
-            </AppText>
+          <Row gap="xs" style={styles.titleBar}>
             {error && (
               <View role="alert" accessible style={styles.error}>
                 <AppText variant="labelStrong" color="error" maxFontSizeMultiplier={1.15}>
@@ -60,6 +56,15 @@ export function MapScreenFrame({
                 </AppText>
               </View>
             )}
+            <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
+            <AppText
+              role="heading"
+              variant="subheading"
+              numberOfLines={1}
+              style={[styles.title, !!error && styles.coveredTitle]}
+            >
+              {title}
+            </AppText>
           </Row>
         }
       />
@@ -77,19 +82,18 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: FLOATING_SHADOW,
   },
   title: { flex: 1 },
-  errorBar: { backgroundColor: colors.errorContainer },
+  coveredTitle: { opacity: 0 },
   error: {
     position: 'absolute',
     top: 0,
     right: 0,
-    left: TOUCH_TARGET_SIZE,
+    left: 0,
     minHeight: '100%',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingLeft: TOUCH_TARGET_SIZE + SPACING.sm,
+    paddingRight: SPACING.lg,
     paddingVertical: SPACING.xs,
-    borderBottomLeftRadius: RADII.card,
-    borderTopRightRadius: TOUCH_TARGET_SIZE / 2,
-    borderBottomRightRadius: TOUCH_TARGET_SIZE / 2,
+    borderRadius: TOUCH_TARGET_SIZE / 2,
     backgroundColor: colors.errorContainer,
   },
 }));
