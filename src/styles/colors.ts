@@ -114,5 +114,6 @@ export const NIGHT_MAP_COLORS: MapColors = {
   sos: '#FF5A48',
   label: '#FF5A48',
   labelBackground: '#000000',
-  missingTileLabel: '#FF5A48',
+  // Drawn below the night tint, which dims it to red.
+  missingTileLabel: '#FFB4AA',
 };

@@ -62,7 +62,7 @@ describe('the download screen', () => {
     await openDownloadScreen();
     phone.mapRenderer.getMap().pan({ zoom: 9 });
     expect(
-      screen.getByText(/^Over 20,000 tiles\. Shrink the area to [\d.]+ × [\d.]+ mi\.$/),
+      screen.getByText(/^Over 20,000 tiles\. Shrink the area to [\d.]+\s×\s[\d.]+\smi\.$/),
     ).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Download' })).toBeNull();
     await pressButton('Use zoom 15');

@@ -8,6 +8,7 @@ import type { ChartPlan } from '../../domain/chartRegion';
 import { i18n } from '../../i18n/i18n';
 import { formatBytes } from '../../utils/formatBytes';
 import { formatInteger, type UnitSystem } from '../../utils/formatDistance';
+import { preventLineBreaks } from '../../utils/lineBreaks';
 import { formatBoxSize } from './formatBoxSize';
 
 export function describeRefusal(
@@ -19,7 +20,7 @@ export function describeRefusal(
     case 'tooManyTiles':
       return i18n.t('charts.refusals.tooManyTiles', {
         limit: formatInteger(MAX_REGION_TILE_COUNT),
-        size: formatBoxSize(findFittingBox(plan), units),
+        size: preventLineBreaks(formatBoxSize(findFittingBox(plan), units)),
       });
     case 'lowStorage':
       return i18n.t('charts.refusals.lowStorage', {

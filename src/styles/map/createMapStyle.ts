@@ -55,8 +55,8 @@ export function createMapStyle(options: MapStyleOptions): StyleSpecification {
   const { baseLayer, themeName, tileSources, isOnline, isViewDownloaded } = options;
   const isNight = themeName === 'night';
   const palette = ROAD_PALETTES[themeName];
-  // The road map has night colors of its own.
-  const isTinted = isNight && baseLayer !== 'road';
+  // The road map, which is drawn only online, has night colors of its own.
+  const isTinted = isNight && !(baseLayer === 'road' && isOnline);
   const sources: StyleSpecification['sources'] = {};
   const layers: LayerSpecification[] = [
     { id: 'ground', type: 'background', paint: { 'background-color': palette.land } },

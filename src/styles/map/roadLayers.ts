@@ -33,16 +33,16 @@ export const ROAD_PALETTES = {
     text: '#C9D5D6',
   },
   night: {
-    land: '#1F0303',
-    wood: '#2B0403',
+    land: '#330504',
+    wood: '#420806',
     water: '#000000',
-    building: '#3D0907',
+    building: '#520C09',
     casing: '#000000',
     minorRoad: '#70130D',
     majorRoad: '#A31D15',
     trail: '#C4231A',
     boundary: '#70130D',
-    text: '#F5382A',
+    text: '#FF5A48',
   },
 };
 
