@@ -27,6 +27,16 @@ test('a card shows its details only when expanded', async () => {
   expect(screen.getByText('Old oak')).toBeOnTheScreen();
 });
 
+test('a card omits the bearing when the user stands on the point', async () => {
+  const { phone } = await launchWithPointCard();
+
+  await runAndSettle(() =>
+    phone.stores.map.getState().setSelection({ kind: 'point', id: addPoint(phone, ORIGIN).id }),
+  );
+
+  expect(screen.getByText('Stand · Here')).toBeOnTheScreen();
+});
+
 test('hiding takes 1 tap while a card is open', async () => {
   const { server } = await launchWithPointCard();
 

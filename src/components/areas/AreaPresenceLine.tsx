@@ -5,6 +5,7 @@ import type { Area } from '../../domain/area';
 import { createPresenceCheck } from '../../domain/areaPresence';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
+import { preventOrphanWord } from '../../utils/lineBreaks';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
@@ -28,9 +29,11 @@ export function AreaPresenceLine({ area }: { area: Area }): ReactElement {
     <Row>
       <Icon name={STATUS_ICONS[status]} size={20} color={color} />
       <AppText variant="labelStrong" color={color} style={styles.text}>
-        {t(`areas.presence.${status}`, {
-          distance: formatDistance(presence?.boundaryDistanceM ?? 0),
-        })}
+        {preventOrphanWord(
+          t(`areas.presence.${status}`, {
+            distance: formatDistance(presence?.boundaryDistanceM ?? 0),
+          }),
+        )}
       </AppText>
     </Row>
   );

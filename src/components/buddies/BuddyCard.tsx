@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { getFirstName, type Member } from '../../domain/buddies/member';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useMappedBuddies } from '../../hooks/useBuddies';
+import { useDirectionText } from '../../hooks/useDirectionText';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useStartNavigation } from '../../hooks/useStartNavigation';
 import { SECOND_MS } from '../../utils/formatTime';
-import { getBearingDeg, getDistanceM } from '../../utils/geodesy';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
@@ -19,14 +19,10 @@ import { useBuddyStatus } from './useBuddyStatus';
 
 function CardContent({ buddy, onClose }: { buddy: Member; onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const { formatBearing, formatCoordinates, formatDistance, formatHeight } = useFormatters();
+  const { formatCoordinates, formatHeight } = useFormatters();
   const { canNavigate, startNavigation } = useStartNavigation();
-  const fix = useAppStore('location', state => state.fix);
   const { position, state, text } = useBuddyStatus(buddy, useNowMs(SECOND_MS));
-  const direction =
-    fix && position
-      ? [formatDistance(getDistanceM(fix, position)), formatBearing(getBearingDeg(fix, position))]
-      : [];
+  const direction = useDirectionText(position);
   const accuracy = position?.accuracyM
     ? [t('sos.accuracy', { accuracy: formatHeight(position.accuracyM) })]
     : [];
@@ -54,7 +50,7 @@ function CardContent({ buddy, onClose }: { buddy: Member; onClose(): void }): Re
         hasDetails={position !== null}
         leading={<BuddyAvatar name={buddy.displayName} state={state} />}
         title={buddy.displayName}
-        subtitle={direction.join(' · ')}
+        subtitle={direction}
         onClose={onClose}
       />
       <Row>

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useFormatters } from '../../hooks/useFormatters';
-import { getBearingDeg, getDistanceM } from '../../utils/geodesy';
+import { useDirectionText } from '../../hooks/useDirectionText';
 import { AppText } from '../common/AppText';
 import { DeleteButton } from '../common/DeleteButton';
 import { IconBadge } from '../common/IconBadge';
@@ -21,10 +20,9 @@ import { DeletePointDialog } from './DeletePointDialog';
 export function PointCard({ pointId }: { pointId: string }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatBearing, formatDistance } = useFormatters();
   const points = useAppStore('points', state => state.points);
   const point = useMemo(() => points.find(({ id }) => id === pointId), [pointId, points]);
-  const fix = useAppStore('location', state => state.fix);
+  const direction = useDirectionText(point);
   const setSelection = useAppStore('map', state => state.setSelection);
 
   useEffect(() => {
@@ -36,9 +34,6 @@ export function PointCard({ pointId }: { pointId: string }): ReactElement | null
     return null;
   }
 
-  const direction = fix
-    ? [formatDistance(getDistanceM(fix, point)), formatBearing(getBearingDeg(fix, point))]
-    : [];
   const isStand = point.category === 'stand';
   const directions = isStand ? point.preferredWindDirections.join(', ') : '';
   const details = [directions && t('wind.goodWindList', { directions }), point.notes].filter(
@@ -66,7 +61,7 @@ export function PointCard({ pointId }: { pointId: string }): ReactElement | null
         hasDetails
         leading={<IconBadge icon={CATEGORY_ICONS[point.category]} />}
         title={point.name}
-        subtitle={[t(`points.categories.${point.category}`), ...direction].join(' · ')}
+        subtitle={[t(`points.categories.${point.category}`), direction].filter(Boolean).join(' · ')}
         onClose={() => setSelection(null)}
       />
       <MapCardDetails>

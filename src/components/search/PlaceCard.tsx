@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { MAX_NAME_LENGTH } from '../../domain/name';
 import type { Place } from '../../domain/place';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useDirectionText } from '../../hooks/useDirectionText';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getBearingDeg, getDistanceM, type Coordinate } from '../../utils/geodesy';
+import type { Coordinate } from '../../utils/geodesy';
 import { Button } from '../common/Button';
 import { IconBadge } from '../common/IconBadge';
 import { Row } from '../common/Stack';
@@ -23,13 +24,10 @@ interface Props {
 export function PlaceCard({ coordinate: { lat, lon }, place }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatBearing, formatCoordinates, formatDistance } = useFormatters();
-  const fix = useAppStore('location', state => state.fix);
+  const { formatCoordinates } = useFormatters();
   const setSelection = useAppStore('map', state => state.setSelection);
   const coordinate = { lat, lon };
-  const direction =
-    fix &&
-    `${formatDistance(getDistanceM(fix, coordinate))} · ${formatBearing(getBearingDeg(fix, coordinate))}`;
+  const direction = useDirectionText(coordinate);
   const targetName = place?.name ?? formatCoordinates(coordinate);
 
   return (
