@@ -48,11 +48,11 @@ test('a marker turns grey once its position is over 5 minutes old, and not befor
 test('the visible count drops a buddy whose position turns stale', async () => {
   const { server, advanceSeconds, broadcast } = await launchBuddyApp();
   await broadcast('position', createPosition(server.getTimeMs() - 5 * MINUTE_MS));
-  expect(screen.getByText('1/1')).toBeOnTheScreen();
+  expect(screen.getByText('1 of 1 visible')).toBeOnTheScreen();
 
   await advanceSeconds(5);
 
-  expect(screen.getByText('0/1')).toBeOnTheScreen();
+  expect(screen.getByText('0 of 1 visible')).toBeOnTheScreen();
 });
 
 test('a buddy who updates every 60 s is never greyed', async () => {
@@ -72,7 +72,7 @@ test('a buddy who hides loses the marker, and stays in the count and the list', 
   await broadcast('hidden', { userId: 'jo', hidden: true });
 
   expect(getFeatures('buddies')).toEqual([]);
-  expect(await findText('0/1')).toBeOnTheScreen();
+  expect(await findText('0 of 1 visible')).toBeOnTheScreen();
   await openTab('Buddies');
   expect(await findText('Location hidden')).toBeOnTheScreen();
 });

@@ -37,7 +37,7 @@ test('acceptance 9: when A hides, the marker leaves B’s map within 5 s', async
   await hideLocation(ann);
 
   await expect.poll(() => getBuddyMarkerCount(ben), { timeout: 5000, intervals: [100] }).toBe(0);
-  await expect(ben.page.getByText('0/1')).toBeVisible();
+  await expect(ben.page.getByText('0 of 1 visible')).toBeVisible();
 });
 
 test('acceptance 10: hidden A sends an SOS, and B gets it with the map centered on it', async ({

@@ -114,7 +114,7 @@ test('a six-person deer drive before dawn, with a lost signal and an SOS', async
       center => window.preview.stores.map.getState().moveCamera({ center, zoom: 12.5 }),
       TRUCK,
     );
-    await expectText(ann, '5/5');
+    await expectText(ann, '5 of 5 visible');
     await expect.poll(() => countBuddyMarkers(ann)).toBe(5);
   });
 
@@ -163,6 +163,6 @@ test('a six-person deer drive before dawn, with a lost signal and an SOS', async
     await expectText(ann, 'Arrived');
     await ann.pressButton(/Hide my location/);
     await ben.pressButton('Close');
-    await expectText(ben, '4/5');
+    await expectText(ben, '4 of 5 visible');
   });
 });

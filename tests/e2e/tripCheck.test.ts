@@ -48,9 +48,9 @@ test('the trip check finds what would fail offline, and its buttons fix it', asy
   });
 
   await test.step('hidden from the group', async () => {
-    await expect(ben.page.getByText('0/1')).toBeVisible();
+    await expect(ben.page.getByText('0 of 1 visible')).toBeVisible();
     await ann.pressButton('Show my location');
-    await expect(ben.page.getByText('1/1')).toBeVisible();
+    await expect(ben.page.getByText('1 of 1 visible')).toBeVisible();
   });
 
   await test.step('no chart at the destination', async () => {

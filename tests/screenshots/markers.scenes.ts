@@ -43,7 +43,7 @@ test('overlapping markers', async ({ createAccount, openPhone }) => {
       name: 'map-cluster',
       steps: [
         savePoint('Ridge stand', offsetFromCenter(200, 260)),
-        showText('8/8'),
+        showText('8 of 8 visible'),
         centerMap(13.5),
       ],
     },

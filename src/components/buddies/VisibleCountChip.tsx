@@ -18,13 +18,11 @@ export function VisibleCountChip(): ReactElement | null {
     .map(buddy => getVisiblePosition(buddy, nowMs))
     .filter(position => position && !isPositionStale(position, nowMs));
   const counts = { count: buddies.length, visibleCount: currentPositions.length };
-  const text = t('map.buddyCount', counts);
   return buddies.length === 0 ? null : (
     <MapChip
       icon={isLive ? 'account-group' : 'cloud-off-outline'}
       iconColor="safetyStrong"
-      text={text}
-      label={`${text}. ${t(isLive ? 'buddies.visibleCount' : 'buddies.visibleCountOffline', counts)}`}
+      text={t(isLive ? 'buddies.visibleCount' : 'buddies.visibleCountOffline', counts)}
       onPress={() => navigation.navigate('Tabs', { screen: 'Buddies' }, { pop: true })}
     />
   );

@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
   },
-  flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
+  flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
   label: { flexShrink: 1 },
 });

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { MIN_DIRECTION_DISTANCE_M } from '../../hooks/useDirectionText';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatCompassPoint } from '../../utils/formatBearing';
 import { getBearingDeg, getDistanceM, type Coordinate } from '../../utils/geodesy';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Stack';
-
-/** Below this distance a bearing is only GPS noise. */
-const MIN_DIRECTION_DISTANCE_M = 2;
 
 /** The distance and direction at the end of a list row. */
 export function DirectionLabel({ from, to }: { from: Coordinate; to: Coordinate }): ReactElement {

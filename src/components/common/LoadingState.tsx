@@ -17,4 +17,6 @@ export function LoadingState({ label }: { label: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ container: { alignItems: 'center', padding: SPACING.xl } });
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
+});

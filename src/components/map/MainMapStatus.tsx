@@ -39,10 +39,10 @@ export function MainMapStatus(): ReactElement {
         {hasGroup && <SharingChip />}
         <OverdueChip />
         <OffRouteChip />
+        {hasGroup && <VisibleCountChip />}
         <RecordingChip />
         <NorthChip />
         <ChartChip />
-        {hasGroup && <VisibleCountChip />}
         <LightChip />
         <WindChip />
         <AccuracyChip />

@@ -6,7 +6,6 @@ export const map = {
   tools: 'Tools',
   showDetails: 'Show details',
   hideDetails: 'Hide details',
-  buddyCount: '{{visibleCount}}/{{count}}',
   collapseAlert: 'Minimize this alert',
   overdueCount: '{{count}} overdue',
   layerNames: { topo: 'Topo', satellite: 'Satellite', hybrid: 'Hybrid', road: 'Road' },

@@ -24,7 +24,7 @@ export const test = baseTest.extend<{ party: Party }>({
       startWalkingBuddy(buddy, groupId, BUDDY_ANCHORS[index]!);
     }
     const phone = await openPhone({ scenario: 'demo', email: hunter.email });
-    await phone.page.getByText('3/3').waitFor();
+    await phone.page.getByText('3 of 3 visible').waitFor();
     await provide({ phone, groupId, buddies });
   },
 });
