@@ -16,6 +16,7 @@ import { usePaywallExit } from '../hooks/usePaywallExit';
 import { usePlans } from '../hooks/usePlans';
 import { useSignInGate } from '../hooks/useSignInGate';
 import type { BillingOutcome } from '../stores/entitlementStore';
+import { preventOrphanWord } from '../utils/lineBreaks';
 
 export function PaywallScreen(): ReactElement {
   const { t } = useTranslation();
@@ -71,7 +72,7 @@ export function PaywallScreen(): ReactElement {
     >
       {!isShortLayout && <RidgeIllustration icon="star" />}
       <AppText role="heading" variant="subheading" isCentered maxFontSizeMultiplier={1.15}>
-        {t('paywall.heading')}
+        {preventOrphanWord(t('paywall.heading'))}
       </AppText>
       <BenefitList />
       {plans === 'loading' && <LoadingState label={t('paywall.loadingPlans')} />}

@@ -37,7 +37,16 @@ export function SignInScreen(): ReactElement {
   }
 
   return (
-    <StackScreen isModal title={t('account.signIn')}>
+    <StackScreen
+      isModal
+      title={t('account.signIn')}
+      footer={
+        <>
+          <ErrorBanner message={errorMessage} />
+          <Button label={t('account.signIn')} isLoading={isRunning} onPress={submitForm} />
+        </>
+      }
+    >
       <AccountHeading
         icon="account-group"
         title={t('account.welcome')}
@@ -50,9 +59,7 @@ export function SignInScreen(): ReactElement {
         label={t('account.password')}
         onSubmit={submitForm}
       />
-      <ErrorBanner message={errorMessage} />
       <Column gap="sm">
-        <Button label={t('account.signIn')} isLoading={isRunning} onPress={submitForm} />
         <Button
           variant="outlined"
           icon="email-fast-outline"

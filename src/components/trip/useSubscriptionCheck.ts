@@ -4,6 +4,11 @@ import type { CheckResult } from '../../domain/trip/outcomes';
 import type { Trip } from '../../domain/trip/trip';
 import { useAppStore } from '../../hooks/useAppStore';
 import { formatDayAndTime } from '../../utils/formatTime';
+import { preventLineBreaks } from '../../utils/lineBreaks';
+
+function formatUnbrokenTime(timeMs: number): string {
+  return preventLineBreaks(formatDayAndTime(timeMs));
+}
 
 export function useSubscriptionCheck({ endMs, reminderTimeMs }: Trip, nowMs: number): CheckResult {
   const entitlement = useAppStore('entitlement', state => state.entitlement);
@@ -16,9 +21,9 @@ export function useSubscriptionCheck({ endMs, reminderTimeMs }: Trip, nowMs: num
     values:
       active && expiresAt !== null
         ? {
-            renewalTime: formatDayAndTime(expiresAt),
-            lockTime: formatDayAndTime(getOfflineLimitMs(entitlement)),
-            ...(hasReminder && { reminderTime: formatDayAndTime(reminderTimeMs) }),
+            renewalTime: formatUnbrokenTime(expiresAt),
+            lockTime: formatUnbrokenTime(getOfflineLimitMs(entitlement)),
+            ...(hasReminder && { reminderTime: formatUnbrokenTime(reminderTimeMs) }),
           }
         : undefined,
   };
