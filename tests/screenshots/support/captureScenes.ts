@@ -32,6 +32,8 @@ async function waitUntilSettled({ page }: Phone): Promise<void> {
     for (const map of window.mountedMaps) {
       if (!map.getContainer().closest('[aria-hidden=true]')) {
         await waitUntil(() => !window.mountedMaps.includes(map) || map.getStyle());
+        // A change of theme loads other sprites.
+        await waitUntil(() => !map.style || map.style.imageManager.isLoaded());
         await Promise.all(
           Object.keys(map.getStyle()?.sources ?? {}).map(id =>
             waitUntil(() => !map.style?.getSource(id) || map.isSourceLoaded(id)),
