@@ -49,7 +49,7 @@ export function StackScreen({
   const { top, right, bottom, left } = useSafeAreaInsets();
   const contentInset = hasBottomFooter ? 0 : bottom;
   return (
-    <KeyboardAvoidingScreen style={styles.screen}>
+    <KeyboardAvoidingScreen bottomInset={footer ? bottom : 0} style={styles.screen}>
       <View
         style={[
           styles.fill,

@@ -52,7 +52,7 @@ export async function applyVariant({ page }: Phone, variant: Variant): Promise<v
     const { style } = document.documentElement;
     style.setProperty('--font-scale', `${fontScale}`);
     style.setProperty('--inset-top', `${frame.insetTopPx}px`);
-    style.setProperty('--inset-bottom', `${frame.insetBottomPx}px`);
+    style.setProperty('--inset-bottom', `${keyboardHeightPx ? 0 : frame.insetBottomPx}px`);
     style.setProperty('--keyboard-height', `${keyboardHeightPx}px`);
     const { updateSettings } = window.preview.stores.settings.getState();
     updateSettings(theme === 'night' ? { nightMode: true } : { nightMode: false, theme });
