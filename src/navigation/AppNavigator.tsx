@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { MagicLinkDialog } from '../components/account/MagicLinkDialog';
 import { BatterySaverDialog } from '../components/battery/BatterySaverDialog';
+import { MapModalHost } from '../components/map/MapModalHost';
 import { BackgroundPromptDialog } from '../components/settings/BackgroundPromptDialog';
 import { useKeepAwake } from '../hooks/useKeepAwake';
 import { useTheme } from '../hooks/useTheme';
@@ -19,6 +20,7 @@ export function AppNavigator(): ReactElement {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <RootStack />
+      <MapModalHost />
       <BackgroundPromptDialog />
       <BatterySaverDialog />
       <MagicLinkDialog />

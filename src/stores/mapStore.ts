@@ -19,6 +19,8 @@ const CAMERA_SAVE_DISTANCE_M = 50;
 /** Centering on something zooms in only from further out than this. */
 const MIN_USEFUL_ZOOM = 11;
 
+type MapModalName = 'layers' | 'saveRecording' | 'tools';
+
 export interface MapState {
   /** Where the camera last came to rest. */
   camera: MapCamera;
@@ -29,6 +31,8 @@ export interface MapState {
   isFollowing: boolean;
   isHeadingUp: boolean;
   selection: MapSelection | null;
+  /** The sheet or dialog that is open over a map. */
+  modalName: MapModalName | null;
   setCamera(viewport: MapViewport): void;
   clearCameraTarget(): void;
   centerOn(coordinate: Coordinate): void;
@@ -43,6 +47,7 @@ export interface MapState {
   /** Has an effect only while the map follows the user heading up. */
   rotateToHeading(headingDeg: number | null): void;
   setSelection(selection: MapSelection | null): void;
+  setModalName(modalName: MapModalName | null): void;
 }
 
 export type MapStore = StoreApi<MapState>;
@@ -62,6 +67,7 @@ export function createMapStore(
     isFollowing: savedCamera === null,
     isHeadingUp: false,
     selection: null,
+    modalName: null,
     setCamera({ bounds, ...camera }) {
       visibleBounds = bounds;
       set({ camera });
@@ -110,6 +116,9 @@ export function createMapStore(
     },
     setSelection(selection) {
       set({ selection, fittedTarget: null });
+    },
+    setModalName(modalName) {
+      set({ modalName });
     },
   }));
 

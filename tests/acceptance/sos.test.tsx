@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createAlert } from '../support/buddyRecords';
 import { launchBuddyApp } from '../support/launchBuddyApp';
-import { pressButton, runAndSettle } from '../support/renderApp';
+import { fillField, pressButton, runAndSettle } from '../support/renderApp';
 
 async function holdSosButton() {
   const button = await screen.findByRole('button', { name: /Hold for SOS/ });
@@ -120,4 +120,28 @@ test('the leader resolves an SOS', async () => {
   await pressButton('Resolve');
 
   expect(screen.queryByText('Jo Ruiz needs help')).toBeNull();
+});
+
+async function receiveSosWhileNamingTrack() {
+  const { phone, server, broadcast } = await launchBuddyApp();
+  await runAndSettle(() => phone.stores.recording.getState().startRecording());
+  await pressButton('Open the recording');
+  await pressButton('Stop and save');
+  await fillField('Name', 'Walk to the saddle');
+  server.alerts = [createAlert(server.getTimeMs())];
+  await broadcast('sos', server.alerts[0]!);
+}
+
+test('an SOS keeps the name that is being typed for a track', async () => {
+  await receiveSosWhileNamingTrack();
+
+  expect(screen.getByDisplayValue('Walk to the saddle')).toBeOnTheScreen();
+});
+
+test('saving a track leaves the card of an SOS open', async () => {
+  await receiveSosWhileNamingTrack();
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: 'On my way' })).toBeOnTheScreen();
 });

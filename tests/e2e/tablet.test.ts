@@ -63,3 +63,16 @@ test('“Open the map” in an empty list gives the map the whole width', async 
 
   await expect(tablet.page.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
 });
+
+test('a rotation into the wide layout keeps the name typed for a track', async ({ openPhone }) => {
+  const phone = await openPhone({ scenario: 'demo' });
+  await phone.page.evaluate(() => window.preview.stores.recording.getState().startRecording());
+  await phone.pressButton('Open the recording');
+  await phone.pressButton('Stop and save');
+  await phone.page.getByLabel('Name').fill('Walk to the saddle');
+
+  await phone.page.setViewportSize({ width: 844, height: 390 });
+  await phone.map.waitUntilIdle();
+
+  await expect(phone.page.getByLabel('Name')).toHaveValue('Walk to the saddle');
+});

@@ -1,19 +1,16 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LayerSheet } from './LayerSheet';
+import { useAppStore } from '../../hooks/useAppStore';
 import { MapControlButton } from './MapControlButton';
 
 export function LayerControl(): ReactElement {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const setModalName = useAppStore('map', state => state.setModalName);
   return (
-    <>
-      <MapControlButton
-        icon="layers-outline"
-        label={t('map.layers')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <LayerSheet onClose={() => setIsOpen(false)} />}
-    </>
+    <MapControlButton
+      icon="layers-outline"
+      label={t('map.layers')}
+      onPress={() => setModalName('layers')}
+    />
   );
 }

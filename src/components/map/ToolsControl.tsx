@@ -1,19 +1,16 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppStore } from '../../hooks/useAppStore';
 import { MapControlButton } from './MapControlButton';
-import { ToolsSheet } from './ToolsSheet';
 
 export function ToolsControl(): ReactElement {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const setModalName = useAppStore('map', state => state.setModalName);
   return (
-    <>
-      <MapControlButton
-        icon="toolbox-outline"
-        label={t('map.tools')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <ToolsSheet onClose={() => setIsOpen(false)} />}
-    </>
+    <MapControlButton
+      icon="toolbox-outline"
+      label={t('map.tools')}
+      onPress={() => setModalName('tools')}
+    />
   );
 }

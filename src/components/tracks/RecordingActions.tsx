@@ -12,7 +12,6 @@ import { Button } from '../common/Button';
 import { DeleteDialog } from '../common/DeleteDialog';
 import type { IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
-import { NameDialog } from '../common/NameDialog';
 import { Row } from '../common/Stack';
 
 interface Action {
@@ -27,14 +26,15 @@ export function RecordingActions({ track }: { track: Track }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { map, recording } = useStores();
-  const { discardRecording, pauseRecording, resumeRecording, saveRecording } = recording.getState();
+  const { discardRecording, pauseRecording, resumeRecording } = recording.getState();
   const canNavigate = useHasLocationPermission();
   const isShortLayout = useIsShortLayout();
   const backtrack = useRecordingBacktrack();
-  const [openDialog, setOpenDialog] = useState<'save' | 'discard' | null>(null);
+  const [isDiscarding, setIsDiscarding] = useState(false);
 
-  function closeCardIfFinished(): void {
-    setOpenDialog(null);
+  function discardAndCloseCard(): void {
+    discardRecording();
+    setIsDiscarding(false);
     if (!recording.getState().track) {
       map.getState().setSelection(null);
     }
@@ -52,7 +52,7 @@ export function RecordingActions({ track }: { track: Track }): ReactElement {
   const stopAction: Action = {
     icon: 'stop',
     label: t('tracks.stopAndSave'),
-    onPress: () => setOpenDialog('save'),
+    onPress: () => map.getState().setModalName('saveRecording'),
   };
 
   return (
@@ -88,26 +88,15 @@ export function RecordingActions({ track }: { track: Track }): ReactElement {
           isOutlined
           icon="trash-can-outline"
           label={t('tracks.discard')}
-          onPress={() => setOpenDialog('discard')}
+          onPress={() => setIsDiscarding(true)}
         />
       </Row>
-      {openDialog === 'save' && (
-        <NameDialog
-          title={t('tracks.saveTitle')}
-          initialName={track.name}
-          onSave={saveRecording}
-          onClose={closeCardIfFinished}
-        />
-      )}
-      {openDialog === 'discard' && (
+      {isDiscarding && (
         <DeleteDialog
           name={track.name}
           message={t('tracks.deleteMessage')}
-          onClose={() => setOpenDialog(null)}
-          onDelete={() => {
-            discardRecording();
-            closeCardIfFinished();
-          }}
+          onClose={() => setIsDiscarding(false)}
+          onDelete={discardAndCloseCard}
         />
       )}
     </>

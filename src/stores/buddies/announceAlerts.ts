@@ -44,6 +44,10 @@ export function announceAlerts(
     const allMembers = listAllMembers(members.getState());
     const position = findLatestPosition(allMembers, alert, clock.getTimeMs());
     map.getState().setSelection({ kind: 'sos', id: alert.userId });
+    // A sheet would cover the card. The dialog holds typed text, and leaves the banner in view.
+    if (map.getState().modalName !== 'saveRecording') {
+      map.getState().setModalName(null);
+    }
     if (position) {
       map.getState().centerOn(position);
     }
