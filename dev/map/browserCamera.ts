@@ -20,6 +20,10 @@ export function moveBrowserCamera(
   ...[target, { padding, durationMs }]: Parameters<MapHandle['moveCamera']>
 ): void {
   if ('bounds' in target) {
+    // The map observes its container with a delay, and would fit the bounds to its previous size.
+    if (map.getContainer().clientWidth !== map.getCanvas().clientWidth) {
+      map.resize();
+    }
     // `fitBounds` adds its padding to the one that an earlier move left behind.
     map.setPadding(NO_PADDING);
     map.fitBounds(target.bounds, { padding, duration: durationMs, linear: true });

@@ -2,12 +2,12 @@ import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'rea
 import { useWindowDimensions } from 'react-native';
 import { fitEditorCamera } from '../domain/editorFraming';
 import type { MapCamera, MapViewport } from '../domain/mapCamera';
-import type { EdgePadding, MapHandle, MapViewProps } from '../interfaces/MapRenderer';
+import type { MapHandle, MapViewProps } from '../interfaces/MapRenderer';
 import { isInsideBox } from '../utils/boundingBox';
 import type { Coordinate } from '../utils/geodesy';
 import { unprojectOffset } from '../utils/mercator';
 import { useStores } from './useAppStore';
-import { JUMP_OPTIONS, useMapLayout, type MapLayout } from './useMapLayout';
+import { getPaddingOffset, JUMP_OPTIONS, useMapLayout, type MapLayout } from './useMapLayout';
 
 interface EditorCamera extends Pick<MapLayout, 'padding' | 'setPadding'> {
   mapProps: Pick<MapViewProps, 'initialCamera' | 'onUserPan' | 'onViewportChange'> & {
@@ -26,10 +26,6 @@ interface FramingSubject {
   maxZoom: number;
 }
 
-function getOffset({ top, right, bottom, left }: EdgePadding): { x: number; y: number } {
-  return { x: (left - right) / 2, y: (top - bottom) / 2 };
-}
-
 /**
  * Keeps the drawing clear of the card when an editor opens and when the map is resized. From an edit,
  * a selection or a pan until the next resize the camera is the user's, so the map never moves
@@ -42,7 +38,7 @@ export function useEditorCamera(vertices: readonly Coordinate[], selection: unkn
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const { size, padding, uncoveredArea, setSize, setPadding } = useMapLayout();
   const camera = viewport ?? initialCamera;
-  const center = unprojectOffset(camera, getOffset(padding));
+  const center = unprojectOffset(camera, getPaddingOffset(padding));
   const subject = useRef<FramingSubject | null>(null);
   // The window is resized before the map, so `viewport` is still the one that the user saw.
   const { width: windowWidth } = useWindowDimensions();
@@ -88,7 +84,7 @@ export function useEditorCamera(vertices: readonly Coordinate[], selection: unkn
     setPadding,
     centerOn(coordinate) {
       subject.current = null;
-      const { x, y } = getOffset(padding);
+      const { x, y } = getPaddingOffset(padding);
       const viewCenter = unprojectOffset({ ...camera, center: coordinate }, { x: -x, y: -y });
       mapRef.current?.moveCamera({ center: viewCenter }, JUMP_OPTIONS);
     },

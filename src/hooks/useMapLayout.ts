@@ -7,6 +7,14 @@ const NO_PADDING: EdgePadding = { top: 0, right: 0, bottom: 0, left: 0 };
 /** Without padding, the center that a map reports is that of its whole view on every platform. */
 export const JUMP_OPTIONS = { padding: NO_PADDING, durationMs: 0 };
 
+/** From the middle of a view to the middle of its uncovered part. */
+export function getPaddingOffset({ top, right, bottom, left }: EdgePadding): {
+  x: number;
+  y: number;
+} {
+  return { x: (left - right) / 2, y: (top - bottom) / 2 };
+}
+
 export interface MapLayout {
   size: PixelSize;
   padding: EdgePadding;

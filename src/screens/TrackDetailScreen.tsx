@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BaseMap } from '../components/map/BaseMap';
 import { LayerControl } from '../components/map/LayerControl';
@@ -9,10 +9,10 @@ import { PositionOverlay } from '../components/map/PositionOverlay';
 import { TrackDetailCard } from '../components/tracks/TrackDetailCard';
 import { TrackEndsOverlay } from '../components/tracks/TrackEndsOverlay';
 import { TrackLineOverlay } from '../components/tracks/TrackLineOverlay';
-import { createFramingTarget, FIELD_ZOOM } from '../domain/mapCamera';
+import { FIELD_ZOOM } from '../domain/mapCamera';
 import { useAppStore, useStores } from '../hooks/useAppStore';
+import { useFramingCamera } from '../hooks/useFramingCamera';
 import { useSavedTracks } from '../hooks/useSavedTracks';
-import type { EdgePadding, MapHandle } from '../interfaces/MapRenderer';
 
 export function TrackDetailScreen({
   route,
@@ -20,31 +20,22 @@ export function TrackDetailScreen({
   const { t } = useTranslation();
   const { trackId } = route.params;
   const { map } = useStores();
-  const mapRef = useRef<MapHandle>(null);
   const track = useSavedTracks().find(({ id }) => id === trackId);
   const loadTrackLine = useAppStore('tracks', state => state.loadTrackLine);
   const line = useMemo(() => loadTrackLine(trackId), [loadTrackLine, trackId]);
   const [initialCamera] = useState(() =>
     line[0] ? { center: line[0], zoom: FIELD_ZOOM, bearingDeg: 0 } : map.getState().camera,
   );
-
-  const fitLine = useCallback(
-    (padding: EdgePadding) => {
-      if (line.length > 1) {
-        mapRef.current?.moveCamera(createFramingTarget(line), { padding, durationMs: 0 });
-      }
-    },
-    [line],
-  );
+  const { mapRef, setPadding, setSize } = useFramingCamera(line);
 
   return (
     <MapScreenFrame
       title={t('tracks.detailTitle')}
       controls={<LayerControl />}
       card={track && <TrackDetailCard track={track} line={line} />}
-      onPaddingChange={fitLine}
+      onPaddingChange={setPadding}
     >
-      <BaseMap ref={mapRef} initialCamera={initialCamera}>
+      <BaseMap ref={mapRef} initialCamera={initialCamera} onSizeChange={setSize}>
         <TrackLineOverlay id="track" line={line} />
         <PointsOverlay />
         <TrackEndsOverlay line={line} />

@@ -3,6 +3,7 @@ import type { BoundingBox } from './geodesy';
 import {
   fitCamera,
   getMetersPerPixel,
+  getPixelOffset,
   getVisibleBounds,
   offsetCamera,
   projectBox,
@@ -45,4 +46,12 @@ test('at a bearing of 90°, an offset toward the top of the view is due east', (
   const { lat, lon } = unprojectOffset(camera, { x: 0, y: -100 });
   expect(lat).toBeCloseTo(45, 8);
   expect(lon).toBeGreaterThan(-110);
+});
+
+test('getPixelOffset inverts unprojectOffset on a rotated map', () => {
+  const camera = { center: { lat: 45, lon: -110 }, zoom: 13.5, bearingDeg: 70 };
+  expect(getPixelOffset(camera, unprojectOffset(camera, { x: 30, y: -12 }))).toEqual({
+    x: expect.closeTo(30),
+    y: expect.closeTo(-12),
+  });
 });

@@ -89,6 +89,25 @@ export function unprojectOffset(
   });
 }
 
+/** How far right of and below the center of the camera's view `coordinate` is: the inverse of `unprojectOffset`. */
+export function getPixelOffset(
+  { center, zoom, bearingDeg }: NorthUpCamera & { bearingDeg: number },
+  coordinate: Coordinate,
+): { x: number; y: number } {
+  const [start, end] = [toWorldPoint(center), toWorldPoint(coordinate)];
+  const worldSizePx = WORLD_SIZE_PX * 2 ** zoom;
+  const [eastPx, southPx] = [(end.x - start.x) * worldSizePx, (end.y - start.y) * worldSizePx];
+  const [sine, cosine] = [Math.sin(toRadians(bearingDeg)), Math.cos(toRadians(bearingDeg))];
+  return { x: eastPx * cosine + southPx * sine, y: southPx * cosine - eastPx * sine };
+}
+
+/** The coordinate that is drawn in the middle of the box. */
+export function getProjectedCenter([minLon, minLat, maxLon, maxLat]: BoundingBox): Coordinate {
+  const topLeft = toWorldPoint({ lat: maxLat, lon: minLon });
+  const bottomRight = toWorldPoint({ lat: minLat, lon: maxLon });
+  return fromWorldPoint({ x: (topLeft.x + bottomRight.x) / 2, y: (topLeft.y + bottomRight.y) / 2 });
+}
+
 /** The closest camera at which a view of `size` shows all of the box. */
 export function fitCamera(
   [minLon, minLat, maxLon, maxLat]: BoundingBox,
@@ -102,10 +121,7 @@ export function fitCamera(
     size.height / (bottomRight.y - topLeft.y),
   );
   return {
-    center: fromWorldPoint({
-      x: (topLeft.x + bottomRight.x) / 2,
-      y: (topLeft.y + bottomRight.y) / 2,
-    }),
+    center: getProjectedCenter([minLon, minLat, maxLon, maxLat]),
     zoom: Math.min(maxZoom, Math.log2(worldSizePx / WORLD_SIZE_PX)),
   };
 }

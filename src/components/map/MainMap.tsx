@@ -22,9 +22,9 @@ export function MainMap({ insets }: { insets: EdgeInsets }): ReactElement {
   const { map, ruler } = useStores();
   const isRulerOpen = useAppStore('map', state => state.selection?.kind === 'ruler');
   const mapRef = useRef<MapHandle>(null);
-  const [{ camera, setCamera, setSelection, stopFollowing }] = useState(map.getState);
+  const [{ camera, setSelection }] = useState(map.getState);
   const [padding, setPadding] = useState<EdgePadding>(insets);
-  useCameraTarget(mapRef, padding);
+  const cameraHandlers = useCameraTarget(mapRef, padding);
 
   function handlePress(coordinate: Coordinate): void {
     if (isRulerOpen) {
@@ -41,8 +41,7 @@ export function MainMap({ insets }: { insets: EdgeInsets }): ReactElement {
         initialCamera={camera}
         onPress={handlePress}
         onLongPress={coordinate => navigation.navigate('PointForm', { coordinate })}
-        onUserPan={stopFollowing}
-        onViewportChange={setCamera}
+        {...cameraHandlers}
       >
         <FeaturesPressableContext value={!isRulerOpen}>
           <MainMapOverlays />
