@@ -5,7 +5,7 @@ import { toLonLat } from '../../src/utils/geoJson';
 import { createMember, createPosition } from '../support/buddyRecords';
 import { launchBuddyApp } from '../support/launchBuddyApp';
 import { ORIGIN } from '../support/records';
-import { pressButton } from '../support/renderApp';
+import { pressButton, runAndSettle } from '../support/renderApp';
 
 const NAMES = ['Jo Ruiz', 'Max Keller', 'Sam Okafor'];
 
@@ -28,7 +28,7 @@ async function launchWithRow(spacingM: number, agesMs = [0, 0, 0]) {
   map.pan({ center: ORIGIN, zoom: 13 });
   const getLabels = () =>
     getFeatures('buddies').flatMap(({ properties }) => properties?.label ?? []);
-  return { map, coordinates, getLabels };
+  return { phone, map, coordinates, getLabels };
 }
 
 test('overlapping buddies share one label that names them all', async () => {
@@ -61,3 +61,21 @@ test('a press on a tight cluster lists its members, and a row opens that buddy',
   await pressButton(/Max Keller/);
   expect(screen.getByRole('button', { name: 'Navigate to Max' })).toBeOnTheScreen();
 });
+
+test.each([
+  ['down', 0, 40],
+  ['up', 180, 40],
+  [undefined, 180, 200],
+])(
+  'the count shifts %s when the hunter stands at %i°, %i m from it',
+  async (expectedShift, bearingDeg, distanceM) => {
+    const { phone, map, coordinates } = await launchWithRow(10);
+    await runAndSettle(() =>
+      phone.emitFix(projectCoordinate(coordinates[1], bearingDeg, distanceM)),
+    );
+    const count = map
+      .getFeatures('buddies')
+      .find(({ properties }) => properties?.initials === '×3');
+    expect(count.properties.textShift).toBe(expectedShift);
+  },
+);

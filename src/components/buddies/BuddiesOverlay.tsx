@@ -11,6 +11,7 @@ import { createFeatureCollection } from '../../utils/geoJson';
 import { MapOverlay } from '../map/MapOverlay';
 import { createBuddyFeatures, type BuddyMarker } from './buddyFeatures';
 import { createBuddyLayers } from './buddyLayers';
+import { useMarkerZoom, useTextShift } from './useTextShift';
 
 export const MARKER_AGE_INTERVAL_MS = 5000;
 /** A press lists the members of a cluster that is still whole at this zoom, and zooms in on any other. */
@@ -23,7 +24,7 @@ export function BuddiesOverlay(): ReactElement {
   const colors = useTheme().mapColors;
   const buddies = useMappedBuddies();
   const buddyAlerts = useAppStore('sos', state => state.buddyAlerts);
-  const zoom = useAppStore('map', state => Math.round(state.camera.zoom * 10) / 10);
+  const zoom = useMarkerZoom();
   const nowMs = useNowMs(buddies.length > 0 ? MARKER_AGE_INTERVAL_MS : HOUR_MS);
   const layers = useMemo(() => createBuddyLayers(colors), [colors]);
   const markers = useMemo(
@@ -41,9 +42,10 @@ export function BuddiesOverlay(): ReactElement {
       }),
     [buddies, buddyAlerts, nowMs],
   );
+  const getTextShift = useTextShift(markers);
   const data = useMemo(
-    () => createFeatureCollection(createBuddyFeatures(markers, { zoom, nowMs, t })),
-    [markers, nowMs, t, zoom],
+    () => createFeatureCollection(createBuddyFeatures(markers, { zoom, nowMs, t, getTextShift })),
+    [getTextShift, markers, nowMs, t, zoom],
   );
 
   function handlePress({ id }: Record<string, unknown>): void {

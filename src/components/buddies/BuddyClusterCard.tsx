@@ -33,10 +33,12 @@ function ClusterMemberRow({ buddy, nowMs }: { buddy: Member; nowMs: number }): R
   );
 }
 
-/** Lists the members of a cluster that zooming in would not separate. */
+/** Lists the members of a cluster that zooming in would not separate, in the order of its label. */
 export function BuddyClusterCard({ userIds }: { userIds: string[] }): ReactElement {
   const { t } = useTranslation();
-  const buddies = useMappedBuddies().filter(({ userId }) => userIds.includes(userId));
+  const buddies = useMappedBuddies()
+    .filter(({ userId }) => userIds.includes(userId))
+    .sort((a, b) => a.displayName.localeCompare(b.displayName));
   const setSelection = useAppStore('map', state => state.setSelection);
   const nowMs = useNowMs(SECOND_MS);
   const maxHeight = useIsShortLayout() ? SHORT_LIST_HEIGHT : LIST_HEIGHT;

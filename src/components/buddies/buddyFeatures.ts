@@ -8,8 +8,10 @@ import {
   type SharedPosition,
 } from '../../domain/buddies/member';
 import { formatAge } from '../../utils/formatTime';
+import type { Coordinate } from '../../utils/geodesy';
 import { createPointFeature } from '../../utils/geoJson';
 import { getPixelDistance } from '../../utils/mercator';
+import type { TextShift } from './useTextShift';
 
 export interface BuddyMarker extends SharedPosition {
   userId: string;
@@ -21,11 +23,13 @@ interface FeatureOptions {
   zoom: number;
   nowMs: number;
   t: TFunction;
+  getTextShift(textCenter: Coordinate): TextShift | undefined;
 }
 
 const MAX_LABEL_NAME_COUNT = 6;
 /** Closer to the cluster's center, a member's dot would overprint the count. */
 const MIN_DOT_OFFSET_PX = 14;
+const MIN_DOT_OFFSET_WITH_SHIFT_PX = 28;
 
 export function formatMarkerLabel(name: string, { timeMs }: SharedPosition, nowMs: number): string {
   return `${getFirstName(name)} · ${formatAge(nowMs - timeMs)}`;
@@ -44,7 +48,11 @@ function formatMemberLine(members: BuddyMarker[], { nowMs, t }: FeatureOptions):
   return `${nameList} · ${formatAge(nowMs - Math.min(...members.map(({ timeMs }) => timeMs)))}`;
 }
 
-function createSingleFeature(marker: BuddyMarker, { nowMs, t }: FeatureOptions): Feature {
+function createSingleFeature(
+  marker: BuddyMarker,
+  { nowMs, t, getTextShift }: FeatureOptions,
+): Feature {
+  const textShift = getTextShift(marker);
   const labelLines = [
     formatMarkerLabel(marker.displayName, marker, nowMs),
     ...(marker.standName ? [t('stand.on', { name: marker.standName })] : []),
@@ -55,12 +63,15 @@ function createSingleFeature(marker: BuddyMarker, { nowMs, t }: FeatureOptions):
     initials: getInitials(marker.displayName),
     label: labelLines.join('\n'),
     isStale: isPositionStale(marker, nowMs),
+    ...(textShift && { textShift, hasLargeDisc: true }),
   });
 }
 
 function createClusterFeatures(members: BuddyMarker[], options: FeatureOptions): Feature[] {
-  const { nowMs, zoom } = options;
+  const { nowMs, zoom, getTextShift } = options;
   const center = getClusterCenter(members, zoom);
+  const textShift = getTextShift(center);
+  const minDotOffsetPx = textShift ? MIN_DOT_OFFSET_WITH_SHIFT_PX : MIN_DOT_OFFSET_PX;
   const staleMembers = members.filter(member => isPositionStale(member, nowMs));
   const currentMembers = members.filter(member => !staleMembers.includes(member));
   const label = [currentMembers, staleMembers]
@@ -74,15 +85,17 @@ function createClusterFeatures(members: BuddyMarker[], options: FeatureOptions):
       createPointFeature(member, {
         id: member.userId,
         hasDisc: true,
-        hasDot: getPixelDistance(member, center, zoom) >= MIN_DOT_OFFSET_PX,
+        hasDot: getPixelDistance(member, center, zoom) >= minDotOffsetPx,
         isStale: staleMembers.includes(member),
         ...(member === labeledMember && { label }),
+        ...(textShift && { hasLargeDisc: true }),
       }),
     ),
     createPointFeature(center, {
       id: labeledMember.userId,
       initials: `×${members.length}`,
       isStale: currentMembers.length === 0,
+      ...(textShift && { textShift }),
     }),
   ];
 }

@@ -5,8 +5,12 @@ import { LABEL_FONT } from '../../styles/map/labelFont';
 import { assignTier } from '../../styles/map/overlayTiers';
 import { createCasedLineLayers, createDiscLayers, createLabelLayer } from '../map/overlayLayers';
 
-const BUDDY_RADIUS_PX = 16;
-const HAS_DISC: ExpressionSpecification = ['has', 'hasDisc'];
+/** A disc under the position dot grows, so that its text fits above or below the dot. */
+const HAS_TEXT_SHIFT: ExpressionSpecification = ['has', 'textShift'];
+const BUDDY_RADIUS_PX: ExpressionSpecification = ['case', HAS_TEXT_SHIFT, 28, 16];
+const SOS_RADIUS_PX: ExpressionSpecification = ['case', HAS_TEXT_SHIFT, 32, 21];
+const TEXT_SHIFT_EM = 1.45;
+const HAS_DISC: ExpressionSpecification = ['any', ['has', 'hasDisc'], HAS_TEXT_SHIFT];
 const IS_STALE: ExpressionSpecification = ['==', ['get', 'isStale'], true];
 const IS_POINT: ExpressionSpecification = ['==', ['geometry-type'], 'Point'];
 
@@ -24,6 +28,15 @@ function createDiscTextLayer(
       'text-field': text,
       'text-font': [LABEL_FONT],
       'text-size': 13,
+      'text-offset': [
+        'match',
+        ['to-string', ['get', 'textShift']],
+        'up',
+        ['literal', [0, -TEXT_SHIFT_EM]],
+        'down',
+        ['literal', [0, TEXT_SHIFT_EM]],
+        ['literal', [0, 0]],
+      ],
       'text-allow-overlap': true,
     },
     // A halo in the text's color stands in for a bold face.
@@ -38,7 +51,7 @@ export function createBuddyLayers(colors: MapColors): OverlayLayer[] {
     createLabelLayer({
       id: 'buddies-label',
       colors,
-      offsetEm: 2.2,
+      offsetEm: ['case', ['has', 'hasLargeDisc'], 3.2, 2.2],
       allowOverlap: true,
       filter: ['has', 'label'],
     }),
@@ -84,12 +97,18 @@ export function createSosLayers(colors: MapColors): OverlayLayer[] {
       filter: IS_POINT,
       paint: { 'circle-color': colors.sos, 'circle-opacity': 0.35, 'circle-radius': 54 },
     }),
-    ...createDiscLayers({ id: 'sos', colors, color: colors.sos, radiusPx: 21, filter: IS_POINT }),
+    ...createDiscLayers({
+      id: 'sos',
+      colors,
+      color: colors.sos,
+      radiusPx: SOS_RADIUS_PX,
+      filter: IS_POINT,
+    }),
     createDiscTextLayer('sos-text', ['get', 'title'], textColor, IS_POINT),
     createLabelLayer({
       id: 'sos-label',
       colors,
-      offsetEm: 2.6,
+      offsetEm: ['case', HAS_TEXT_SHIFT, 3.5, 2.6],
       allowOverlap: true,
       filter: IS_POINT,
     }),

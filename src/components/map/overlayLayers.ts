@@ -11,6 +11,7 @@ interface LayerOptions {
   filter?: ExpressionSpecification;
 }
 
+type LayerNumber = number | ExpressionSpecification;
 type LayerColor = ColorSpecification | ExpressionSpecification;
 
 interface LineOptions extends LayerOptions {
@@ -21,14 +22,14 @@ interface LineOptions extends LayerOptions {
 
 interface DiscOptions extends LayerOptions {
   color: LayerColor;
-  radiusPx: number;
+  radiusPx: LayerNumber;
 }
 
 type LabelAnchor = 'center' | 'top' | 'bottom' | 'left' | 'right' | 'top-left' | 'top-right';
 
 interface LabelOptions extends LayerOptions {
   /** From the feature to the nearest edge of the text. */
-  offsetEm?: number;
+  offsetEm?: LayerNumber;
   /** The sides of the text that may face the feature. The first that causes no collision is used. */
   anchors?: LabelAnchor[];
   /** Draws the label at its first anchor when all of them collide, instead of hiding it. */
@@ -89,7 +90,7 @@ export function createDiscLayers({
   const createCircleLayer = (suffix: string, fill: LayerColor, outsetPx: number): OverlayLayer => ({
     ...identifyLayer(`${id}-${suffix}`, filter),
     type: 'circle',
-    paint: { 'circle-color': fill, 'circle-radius': radiusPx + outsetPx },
+    paint: { 'circle-color': fill, 'circle-radius': ['+', radiusPx, outsetPx] },
   });
   return [
     assignTier('obstacle', {
@@ -97,7 +98,7 @@ export function createDiscLayers({
       type: 'symbol',
       layout: {
         'icon-image': 'collision-box',
-        'icon-size': (2 * radiusPx) / COLLISION_BOX_IMAGE_SIZE_PX,
+        'icon-size': ['*', radiusPx, 2 / COLLISION_BOX_IMAGE_SIZE_PX],
         'icon-allow-overlap': true,
       },
     }),

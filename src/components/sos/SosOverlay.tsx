@@ -13,6 +13,7 @@ import {
 import { MARKER_AGE_INTERVAL_MS } from '../buddies/BuddiesOverlay';
 import { formatMarkerLabel } from '../buddies/buddyFeatures';
 import { createSosLayers } from '../buddies/buddyLayers';
+import { useTextShift } from '../buddies/useTextShift';
 import { MapOverlay } from '../map/MapOverlay';
 
 /** A marker for each buddy's SOS, and a line from the hunter to the selected one. */
@@ -27,15 +28,17 @@ export function SosOverlay(): ReactElement {
   const fix = useAppStore('location', state => (selectedId === null ? null : state.fix));
   const nowMs = useNowMs(alerts.length > 0 ? MARKER_AGE_INTERVAL_MS : HOUR_MS);
   const layers = useMemo(() => createSosLayers(colors), [colors]);
+  const getTextShift = useTextShift(alerts.flatMap(({ position }) => position ?? []));
   const data = useMemo(() => {
     const features = alerts.flatMap(({ userId: id, displayName, position }) => {
       if (!position) {
         return [];
       }
+      const textShift = getTextShift(position);
       const marker = createPointFeature(position, {
         id,
         title: t('sos.title'),
-        // The position dot can cover the title.
+        ...(textShift && { textShift }),
         label: `${t('sos.title')} · ${formatMarkerLabel(displayName, position, nowMs)}`,
       });
       return fix && id === selectedId
@@ -43,7 +46,7 @@ export function SosOverlay(): ReactElement {
         : [marker];
     });
     return createFeatureCollection(features);
-  }, [alerts, fix, nowMs, selectedId, t]);
+  }, [alerts, fix, getTextShift, nowMs, selectedId, t]);
   return (
     <MapOverlay
       id="sos"
