@@ -114,6 +114,6 @@ export const NIGHT_MAP_COLORS: MapColors = {
   sos: '#FF5A48',
   label: '#FF5A48',
   labelBackground: '#000000',
-  // Drawn below the night tint, which dims it to red.
-  missingTileLabel: '#FFB4AA',
+  // Drawn below the night tint, which dims and reddens it.
+  missingTileLabel: '#FFF0EC',
 };

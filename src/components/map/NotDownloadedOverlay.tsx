@@ -54,7 +54,12 @@ export function NotDownloadedOverlay({ viewport }: { viewport: MapViewport }): R
           'text-size': 12,
           'text-ignore-placement': true,
         },
-        paint: { 'text-color': colors.missingTileLabel },
+        // Without the halo, antialiasing keeps the thin strokes below the color's contrast.
+        paint: {
+          'text-color': colors.missingTileLabel,
+          'text-halo-color': colors.missingTileLabel,
+          'text-halo-width': 0.2,
+        },
       }),
     ],
     [colors, t],

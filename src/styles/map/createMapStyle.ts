@@ -1,6 +1,5 @@
 import type {
   LayerSpecification,
-  RasterLayerSpecification,
   RasterSourceSpecification,
   StyleSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
@@ -33,12 +32,19 @@ export interface MapStyleOptions {
 const LAST_NETWORK_ZOOM = 16;
 
 const NIGHT_RASTER_PAINT = { 'raster-saturation': -1, 'raster-brightness-max': 0.4 };
-/** Dimming and tinting would wash out a chart's thin lines. Imagery is dark already. */
-const NIGHT_TOPO_CONTRAST = 0.3;
+/** Dimming and tinting would wash out a chart's thin lines and the detail of imagery. */
+const NIGHT_TOPO_PAINT = { ...NIGHT_RASTER_PAINT, 'raster-contrast': 0.3 };
+/** Imagery is mostly below mid-grey, so it stays darker than topo with a higher maximum. */
+const NIGHT_IMAGERY_PAINT = {
+  ...NIGHT_RASTER_PAINT,
+  'raster-contrast': 0.45,
+  'raster-brightness-max': 0.55,
+};
+export const NIGHT_TINT = { color: '#600000', opacity: 0.5 };
 const NIGHT_TINT_LAYER: LayerSpecification = {
   id: 'night-tint',
   type: 'background',
-  paint: { 'background-color': '#600000', 'background-opacity': 0.5 },
+  paint: { 'background-color': NIGHT_TINT.color, 'background-opacity': NIGHT_TINT.opacity },
 };
 const NOT_DOWNLOADED_LAYER: LayerSpecification = {
   id: 'not-downloaded',
@@ -65,11 +71,9 @@ export function createMapStyle(options: MapStyleOptions): StyleSpecification {
   ];
 
   function addRaster(id: string, source: RasterSourceSpecification): void {
-    const paint: RasterLayerSpecification['paint'] = isNight
-      ? { ...NIGHT_RASTER_PAINT, 'raster-contrast': baseLayer === 'topo' ? NIGHT_TOPO_CONTRAST : 0 }
-      : {};
+    const nightPaint = baseLayer === 'topo' ? NIGHT_TOPO_PAINT : NIGHT_IMAGERY_PAINT;
     sources[id] = source;
-    layers.push({ id, type: 'raster', source: id, paint });
+    layers.push({ id, type: 'raster', source: id, paint: isNight ? nightPaint : {} });
   }
 
   function addChart({ id, urlTemplate, bbox, minZoom, maxZoom }: ChartSource): void {
