@@ -4,6 +4,7 @@ import { AreasOverlay } from '../areas/AreasOverlay';
 import { BuddiesOverlay } from '../buddies/BuddiesOverlay';
 import { RangeRingsOverlay } from '../compass/RangeRingsOverlay';
 import { NavigationOverlay } from '../navigation/NavigationOverlay';
+import { DraftPointOverlay } from '../points/DraftPointOverlay';
 import { StandsOverlay } from '../rollCall/StandsOverlay';
 import { SelectedRouteOverlay } from '../routes/SelectedRouteOverlay';
 import { RulerOverlay } from '../ruler/RulerOverlay';
@@ -28,6 +29,7 @@ export function MainMapOverlays(): ReactElement {
       <RulerOverlay />
       <PlaceOverlay />
       <PointsOverlay onPointPress={id => setSelection({ kind: 'point', id })} />
+      <DraftPointOverlay />
       <StandsOverlay />
       <BuddiesOverlay />
       <SosOverlay />

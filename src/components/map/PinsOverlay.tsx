@@ -3,6 +3,7 @@ import type { Point } from '../../domain/point';
 import { useTheme } from '../../hooks/useTheme';
 import type { OverlayLayer } from '../../interfaces/MapRenderer';
 import type { MapColors } from '../../styles/colors';
+import { assignTier } from '../../styles/map/overlayTiers';
 import { createFeatureCollection, createPointFeature } from '../../utils/geoJson';
 import { MapOverlay } from './MapOverlay';
 import { createLabelLayer } from './overlayLayers';
@@ -23,7 +24,8 @@ function shortenLabel(name: string): string {
 
 function createPinLayers(colors: MapColors): OverlayLayer[] {
   return [
-    {
+    // Dense dots would otherwise hide a buddy's label.
+    assignTier('shape', {
       id: 'points-dot',
       type: 'circle',
       maxzoom: DETAIL_ZOOM,
@@ -33,7 +35,7 @@ function createPinLayers(colors: MapColors): OverlayLayer[] {
         'circle-stroke-color': colors.band,
         'circle-stroke-width': 1,
       },
-    },
+    }),
     {
       id: 'points-pin',
       type: 'symbol',

@@ -10,13 +10,14 @@ import { createDiscLayers } from '../map/overlayLayers';
 
 function createLayers(id: string, colors: MapColors): OverlayLayer[] {
   return [
+    // Without its collision box, which would hide the label of the pin at a lone destination.
     ...createDiscLayers({
       id: `${id}-plain`,
       colors,
       color: colors.point,
       radiusPx: 3,
       filter: ['!', ['has', 'label']],
-    }),
+    }).filter(({ type }) => type === 'circle'),
     ...createDiscLayers({
       id: `${id}-numbered`,
       colors,
