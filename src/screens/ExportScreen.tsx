@@ -26,6 +26,7 @@ export function ExportScreen(): ReactElement {
       <StackScreen isModal title={t('files.export.title')}>
         <EmptyState
           icon="file-export-outline"
+          title={t('files.export.emptyTitle')}
           message={t('files.export.empty')}
           action={{ label: t('points.openMap'), icon: 'map-outline', onPress: openMap }}
         />

@@ -158,3 +158,13 @@ describe('the chart list', () => {
     expect(phone.state.filesByPath.size).toBe(0);
   });
 });
+
+test('a topo chart that is locked leads to the paywall', async () => {
+  const { phone } = await launchWithRegion();
+  await runAndSettle(() => phone.services.billing.expireSubscription());
+  await openChartList();
+
+  await pressButton('Unlock');
+
+  expect(await screen.findByText('Restore purchase')).toBeOnTheScreen();
+});

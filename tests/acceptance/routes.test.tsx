@@ -137,6 +137,14 @@ test('a saved point becomes a waypoint with its name', async () => {
   });
 });
 
+test('a search for a waypoint gives the position row’s room to the matches', async () => {
+  const { phone } = await buildRoute([[0, 500]], { isOnline: false });
+  await runAndSettle(() => addPoint(phone));
+  await pressButton('Add a waypoint');
+  await fillField('Search saved points', 'north');
+  expect(screen.queryByText('At my position')).toBeNull();
+});
+
 test('editing a saved route drags and removes waypoints in place', async () => {
   const phone = await openRouteList();
   await pressButton(/^Ridge loop/);

@@ -1,6 +1,7 @@
 import { test } from '../e2e/support/fixtures';
 import { captureScenes } from './support/captureScenes';
 import {
+  blockRequests,
   callAction,
   centerMap,
   LONG_NAME,
@@ -49,5 +50,34 @@ test('charts', async ({ openPhone }) =>
       name: 'map-offlineLayer',
       variants: 'portrait',
       steps: [press('Map layers'), press(/^Road/, 'radio')],
+    },
+  ]));
+
+test('failed and locked charts', async ({ openPhone }) =>
+  captureScenes(await openPhone(), [
+    {
+      name: 'charts-failed',
+      variants: 'all',
+      steps: [
+        centerMap(12),
+        press('Map layers'),
+        press(/^Offline charts/),
+        callAction('charts', 'startDownload', 'Schultz Pass', PLAN),
+        showText(/^Ready offline/),
+        blockRequests(/ImageryOnly.*\/tile\/14\//),
+        callAction('charts', 'startDownload', 'Dry Lake Hills', { ...PLAN, layer: 'satellite' }),
+        showText(/tiles are\smissing/),
+        callAction('notices', 'dismissNotice'),
+      ],
+    },
+    { name: 'map-chartFailed', steps: [press('Back')] },
+    {
+      name: 'charts-locked',
+      variants: 'portrait',
+      steps: [
+        press(/^Chart incomplete/),
+        phone => phone.setSubscribed(false),
+        showText(/needs a\ssubscription/),
+      ],
     },
   ]));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isPending, type ChartRegion } from '../../domain/chartRegion';
-import { useStores } from '../../hooks/useAppStore';
+import { useAppStore, useStores } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSubscriberGate } from '../../hooks/useSubscriberGate';
 import { Button } from '../common/Button';
@@ -18,6 +18,7 @@ export function ChartRegionAction({ region, isChecking, onCheck }: Props): React
   const { t } = useTranslation();
   const { units } = useFormatters();
   const { charts, notices } = useStores();
+  const isSubscriber = useAppStore('entitlement', state => state.isSubscriber);
   const runAsSubscriber = useSubscriberGate();
 
   async function resumeDownload(): Promise<void> {
@@ -27,6 +28,15 @@ export function ChartRegionAction({ region, isChecking, onCheck }: Props): React
     }
   }
 
+  if (region.state === 'complete' && region.layer === 'topo' && !isSubscriber) {
+    return (
+      <Button
+        isFlexible
+        label={t('charts.actions.unlock')}
+        onPress={() => runAsSubscriber(onCheck)}
+      />
+    );
+  }
   if (region.state === 'complete') {
     return (
       <Button

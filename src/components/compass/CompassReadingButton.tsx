@@ -29,7 +29,7 @@ export function CompassReadingButton({
         isDisabled={headingDeg === null}
         onPress={() => headingDeg !== null && onRead(headingDeg)}
       />
-      <AppText variant="caption" color="onSurfaceVariant" isCentered>
+      <AppText variant="caption" color="onSurfaceVariant">
         {t(isSavingPower ? 'battery.saver.compassPaused' : 'compass.projection.compassHint')}
       </AppText>
     </Column>

@@ -60,6 +60,7 @@ export function PointList(): ReactElement {
       {visibleEntries.length === 0 ? (
         <EmptyState
           icon="magnify"
+          title={t('points.noMatchesTitle')}
           message={t('points.noMatches')}
           action={{ label: t('points.showAll'), onPress: () => setFilter(NO_FILTER) }}
         />

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACING } from '../../styles/theme';
 import type { Coordinate } from '../../utils/geodesy';
 import { joinDetails } from '../../utils/lineBreaks';
@@ -11,6 +11,9 @@ import { ListRow } from '../common/ListRow';
 import { Row } from '../common/Stack';
 import { SwipeToDelete } from '../common/SwipeToDelete';
 import { PathThumbnail, type PathKind } from './PathThumbnail';
+
+/** In a narrower window, a track's details fit on one line only without the chevron. */
+const MIN_CHEVRON_WINDOW_WIDTH = 380;
 
 interface Props {
   kind: PathKind;
@@ -37,6 +40,7 @@ export function PathCard({
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const hasChevron = useWindowDimensions().width >= MIN_CHEVRON_WINDOW_WIDTH;
   return (
     <SwipeToDelete name={name} onDeleteRequest={onDeleteRequest}>
       <Card>
@@ -44,7 +48,7 @@ export function PathCard({
           title={name}
           subtitle={joinDetails(details)}
           leading={<PathThumbnail kind={kind} previewPath={previewPath} />}
-          trailing={<Icon name="chevron-right" color="onSurfaceVariant" />}
+          trailing={hasChevron && <Icon name="chevron-right" color="onSurfaceVariant" />}
           onPress={onPress}
         />
         <Row gap="xs" style={styles.actions}>

@@ -23,7 +23,8 @@ export const compass = {
     range: { imperial: 'Range (yards)', metric: 'Range (meters)' },
     useCompass: 'Use compass: {{bearing}}',
     noCompass: 'No compass reading',
-    compassHint: 'Point the top of your phone at the spot, away from your gun and other steel.',
+    compassHint:
+      'Point the top of your phone at the spot. Keep it clear of your gun and other steel.',
     bearingInvalid: 'Enter a bearing from 0 to 360.',
     rangeInvalid: 'Enter a range from 1 to 5,000.',
     submit: 'Mark the spot',

@@ -71,7 +71,8 @@ export const files = {
     intro:
       'Save it somewhere safe, or open it in another app. Importing it on a new phone brings everything back. A large collection comes as several files.',
     privacy: 'Anyone who gets the file can see your spots.',
-    empty: 'Nothing to export yet. Your points, areas, routes and tracks will show up here.',
+    emptyTitle: 'Nothing to export yet',
+    empty: 'Your points, areas, routes and tracks will show up here.',
     share: 'Share GPX',
     writing: 'Writing the file…',
     fileName: 'Ridgetine {{date}}',

@@ -9,7 +9,8 @@ export const points = {
   all: 'All {{number}}',
   empty: 'No points yet — long-press the map to add one.',
   openMap: 'Open the map',
-  noMatches: 'No points match.',
+  noMatchesTitle: 'No points match',
+  noMatches: 'Try other words or another category.',
   showAll: 'Show all points',
   deleteMessage: 'Routes that pass through it keep their shape. This can’t be undone.',
   categories: {

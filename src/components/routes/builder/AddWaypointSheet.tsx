@@ -46,19 +46,24 @@ export function AddWaypointSheet({ origin, onAdd, onClose }: Props): ReactElemen
 
   return (
     <Sheet title={t('routes.builder.addWaypoint')} onClose={onClose}>
-      <ListRow
-        title={t('routes.builder.addAtPosition')}
-        leading={<IconBadge icon="crosshairs-gps" />}
-        isDisabled={!hasFix}
-        onPress={() => addWaypoint(location.getState().fix)}
-      />
-      <Column style={styles.inset}>
-        <SearchField
-          label={t('routes.builder.searchPoints')}
-          value={query}
-          onChangeText={setQuery}
+      {/* Above the keyboard, a short screen has room for this row or for a match. */}
+      {query === '' && (
+        <ListRow
+          title={t('routes.builder.addAtPosition')}
+          leading={<IconBadge icon="crosshairs-gps" />}
+          isDisabled={!hasFix}
+          onPress={() => addWaypoint(location.getState().fix)}
         />
-      </Column>
+      )}
+      {points.length > 0 && (
+        <Column style={styles.inset}>
+          <SearchField
+            label={t('routes.builder.searchPoints')}
+            value={query}
+            onChangeText={setQuery}
+          />
+        </Column>
+      )}
       {matches.slice(0, MAX_ROW_COUNT).map(point => (
         <ListRow
           key={point.id}
