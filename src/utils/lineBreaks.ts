@@ -15,3 +15,8 @@ export function joinDetails(phrases: (string | false | null)[]): string {
     .flatMap(phrase => (phrase ? [preventLineBreaks(phrase)] : []))
     .join(`${NO_BREAK_SPACE}· `);
 }
+
+/** Like `preventOrphanWord`, but only for a sentence that ends in two words short enough for any line. */
+export function preventSentenceOrphan(text: string): string {
+  return / \S{1,9} \S{1,8}[.?]$/.test(text) ? preventOrphanWord(text) : text;
+}

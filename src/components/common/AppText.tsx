@@ -3,6 +3,7 @@ import { Text, type TextProps } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import type { ColorToken } from '../../styles/colors';
 import { TYPOGRAPHY, type TextVariant } from '../../styles/theme';
+import { preventSentenceOrphan } from '../../utils/lineBreaks';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -15,6 +16,7 @@ export function AppText({
   color = 'onSurface',
   isCentered,
   style,
+  children,
   ...textProps
 }: Props): ReactElement {
   const { colors } = useTheme();
@@ -28,6 +30,8 @@ export function AppText({
         isCentered && { textAlign: 'center' },
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? preventSentenceOrphan(children) : children}
+    </Text>
   );
 }

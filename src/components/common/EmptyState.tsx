@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useIsLandscapePhone } from '../../hooks/useIsShortLayout';
 import { SPACING } from '../../styles/theme';
-import { preventOrphanWord } from '../../utils/lineBreaks';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -29,7 +28,7 @@ export function EmptyState({ icon, title, message, action }: Props): ReactElemen
           </AppText>
         )}
         <AppText color="onSurfaceVariant" isCentered>
-          {preventOrphanWord(message)}
+          {message}
         </AppText>
       </Column>
       {action && (

@@ -1,5 +1,5 @@
 export const onboarding = {
-  title: 'Know the ground. Get everyone home.',
+  title: 'Know the ground. Get\u00a0everyone\u00a0home.',
   charts: {
     title: 'Topo charts with no signal',
     description: 'Download USGS charts at home and use them anywhere.',
