@@ -9,16 +9,22 @@ import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'outlined' | 'text' | 'safety' | 'danger';
 
-const VARIANT_COLORS: Record<
-  ButtonVariant,
-  { content: ColorToken; fill?: ColorToken; border?: ColorToken }
-> = {
+interface ButtonColors {
+  content: ColorToken;
+  fill?: ColorToken;
+  border?: ColorToken;
+}
+
+const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
   primary: { content: 'onPrimary', fill: 'primary' },
   outlined: { content: 'onSurface', border: 'outline' },
   text: { content: 'primaryStrong' },
   safety: { content: 'onSafety', fill: 'safety' },
   danger: { content: 'onError', fill: 'error' },
 };
+
+/** A dark label on a translucent fill would be unreadable in the dark and night themes. */
+const DISABLED_FILL_COLORS: ButtonColors = { content: 'onSurfaceVariant', fill: 'divider' };
 
 interface Props {
   label: string;
@@ -41,7 +47,10 @@ export function Button({
   isFlexible,
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const { content, fill, border } = VARIANT_COLORS[variant];
+  const hasDisabledFill = isDisabled && !!VARIANT_COLORS[variant].fill;
+  const { content, fill, border } = hasDisabledFill
+    ? DISABLED_FILL_COLORS
+    : VARIANT_COLORS[variant];
   return (
     <Touchable
       aria-label={label}
@@ -52,6 +61,7 @@ export function Button({
         styles.button,
         fill && { backgroundColor: colors[fill] },
         border && { borderWidth: 1, borderColor: colors[border] },
+        hasDisabledFill && styles.opaque,
         isFlexible && styles.flexible,
       ]}
     >
@@ -84,6 +94,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
   },
+  opaque: { opacity: 1 },
   flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
   label: { flexShrink: 1 },
 });

@@ -14,9 +14,9 @@ export function Touchable({ style, disabled, ...pressableProps }: Props): ReactE
       disabled={disabled}
       {...pressableProps}
       style={({ pressed }) => [
-        style,
         pressed && { opacity: PRESSED_OPACITY },
         disabled && { opacity: DISABLED_OPACITY },
+        style,
       ]}
     />
   );
