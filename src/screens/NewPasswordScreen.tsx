@@ -29,6 +29,7 @@ export function NewPasswordScreen(): ReactElement {
     <StackScreen
       isModal
       title={t('account.newPassword')}
+      icon="lock-outline"
       footer={
         <>
           <ErrorBanner message={errorMessage} />

@@ -47,11 +47,12 @@ export function PaywallScreen(): ReactElement {
     <StackScreen
       isModal
       title={t('paywall.title')}
+      icon="star"
       footer={
         <>
           {(status === 'failed' || status === 'pending' || status === 'nothingToRestore') && (
             <Banner
-              icon="information-outline"
+              icon={status === 'failed' ? 'alert-circle-outline' : 'information-outline'}
               tone={status === 'failed' ? 'error' : 'info'}
               message={t(`paywall.outcomes.${status}`)}
             />

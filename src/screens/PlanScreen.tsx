@@ -32,6 +32,7 @@ export function PlanScreen({
       title={t('plans.preview.title')}
       isScrollable={false}
       action={plan && <DeletePlanButton plan={plan} />}
+      icon={PLAN_ICON}
       footer={preview?.status === 'loaded' && <AddPlanButton preview={preview} />}
     >
       {plan ? (

@@ -22,6 +22,7 @@ export function PlansScreen({
   return (
     <StackScreen
       title={t('plans.title')}
+      icon={PLAN_ICON}
       footer={
         <Button
           icon="share-variant-outline"

@@ -27,6 +27,7 @@ export function RegisterScreen(): ReactElement {
   return (
     <StackScreen
       title={t('account.register')}
+      icon="account-plus"
       footer={
         <>
           <ErrorBanner message={errorMessage} />

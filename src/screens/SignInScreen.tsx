@@ -40,6 +40,7 @@ export function SignInScreen(): ReactElement {
     <StackScreen
       isModal
       title={t('account.signIn')}
+      icon="account-group"
       footer={
         <>
           <ErrorBanner message={errorMessage} />

@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AccountBanner } from '../components/account/AccountBanner';
 import { StartSharingButton } from '../components/buddies/StartSharingButton';
 import { AppText } from '../components/common/AppText';
+import { Banner } from '../components/common/Banner';
 import { IconBadge } from '../components/common/IconBadge';
 import { Column, Row } from '../components/common/Stack';
 import { StackScreen } from '../components/common/StackScreen';
-import { EmergencyPanel } from '../components/sos/EmergencyPanel';
+import { EmergencyButtons } from '../components/sos/EmergencyButtons';
+import { EmergencyPositionCard } from '../components/sos/EmergencyPositionCard';
 import { EndSosButton } from '../components/sos/EndSosButton';
 import { SosHoldButton } from '../components/sos/SosHoldButton';
 import { SosStatusCard } from '../components/sos/SosStatusCard';
 import { useAppStore } from '../hooks/useAppStore';
+import { useHasSideFooter } from '../hooks/useHasSideFooter';
 import { useIsSharing } from '../hooks/useSharingStatus';
 import { selectActiveGroup } from '../stores/buddies/groupStore';
 
@@ -21,17 +25,22 @@ export function SosScreen(): ReactElement {
   const isDelivered = useAppStore('sos', state => state.isDelivered);
   const isSignedIn = useAppStore('account', state => state.token !== null);
   const isSharing = useIsSharing();
+  const footer = ownAlert ? (
+    <EndSosButton alert={ownAlert} />
+  ) : (
+    group && <SosHoldButton label={t('sos.hold')} />
+  );
+  const hasSideFooter = useHasSideFooter() && !!footer;
   return (
     <StackScreen
       isModal
       title={t('sos.title')}
-      footer={
-        ownAlert ? (
-          <EndSosButton alert={ownAlert} />
-        ) : (
-          group && <SosHoldButton label={t('sos.hold')} />
-        )
+      sideContent={
+        <Column style={styles.sideContent}>
+          <EmergencyButtons />
+        </Column>
       }
+      footer={footer}
     >
       {ownAlert ? (
         <SosStatusCard alert={ownAlert} />
@@ -41,17 +50,19 @@ export function SosScreen(): ReactElement {
             <IconBadge icon="alarm-light" color="onSafety" fill="safety" />
             <Column isFlexible gap="xs">
               <AppText role="heading" variant="subheading">
-                {t('sos.readyTitle', { group: group.name })}
+                {t('sos.readyTitle')}
               </AppText>
               <AppText variant="label" color="onSurfaceVariant">
-                {t('sos.readyMessage')}
+                {t('sos.readyMessage', { group: group.name })}
               </AppText>
             </Column>
           </Row>
         )
       )}
       {!isSignedIn && <AccountBanner />}
-      <EmergencyPanel />
+      <EmergencyPositionCard />
+      {!hasSideFooter && <EmergencyButtons />}
+      <Banner icon="information-outline" tone="safety" message={t('sos.notEmergencyServices')} />
       {ownAlert && group && !isSharing && (
         <Column gap="sm">
           <AppText variant="label" color="onSurfaceVariant" isCentered>
@@ -64,3 +75,7 @@ export function SosScreen(): ReactElement {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  sideContent: { flexGrow: 1 },
+});

@@ -49,6 +49,7 @@ export function VerificationScreen({ route }: Props): ReactElement {
   return (
     <StackScreen
       title={t('account.verification.title')}
+      icon="email-outline"
       footer={
         <>
           <ErrorBanner message={errorMessage} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Plan, PlanId } from '../../domain/entitlement';
+import { useHasSideFooter } from '../../hooks/useHasSideFooter';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -16,10 +17,19 @@ interface Props {
 export function PlanPicker({ plans, selectedId, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isHorizontal = useHasSideFooter();
   return (
-    <Column gap="sm" role="radiogroup" aria-label={t('paywall.title')}>
+    <Column
+      gap="sm"
+      role="radiogroup"
+      aria-label={t('paywall.title')}
+      style={isHorizontal && styles.row}
+    >
       {plans.map(({ id, formattedPrice }) => (
-        <Card key={id} style={[styles.plan, id === selectedId && styles.selected]}>
+        <Card
+          key={id}
+          style={[styles.plan, isHorizontal && styles.cell, id === selectedId && styles.selected]}
+        >
           <ListRow
             role="radio"
             aria-checked={id === selectedId}
@@ -40,6 +50,8 @@ export function PlanPicker({ plans, selectedId, onChange }: Props): ReactElement
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row' },
+  cell: { flex: 1 },
   plan: { borderWidth: 2 },
   selected: { borderColor: colors.primaryStrong, backgroundColor: colors.primaryContainer },
 }));

@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 
 const WIDTH = 240;
 const HEIGHT = 150;
+export const RIDGE_ASPECT_RATIO = WIDTH / HEIGHT;
 const FIR_POSITIONS = [
   { x: 28, y: 122, scale: 1.1 },
   { x: 46, y: 120, scale: 0.8 },
@@ -13,12 +14,18 @@ const FIR_POSITIONS = [
   { x: 210, y: 121, scale: 1.2 },
 ];
 
+interface Props {
+  icon: IconName;
+  width?: number;
+}
+
 /** Ridges and firs, with a trail that leads to a pin holding `icon`. */
-export function RidgeIllustration({ icon }: { icon: IconName }): ReactElement {
+export function RidgeIllustration({ icon, width = WIDTH }: Props): ReactElement {
   const { colors } = useTheme();
+  const sizeScale = width / WIDTH;
   return (
     <View aria-hidden style={styles.frame}>
-      <Svg width={WIDTH} height={HEIGHT}>
+      <Svg width={width} height={HEIGHT * sizeScale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <Rect width={WIDTH} height={HEIGHT} fill={colors.primaryContainer} />
         <Circle cx={194} cy={40} r={15} fill={colors.primary} opacity={0.5} />
         <Path
@@ -60,20 +67,14 @@ export function RidgeIllustration({ icon }: { icon: IconName }): ReactElement {
           strokeLinejoin="round"
         />
       </Svg>
-      <View style={styles.icon}>
-        <Icon name={icon} size={28} color="surface" />
+      <View style={[styles.icon, { top: 38 * sizeScale }]}>
+        <Icon name={icon} size={28 * sizeScale} color="surface" />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    width: WIDTH,
-    height: HEIGHT,
-    alignSelf: 'center',
-    borderRadius: 28,
-    overflow: 'hidden',
-  },
-  icon: { position: 'absolute', top: 38, left: 0, right: 0, alignItems: 'center' },
+  frame: { alignSelf: 'center', borderRadius: 28, overflow: 'hidden' },
+  icon: { position: 'absolute', left: 0, right: 0, alignItems: 'center' },
 });

@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsLandscapePhone } from '../../hooks/useIsShortLayout';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasSideFooter } from '../../hooks/useHasSideFooter';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { FORM_MAX_WIDTH, SPACING } from '../../styles/theme';
 import { AppText } from './AppText';
+import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingScreen } from './KeyboardAvoidingScreen';
+import { OptionalIllustration } from './OptionalIllustration';
 import { Row } from './Stack';
 
-/** A landscape phone has no height for a footer, so from this width it stands beside the content. */
-const SIDE_FOOTER_MIN_SCREEN_WIDTH = 600;
 const SIDE_FOOTER_WIDTH = 228;
 
 interface Props {
@@ -24,6 +24,10 @@ interface Props {
   action?: ReactNode;
   /** Buttons that stay in view above the keyboard. */
   footer?: ReactNode;
+  /** For the drawing above a side footer's buttons. */
+  icon?: IconName;
+  /** Replaces the drawing above a side footer's buttons. */
+  sideContent?: ReactNode;
   /** Turn it off when the children hold a list of their own. */
   isScrollable?: boolean;
   children: ReactNode;
@@ -36,14 +40,15 @@ export function StackScreen({
   isModal,
   action,
   footer,
+  icon = 'terrain',
+  sideContent = <OptionalIllustration icon={icon} />,
   isScrollable = true,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  const { width } = useSafeAreaFrame();
-  const hasSideFooter = useIsLandscapePhone() && !!footer && width >= SIDE_FOOTER_MIN_SCREEN_WIDTH;
+  const hasSideFooter = useHasSideFooter() && !!footer;
   const hasBottomFooter = !!footer && !hasSideFooter;
   // The native `SafeAreaView` would ignore the insets that `SosBannerLayout` provides.
   const { top, right, bottom, left } = useSafeAreaInsets();
@@ -54,7 +59,7 @@ export function StackScreen({
         style={[
           styles.fill,
           hasSideFooter && styles.columns,
-          { paddingTop: top, paddingRight: right, paddingLeft: left },
+          { paddingTop: top, paddingRight: hasSideFooter ? 0 : right, paddingLeft: left },
         ]}
       >
         <View style={styles.fill}>
@@ -102,13 +107,20 @@ export function StackScreen({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            style={[styles.footer, hasSideFooter ? styles.sideFooter : styles.bottomFooter]}
+            style={[
+              styles.footer,
+              hasSideFooter
+                ? [styles.sideFooter, { width: SIDE_FOOTER_WIDTH + right }]
+                : styles.bottomFooter,
+            ]}
             contentContainerStyle={[
               styles.column,
               styles.footerContent,
               { paddingBottom: SPACING.md + bottom },
+              hasSideFooter && { paddingRight: SPACING.lg + right },
             ]}
           >
+            {hasSideFooter && sideContent}
             {footer}
           </ScrollView>
         )}
@@ -128,7 +140,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   list: { flex: 1, paddingTop: SPACING.xs },
   footer: { flexGrow: 0, flexShrink: 0, borderColor: colors.divider },
   bottomFooter: { borderTopWidth: 1 },
-  sideFooter: { width: SIDE_FOOTER_WIDTH, borderLeftWidth: 1 },
+  sideFooter: { borderLeftWidth: 1, backgroundColor: colors.surface },
   footerContent: {
     flexGrow: 1,
     justifyContent: 'flex-end',

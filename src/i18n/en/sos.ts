@@ -8,8 +8,8 @@ export const sos = {
     message: 'Your group gets an alert with your position, even if you’re hidden.',
     confirm: 'Send SOS',
   },
-  readyTitle: 'Call {{group}} for help',
-  readyMessage: 'Your buddies get an alarm and your position, even if you’re hidden.',
+  readyTitle: 'Call your buddies for help',
+  readyMessage: '“{{group}}” gets an alarm and your position, even if you’re hidden.',
   notEmergencyServices:
     'An SOS doesn’t reach emergency services. Buddies whose app is closed are reached by email only.',
   notSent: 'Not sent yet',
