@@ -8,6 +8,9 @@ import { TabScreen } from '../components/common/TabScreen';
 import { useAppStore } from '../hooks/useAppStore';
 import { selectActiveGroup } from '../stores/buddies/groupStore';
 
+/** A longer group name needs the join code's width. The Groups screen always shows the code. */
+const MAX_NAME_LENGTH_BESIDE_CODE = 28;
+
 export function BuddiesScreen(): ReactElement {
   const { t } = useTranslation();
   const group = useAppStore('groups', selectActiveGroup);
@@ -15,7 +18,9 @@ export function BuddiesScreen(): ReactElement {
     <TabScreen
       title={group.name}
       subtitle={<GroupStatusLine />}
-      action={<JoinCodeButton group={group} />}
+      action={
+        <JoinCodeButton group={group} isCompact={group.name.length > MAX_NAME_LENGTH_BESIDE_CODE} />
+      }
     >
       <GroupView group={group} />
     </TabScreen>

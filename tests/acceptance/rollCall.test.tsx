@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { createMember, GROUP } from '../support/buddyRecords';
+import { MINUTE_MS } from '../../src/utils/formatTime';
+import { createMember, GROUP, USER } from '../support/buddyRecords';
 import { launchBuddyApp } from '../support/launchBuddyApp';
 import { addPoint, ORIGIN } from '../support/records';
 import { launchApp, openTab, pressButton, pressByRole, runAndSettle } from '../support/renderApp';
@@ -43,7 +44,36 @@ test('an offline check-out says that the server still has the deadline', async (
 
   await pressButton('I’m out');
 
-  expect(await screen.findByText(/Not sent yet. The server still has/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/Not sent yet. Your buddies still get an alert/),
+  ).toBeOnTheScreen();
+});
+
+test('a missed return time moves “I’m out” above the buddy list', async () => {
+  const { server, broadcast } = await launchBuddyApp();
+  const returnDeadline = new Date(server.getTimeMs() - MINUTE_MS).toISOString();
+  await openTab('Buddies');
+  const getFirstLabel = () => screen.getAllByText(/^(I’m out|Jo Ruiz)$/)[0];
+  expect(getFirstLabel()).toHaveTextContent('Jo Ruiz');
+
+  await broadcast('presence', {
+    group: GROUP,
+    members: server.members.map(member =>
+      member.userId === USER.id ? { ...member, returnDeadline, overdue: true } : member,
+    ),
+  });
+
+  expect(getFirstLabel()).toHaveTextContent('I’m out');
+});
+
+test('the stand sheet leads to the map when there are no stands', async () => {
+  await launchBuddyApp({ stage: 'sharing' });
+  await openTab('Buddies');
+  await pressButton(/^Check in to a stand/);
+
+  await pressButton('Open the map');
+
+  expect(screen.getByRole('button', { name: 'Map layers' })).toBeOnTheScreen();
 });
 
 test('the battery saver overrides Keep screen awake', async () => {

@@ -52,7 +52,7 @@ test('a full group with long names', async ({ createAccount, openPhone }) => {
         setOnline(false),
         press('I’m out'),
         press('Keep sharing'),
-        showText('Buddies don’t know yet'),
+        showText('Buddies don’t know you’re out'),
       ],
     },
     {

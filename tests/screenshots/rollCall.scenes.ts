@@ -47,5 +47,17 @@ test('roll call and battery', ({ party: { phone, groupId, buddies } }) => {
         showText('Your battery is low'),
       ],
     },
+    {
+      name: 'buddies-overdue',
+      variants: 'portrait',
+      steps: [
+        ({ page }) =>
+          page.evaluate(() => {
+            const { services, stores } = window.preview;
+            stores.ownReturn.getState().setDeadline(services.clock.getTimeMs() - 60_000);
+          }),
+        press(/You’re overdue/),
+      ],
+    },
   ]);
 });

@@ -3,11 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { Group } from '../../domain/buddies/group';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useBuddies } from '../../hooks/useBuddies';
 import { useIsLandscapePhone } from '../../hooks/useIsShortLayout';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useServerNowMs } from '../../hooks/useServerNowMs';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { SPACING } from '../../styles/theme';
+import { SECOND_MS } from '../../utils/formatTime';
 import { AccountBanner } from '../account/AccountBanner';
 import { AppText } from '../common/AppText';
 import { Section } from '../common/Section';
@@ -29,7 +32,10 @@ export function GroupView({ group }: { group: Group }): ReactElement {
   const navigation = useNavigation();
   const isLandscapePhone = useIsLandscapePhone();
   const isWideLayout = useIsWideLayout();
-  const isListLeading = useBuddies().length <= MAX_LEADING_BUDDY_COUNT;
+  const deadlineMs = useAppStore('ownReturn', state => state.deadlineMs);
+  const nowMs = useServerNowMs(15 * SECOND_MS);
+  const isOverdue = deadlineMs !== null && deadlineMs <= nowMs;
+  const isListLeading = useBuddies().length <= MAX_LEADING_BUDDY_COUNT && !isOverdue;
 
   const sosButton = (
     <Column gap="xs">

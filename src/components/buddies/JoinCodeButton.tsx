@@ -8,7 +8,13 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
-export function JoinCodeButton({ group }: { group: Group }): ReactElement {
+interface Props {
+  group: Group;
+  /** Shows the share icon without the code. */
+  isCompact?: boolean;
+}
+
+export function JoinCodeButton({ group, isCompact }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { crashReporter, links } = useServices();
@@ -23,10 +29,12 @@ export function JoinCodeButton({ group }: { group: Group }): ReactElement {
       }
       style={styles.button}
     >
-      <AppText variant="bodyStrong" maxFontSizeMultiplier={1.15} style={styles.code}>
-        {code}
-      </AppText>
-      <Icon name="share-variant-outline" size={18} />
+      {!isCompact && (
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={1.15} style={styles.code}>
+          {code}
+        </AppText>
+      )}
+      <Icon name="share-variant-outline" size={isCompact ? 22 : 18} />
     </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsShortLayout } from '../../hooks/useIsShortLayout';
+import { useIsLandscapePhone, useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../styles/theme';
@@ -31,10 +31,12 @@ export function TabScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isShortLayout = useIsShortLayout();
+  const isLandscapePhone = useIsLandscapePhone();
   const edgeStyle = useIsWideLayout()
     ? [styles.besideRail, { paddingBottom: insets.bottom }]
     : { paddingLeft: insets.left, paddingRight: insets.right };
   const largeVariant = isShortLayout ? 'heading' : 'title';
+  const smallVariant = isShortLayout ? 'button' : 'subheading';
   return (
     <KeyboardAvoidingScreen style={styles.screen}>
       <View style={[styles.screen, { paddingTop: insets.top }, edgeStyle]}>
@@ -42,8 +44,8 @@ export function TabScreen({
           <Column isFlexible>
             <AppText
               role="heading"
-              variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'subheading' : largeVariant}
-              numberOfLines={isShortLayout ? 1 : 2}
+              variant={title.length > MAX_LARGE_TITLE_LENGTH ? smallVariant : largeVariant}
+              numberOfLines={isLandscapePhone ? 1 : 2}
               maxFontSizeMultiplier={1.15}
             >
               {title}

@@ -7,6 +7,9 @@ import { Icon, type IconName } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { Column, Row } from '../common/Stack';
 
+const TEXT_MIN_WIDTH = 224;
+const ACTION_MARGIN = 10;
+
 interface Props {
   icon: IconName;
   isWarning: boolean;
@@ -16,25 +19,36 @@ interface Props {
   action?: { label: string; onPress(): void };
 }
 
-/** A row that opens a sheet, with one button beside it. */
+/** A row that opens a sheet, with one button beside it, or below it when large text needs the width. */
 export function ActionRow({ icon, isWarning, action, ...rowProps }: Props): ReactElement {
   useAnnouncement(isWarning ? `${rowProps.title}. ${rowProps.subtitle}` : null);
   return (
-    <Row style={[styles.row, action && styles.rowWithAction]}>
-      <Column isFlexible style={action && styles.textBesideAction}>
+    <Row style={styles.row}>
+      <Column style={[styles.text, action && styles.textBesideAction]}>
         <ListRow
           {...rowProps}
           leading={<Icon name={icon} color={isWarning ? 'error' : 'primaryStrong'} />}
         />
       </Column>
-      {action && <Button variant="outlined" {...action} />}
+      {action && (
+        <Column style={styles.action}>
+          <Button variant="outlined" {...action} />
+        </Column>
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 0 },
-  // Takes back part of the list row's right padding.
-  textBesideAction: { marginRight: -SPACING.sm },
-  rowWithAction: { paddingRight: SPACING.md },
+  row: { flexWrap: 'wrap', columnGap: 0, paddingVertical: ACTION_MARGIN },
+  // The large `flexGrow` leaves the button at its own width unless it has a line to itself.
+  text: {
+    flexGrow: 1000,
+    flexShrink: 1,
+    flexBasis: TEXT_MIN_WIDTH,
+    marginVertical: -ACTION_MARGIN,
+  },
+  // Overlaps the list row's right padding with the button's left margin.
+  textBesideAction: { marginRight: -SPACING.xl },
+  action: { flexGrow: 1, marginHorizontal: SPACING.lg },
 });

@@ -5,13 +5,16 @@ import { findOccupant } from '../../domain/buddies/rollCall';
 import { useAppStore, useStores } from '../../hooks/useAppStore';
 import { useBuddies } from '../../hooks/useBuddies';
 import { useNowMs } from '../../hooks/useNowMs';
+import { useOpenMap } from '../../hooks/useOpenMap';
 import { MINUTE_MS } from '../../utils/formatTime';
 import { getDistanceM } from '../../utils/geodesy';
 import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
 import { DirectionLabel } from '../common/DirectionLabel';
 import { IconBadge } from '../common/IconBadge';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
+import { Column } from '../common/Stack';
 import { CATEGORY_ICONS } from '../points/categoryIcons';
 
 /** Any other stand is checked in to from its card on the map. */
@@ -22,6 +25,7 @@ export function StandSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const { location, points } = useStores();
   const checkIn = useAppStore('stand', state => state.checkIn);
+  const openMap = useOpenMap();
   const buddies = useBuddies();
   const nowMs = useNowMs(MINUTE_MS);
   const [origin] = useState(location.getState().fix);
@@ -34,7 +38,19 @@ export function StandSheet({ onClose }: { onClose(): void }): ReactElement {
   );
   return (
     <Sheet title={t('stand.choose')} isPadded={stands.length === 0} onClose={onClose}>
-      {stands.length === 0 && <AppText color="onSurfaceVariant">{t('stand.noStands')}</AppText>}
+      {stands.length === 0 && (
+        <Column gap="lg">
+          <AppText color="onSurfaceVariant">{t('stand.noStands')}</AppText>
+          <Button
+            icon="map-outline"
+            label={t('points.openMap')}
+            onPress={() => {
+              onClose();
+              openMap();
+            }}
+          />
+        </Column>
+      )}
       {stands.map(stand => {
         const occupant = findOccupant(buddies, stand, nowMs);
         return (
