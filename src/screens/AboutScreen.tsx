@@ -22,7 +22,7 @@ export function AboutScreen(): ReactElement {
   const { colors, name: themeName } = useTheme();
   return (
     <StackScreen title={t('about.title')}>
-      <Column gap="xs" style={styles.identity}>
+      <Column gap="sm" style={styles.identity}>
         <Logo size={88} tintColor={themeName === 'night' ? colors.primaryStrong : undefined} />
         <AppText variant="heading">{t('about.appName')}</AppText>
         <AppText variant="label" color="onSurfaceVariant">

@@ -52,6 +52,7 @@ export function SharePlanScreen({
       <StackScreen title={t('plans.share.title')}>
         <EmptyState
           icon={PLAN_ICON}
+          title={t('plans.share.emptyTitle')}
           message={t('plans.share.empty')}
           action={{ label: t('points.openMap'), icon: 'map-outline', onPress: openMap }}
         />
@@ -62,6 +63,7 @@ export function SharePlanScreen({
     <StackScreen
       title={t('plans.share.title')}
       isScrollable={false}
+      icon={PLAN_ICON}
       footer={
         <>
           <ErrorBanner message={isOnline ? errorMessage : t('plans.share.offline')} />

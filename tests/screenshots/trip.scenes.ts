@@ -15,8 +15,20 @@ import {
 test('trip check and shared plans', ({ party: { phone } }) =>
   captureScenes(phone, [
     {
+      name: 'plans-loading',
+      steps: [
+        openTab('Buddies'),
+        blockRequests(/\/plans$/, 'neverAnswer'),
+        // Only a list that was never received shows as loading.
+        ({ page }) =>
+          page.evaluate(() => window.preview.stores.plans.setState({ plansByGroupId: {} })),
+        press(/^Shared plans/),
+        showText('Loading plans…'),
+      ],
+    },
+    {
       name: 'plans-empty',
-      steps: [openTab('Buddies'), press(/^Shared plans/), showText('No plans yet')],
+      steps: [press('Back'), unblockRequests, press(/^Shared plans/), showText('No plans yet')],
     },
     {
       name: 'sharePlan-content',

@@ -5,15 +5,15 @@ import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export interface SegmentedControlProps<Value extends string> {
+export interface SegmentedControlProps<Value extends string | number> {
   label: string;
   options: readonly Value[];
-  value: Value;
+  value: Value | undefined;
   getOptionLabel(option: Value): string;
   onChange(value: Value): void;
 }
 
-export function SegmentedControl<Value extends string>({
+export function SegmentedControl<Value extends string | number>({
   label,
   options,
   value,
@@ -55,7 +55,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexShrink: 1,
     minHeight: TOUCH_TARGET_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADII.pill,
     borderWidth: 2,
     borderColor: 'transparent',

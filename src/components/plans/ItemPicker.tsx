@@ -51,7 +51,7 @@ export function ItemPicker({ items, pickedIds, onChange, header }: Props): React
         />
       )}
       ListEmptyComponent={
-        <AppText color="onSurfaceVariant" isCentered>
+        <AppText color="onSurfaceVariant" isCentered style={styles.noMatches}>
           {t('plans.share.noMatches')}
         </AppText>
       }
@@ -91,5 +91,6 @@ export function ItemPicker({ items, pickedIds, onChange, header }: Props): React
 }
 
 const styles = StyleSheet.create({
+  noMatches: { paddingVertical: SPACING.xl },
   actions: { justifyContent: 'space-between', marginTop: -SPACING.sm },
 });

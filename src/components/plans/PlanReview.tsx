@@ -6,6 +6,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import type { LoadedPreview } from '../../stores/buddies/planPreviewStore';
 import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
+import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { CardList } from '../common/CardList';
@@ -81,17 +82,22 @@ export function PlanReview({ preview }: { preview: LoadedPreview }): ReactElemen
               />
             )}
           </SummaryCard>
+          {rows.length === 0 && (
+            <Banner icon="check-circle-outline" message={t('plans.preview.upToDate')} />
+          )}
           {merge.skippedFeatures.length > 0 && (
             <SkippedFeatureSection features={merge.skippedFeatures} />
           )}
-          <AppText
-            role="heading"
-            variant="labelStrong"
-            color="onSurfaceVariant"
-            style={styles.heading}
-          >
-            {t(rows.length > 0 ? 'plans.preview.changes' : 'plans.preview.upToDate')}
-          </AppText>
+          {rows.length > 0 && (
+            <AppText
+              role="heading"
+              variant="labelStrong"
+              color="onSurfaceVariant"
+              style={styles.heading}
+            >
+              {t('plans.preview.changes')}
+            </AppText>
+          )}
         </Column>
       }
     />

@@ -6,8 +6,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../styles/theme';
 import { formatDay } from '../../utils/formatTime';
 import { AppText } from '../common/AppText';
-import { Chip } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
+import { SegmentedControl } from '../common/SegmentedControl';
 import { Column, Row } from '../common/Stack';
 
 const PRESET_DAY_OFFSETS = [1, 3, 7, 14];
@@ -23,7 +23,7 @@ export function EndDatePicker({ endMs, nowMs, onChange }: Props): ReactElement {
   const dayText = endMs === null ? null : formatDay(endMs);
   useAnnouncement(dayText);
   return (
-    <Column gap="sm" style={styles.picker}>
+    <Column gap="md" style={styles.picker}>
       <Row>
         <IconButton
           isOutlined
@@ -47,21 +47,17 @@ export function EndDatePicker({ endMs, nowMs, onChange }: Props): ReactElement {
           onPress={() => onChange(getDayEndMs(endMs ?? nowMs, 1))}
         />
       </Row>
-      <Row gap="xs" role="radiogroup" aria-label={t('trip.endDate.label')}>
-        {PRESET_DAY_OFFSETS.map(dayOffset => (
-          <Chip
-            key={dayOffset}
-            label={t('trip.endDate.preset', { count: dayOffset })}
-            columnCount={PRESET_DAY_OFFSETS.length}
-            isSelected={endMs === getDayEndMs(nowMs, dayOffset)}
-            onPress={() => onChange(getDayEndMs(nowMs, dayOffset))}
-          />
-        ))}
-      </Row>
+      <SegmentedControl
+        label={t('trip.endDate.label')}
+        options={PRESET_DAY_OFFSETS}
+        value={PRESET_DAY_OFFSETS.find(dayOffset => endMs === getDayEndMs(nowMs, dayOffset))}
+        getOptionLabel={dayOffset => t('trip.endDate.preset', { count: dayOffset })}
+        onChange={dayOffset => onChange(getDayEndMs(nowMs, dayOffset))}
+      />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  picker: { padding: SPACING.md },
+  picker: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -10,7 +10,7 @@ export const paywall = {
   planNames: { monthly: 'Monthly', yearly: 'Yearly' },
   planPrices: { monthly: '{{price}} a month', yearly: '{{price}} a year' },
   renewals: { monthly: 'Renews monthly at {{price}}', yearly: 'Renews yearly at {{price}}' },
-  loadingPlans: 'Loading prices',
+  loadingPlans: 'Loading prices…',
   plansUnavailable: 'Can’t reach the store. Check your connection.',
   subscribe: 'Subscribe',
   restore: 'Restore purchase',

@@ -55,7 +55,7 @@ export const trip = {
       'It’s due to renew {{renewalTime}}, but works with no signal until {{lockTime}}.',
     notSubscribed: 'Topo charts, navigation, recording and location sharing need one.',
     renewalDuringTrip:
-      'It’s due to renew {{renewalTime}}. With no signal, topo charts, navigation, recording and location sharing lock {{lockTime}}. Open Ridgetine once with signal between those times. Your position, points and SOS never lock.',
+      'It’s due to renew {{renewalTime}}. Open Ridgetine once with signal after that, or topo charts, navigation, recording and location sharing lock {{lockTime}}. Your position, points and SOS never lock.',
     reminderScheduled:
       'Silent reminder set for {{reminderTime}}. Open Ridgetine once with signal after that, or topo charts, navigation, recording and location sharing lock {{lockTime}}.',
     renewalUnconfirmed:
