@@ -12,7 +12,7 @@ const NAMES = ['Jo Ruiz', 'Max Keller', 'Sam Okafor'];
 /** Three buddies in a row, `spacingM` apart, on a map at zoom 13. */
 async function launchWithRow(spacingM: number, agesMs = [0, 0, 0]) {
   const coordinates = NAMES.map((_, index) => projectCoordinate(ORIGIN, 90, index * spacingM));
-  const { phone, getFeatures } = await launchBuddyApp({
+  const { phone, broadcast, getFeatures } = await launchBuddyApp({
     prepareServer(server) {
       server.members = NAMES.map((name, index) =>
         createMember(name, name, {
@@ -28,7 +28,7 @@ async function launchWithRow(spacingM: number, agesMs = [0, 0, 0]) {
   map.pan({ center: ORIGIN, zoom: 13 });
   const getLabels = () =>
     getFeatures('buddies').flatMap(({ properties }) => properties?.label ?? []);
-  return { phone, map, coordinates, getLabels };
+  return { phone, map, broadcast, coordinates, getLabels };
 }
 
 test('overlapping buddies share one label that names them all', async () => {
@@ -79,3 +79,14 @@ test.each([
     expect(count.properties.textShift).toBe(expectedShift);
   },
 );
+
+test('a member who hides leaves the cluster’s open card', async () => {
+  const { map, broadcast } = await launchWithRow(10);
+  map.pressFeature('buddies');
+  await screen.findByText('3 buddies');
+
+  await broadcast('hidden', { userId: 'Max Keller', hidden: true });
+
+  expect(screen.getByText('2 buddies')).toBeOnTheScreen();
+  expect(screen.queryByText('Max Keller')).toBeNull();
+});

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import type { Member } from '../../domain/buddies/member';
+import { getVisiblePosition, type Member } from '../../domain/buddies/member';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useMappedBuddies } from '../../hooks/useBuddies';
 import { useIsShortLayout } from '../../hooks/useIsShortLayout';
@@ -36,11 +36,11 @@ function ClusterMemberRow({ buddy, nowMs }: { buddy: Member; nowMs: number }): R
 /** Lists the members of a cluster that zooming in would not separate, in the order of its label. */
 export function BuddyClusterCard({ userIds }: { userIds: string[] }): ReactElement {
   const { t } = useTranslation();
+  const nowMs = useNowMs(SECOND_MS);
   const buddies = useMappedBuddies()
-    .filter(({ userId }) => userIds.includes(userId))
+    .filter(buddy => userIds.includes(buddy.userId) && getVisiblePosition(buddy, nowMs))
     .sort((a, b) => a.displayName.localeCompare(b.displayName));
   const setSelection = useAppStore('map', state => state.setSelection);
-  const nowMs = useNowMs(SECOND_MS);
   const maxHeight = useIsShortLayout() ? SHORT_LIST_HEIGHT : LIST_HEIGHT;
   const isEmpty = buddies.length === 0;
   useEffect(() => {
