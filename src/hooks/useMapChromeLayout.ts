@@ -1,6 +1,7 @@
 import { useHasAlertBanner } from './useAlertBanners';
 import { useAppStore } from './useAppStore';
 import { useIsShortLayout } from './useIsShortLayout';
+import { useIsTabletLayout } from './useIsTabletLayout';
 import { useLocationStatus } from './useLocationStatus';
 
 interface MapChromeLayout {
@@ -14,21 +15,22 @@ interface MapChromeLayout {
 /** Decides which parts of the main map's chrome are omitted to leave room for the map. */
 export function useMapChromeLayout(): MapChromeLayout {
   const isShortLayout = useIsShortLayout();
+  const isTabletLayout = useIsTabletLayout();
   const selectionKind = useAppStore('map', state => state.selection?.kind);
-  const targetType = useAppStore('navigation', state => state.session?.target.type);
+  const isNavigating = useAppStore('navigation', state => state.session !== null);
   const locationStatus = useLocationStatus();
   const hasAlertBanner = useHasAlertBanner();
 
   const isSosSelected = selectionKind === 'sos';
-  const hasNavigationPanel = targetType !== undefined && !selectionKind;
+  const hasNavigationPanel = isNavigating && !selectionKind;
   // The navigation panel reports a missing fix itself.
   const isReportedByPanel = isShortLayout && hasNavigationPanel && locationStatus === 'searching';
   const hasLocationBanner = locationStatus !== 'ready' && !isSosSelected && !isReportedByPanel;
-  const hasMinimalControls =
-    isSosSelected || (isShortLayout && (selectionKind !== undefined || targetType === 'sos'));
+  const hasMinimalControls = isSosSelected && !isTabletLayout;
   const hasPanelAndBanner = hasNavigationPanel && (hasAlertBanner || hasLocationBanner);
   return {
-    hasMinimalHeader: hasMinimalControls || (isShortLayout && hasPanelAndBanner),
+    hasMinimalHeader:
+      hasMinimalControls || (isShortLayout && (!!selectionKind || hasPanelAndBanner)),
     hasMinimalControls,
     hasLocationBanner,
   };

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_RECORDED_ACCURACY_M } from '../../domain/fix';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsAccuracyPoor } from '../../hooks/useIsAccuracyPoor';
 import { useLocationStatus } from '../../hooks/useLocationStatus';
 import { MapChip } from './MapChip';
 
@@ -10,11 +10,11 @@ export function AccuracyChip(): ReactElement | null {
   const { t } = useTranslation();
   const { formatHeight } = useFormatters();
   const accuracyM = useAppStore('location', state => state.fix?.accuracyM ?? null);
+  const isPoor = useIsAccuracyPoor();
   if (useLocationStatus() !== 'ready' || accuracyM === null) {
     return null;
   }
   const accuracy = `±${formatHeight(accuracyM)}`;
-  const isPoor = accuracyM > MAX_RECORDED_ACCURACY_M;
   return (
     <MapChip
       icon={isPoor ? 'crosshairs-question' : 'crosshairs-gps'}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useIsAccuracyPoor } from '../../hooks/useIsAccuracyPoor';
 import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useMapChromeLayout } from '../../hooks/useMapChromeLayout';
 import { SharingChip } from '../buddies/SharingChip';
@@ -21,11 +22,13 @@ import { MapChipRow } from './MapChipRow';
 export function MainMapStatus(): ReactElement {
   const { hasLocationBanner, hasMinimalHeader } = useMapChromeLayout();
   const hasGroup = useAppStore('groups', state => state.activeGroupId !== null);
+  const isAccuracyPoor = useIsAccuracyPoor();
   // A short screen has no room for two banners; the record control also shows a pause.
   const isBannerSlotTaken = useIsShortLayout() && hasLocationBanner;
   if (hasMinimalHeader) {
     return (
       <>
+        {isAccuracyPoor && <AccuracyChip />}
         <OverdueChip />
         <OffRouteChip />
         <NorthChip />
@@ -35,8 +38,8 @@ export function MainMapStatus(): ReactElement {
   }
   return (
     <>
-      <MapChipRow>
-        {hasGroup && <SharingChip />}
+      <MapChipRow pinnedChip={hasGroup && <SharingChip />} scrollResetKey={isAccuracyPoor}>
+        {isAccuracyPoor && <AccuracyChip />}
         <OverdueChip />
         <OffRouteChip />
         {hasGroup && <VisibleCountChip />}
@@ -45,7 +48,7 @@ export function MainMapStatus(): ReactElement {
         <ChartChip />
         <LightChip />
         <WindChip />
-        <AccuracyChip />
+        {!isAccuracyPoor && <AccuracyChip />}
       </MapChipRow>
       {hasLocationBanner && <LocationBanner isFloating />}
       <ChartOfferBanner />

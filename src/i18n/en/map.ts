@@ -6,6 +6,8 @@ export const map = {
   tools: 'Tools',
   showDetails: 'Show details',
   hideDetails: 'Hide details',
+  showMoreChips: 'Show more status',
+  showFirstChips: 'Back to the first status',
   collapseAlert: 'Minimize this alert',
   overdueCount: '{{count}} overdue',
   layerNames: { topo: 'Topo', satellite: 'Satellite', hybrid: 'Hybrid', road: 'Road' },
