@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { NoticeBar } from '../components/common/NoticeBar';
+import { NoticeAnnouncer } from '../components/common/NoticeAnnouncer';
 import { SosBannerLayout } from '../components/sos/SosBannerLayout';
 import { useAppStore } from '../hooks/useAppStore';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
@@ -56,7 +56,7 @@ export function RootStack(): ReactElement {
           >
             {children}
           </SplitLayout>
-          <NoticeBar />
+          <NoticeAnnouncer />
         </SosBannerLayout>
       )}
       screenOptions={{ headerShown: false, animation: isAnimated ? 'default' : 'none' }}

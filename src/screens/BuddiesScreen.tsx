@@ -17,6 +17,7 @@ export function BuddiesScreen(): ReactElement {
   return group ? (
     <TabScreen
       title={group.name}
+      hasNoticeSlot={false}
       subtitle={<GroupStatusLine />}
       action={
         <JoinCodeButton group={group} isCompact={group.name.length > MAX_NAME_LENGTH_BESIDE_CODE} />

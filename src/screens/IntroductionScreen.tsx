@@ -6,6 +6,7 @@ import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
 import { IconBadge } from '../components/common/IconBadge';
 import { ListRow } from '../components/common/ListRow';
+import { NoticeSlot } from '../components/common/NoticeSlot';
 import { RidgeIllustration } from '../components/common/RidgeIllustration';
 import { Section } from '../components/common/Section';
 import { Column } from '../components/common/Stack';
@@ -65,6 +66,7 @@ export function IntroductionScreen(): ReactElement {
   );
   const actions = (
     <Column gap="sm">
+      <NoticeSlot />
       <AppText variant="label" color="onSurfaceVariant" isCentered maxFontSizeMultiplier={1.3}>
         {t('onboarding.locationReason')}
       </AppText>

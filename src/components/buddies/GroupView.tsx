@@ -13,6 +13,7 @@ import { SPACING } from '../../styles/theme';
 import { SECOND_MS } from '../../utils/formatTime';
 import { AccountBanner } from '../account/AccountBanner';
 import { AppText } from '../common/AppText';
+import { NoticeSlot } from '../common/NoticeSlot';
 import { Section } from '../common/Section';
 import { Column } from '../common/Stack';
 import { ReturnRow } from '../rollCall/ReturnRow';
@@ -58,23 +59,25 @@ export function GroupView({ group }: { group: Group }): ReactElement {
           <View style={styles.footer}>{sosButton}</View>
         </View>
       )}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={hasTwoColumns && styles.secondColumn}
-        contentContainerStyle={[styles.content, hasTwoColumns && styles.secondColumnContent]}
-      >
-        {!hasTwoColumns && <SharingControls />}
-        <ConnectionBanner />
-        <AccountBanner />
-        {isListLeading && <BuddyList group={group} />}
-        <Section>
-          <ReturnRow />
-          <StandRow />
-        </Section>
-        {!isListLeading && <BuddyList group={group} />}
-        {isSosScrolled && sosButton}
-        <GroupLinks groupId={group.id} />
-      </ScrollView>
+      <View style={hasTwoColumns ? styles.secondColumn : styles.fill}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, hasTwoColumns && styles.secondColumnContent]}
+        >
+          {!hasTwoColumns && <SharingControls />}
+          <ConnectionBanner />
+          <AccountBanner />
+          {isListLeading && <BuddyList group={group} />}
+          <Section>
+            <ReturnRow />
+            <StandRow />
+          </Section>
+          {!isListLeading && <BuddyList group={group} />}
+          {isSosScrolled && sosButton}
+          <GroupLinks groupId={group.id} />
+        </ScrollView>
+        <NoticeSlot />
+      </View>
       {!isLandscapePhone && <View style={[styles.footer, styles.divider]}>{sosButton}</View>}
     </View>
   );
@@ -83,7 +86,7 @@ export function GroupView({ group }: { group: Group }): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   columns: { flexDirection: 'row' },
-  secondColumn: { flexGrow: 0, width: '54%' },
+  secondColumn: { width: '54%' },
   secondColumnContent: { paddingLeft: 0 },
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm, gap: SPACING.sm },
   footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },

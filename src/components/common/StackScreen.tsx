@@ -10,6 +10,7 @@ import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingScreen } from './KeyboardAvoidingScreen';
+import { NoticeSlot } from './NoticeSlot';
 import { OptionalIllustration } from './OptionalIllustration';
 import { Row } from './Stack';
 
@@ -102,6 +103,7 @@ export function StackScreen({
               {children}
             </View>
           )}
+          <NoticeSlot bottomInset={contentInset} />
         </View>
         {footer && (
           <ScrollView

@@ -7,6 +7,7 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../styles/theme';
 import { AppText } from './AppText';
 import { KeyboardAvoidingScreen } from './KeyboardAvoidingScreen';
+import { NoticeSlot } from './NoticeSlot';
 import { Column, Row } from './Stack';
 
 /** A longer title, such as a group's name, would be cut off at the large size. */
@@ -18,6 +19,8 @@ interface Props {
   action?: ReactNode;
   /** Scrolls and pads the children. Leave it off when they hold a list of their own. */
   isScrollable?: boolean;
+  /** Turn it off when the children place a `NoticeSlot` above a footer of their own. */
+  hasNoticeSlot?: boolean;
   children: ReactNode;
 }
 
@@ -26,6 +29,7 @@ export function TabScreen({
   subtitle,
   action,
   isScrollable,
+  hasNoticeSlot = true,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -61,6 +65,7 @@ export function TabScreen({
         ) : (
           children
         )}
+        {hasNoticeSlot && <NoticeSlot />}
       </View>
     </KeyboardAvoidingScreen>
   );

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
+import { useMapNotice } from '../../hooks/useMapNotice';
 import { useTheme } from '../../hooks/useTheme';
 import type { EdgePadding } from '../../interfaces/MapRenderer';
 import { SIDE_PANEL_WIDTH, SPACING, TOUCH_TARGET_SIZE } from '../../styles/theme';
@@ -21,6 +22,8 @@ interface Props {
   status?: ReactNode;
   controls?: ReactNode;
   card?: ReactNode;
+  /** True by default. A notice changes only the main map's padding: an editor's work must not move. */
+  isMainMap?: boolean;
   /** By default the scale is the main map's. */
   scaleSubject?: ScaleSubject;
   /** Reports the edges of the map that the header, the status, the card, the scale and a row of controls cover. */
@@ -34,24 +37,32 @@ export function MapChrome({
   status,
   controls,
   card,
+  isMainMap = true,
   scaleSubject,
   onPaddingChange,
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const [width, setWidth] = useState(0);
+  const notice = useMapNotice(isMainMap);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [headerHeight, setHeaderHeight] = useState(0);
   const [cardHeight, setCardHeight] = useState(0);
   const [statusHeight, setStatusHeight] = useState(0);
   const [controlsHeight, setControlsHeight] = useState(0);
+  const [noticeHeight, setNoticeHeight] = useState(0);
   const hasSidePanel = width >= SIDE_PANEL_MIN_MAP_WIDTH;
   const panelWidth = Math.min(
     SIDE_PANEL_WIDTH,
     width - insets.left - insets.right - MIN_WIDTH_BESIDE_PANEL,
   );
 
-  const top = insets.top + (hasSidePanel ? 0 : headerHeight) + statusHeight + 2 * MARGIN;
-  const bottom = insets.bottom + (hasSidePanel ? 0 : cardHeight) + controlsHeight + MARGIN;
-  const left = insets.left + (hasSidePanel && cardHeight > 0 ? panelWidth : 0) + 2 * MARGIN;
+  // On a portrait tablet, the area above the side panel's card is larger than the one beside it.
+  const isCameraBesidePanel = hasSidePanel && width >= height;
+  const topChromeHeight = hasSidePanel
+    ? Math.max(isCameraBesidePanel ? 0 : headerHeight, statusHeight)
+    : headerHeight + statusHeight;
+  const top = insets.top + topChromeHeight + (isMainMap ? noticeHeight : 0) + 2 * MARGIN;
+  const bottom = insets.bottom + (isCameraBesidePanel ? 0 : cardHeight) + controlsHeight + MARGIN;
+  const left = insets.left + (isCameraBesidePanel && cardHeight > 0 ? panelWidth : 0) + 2 * MARGIN;
   const right = insets.right + 2 * MARGIN;
   useEffect(
     () => onPaddingChange?.({ top, right, bottom, left }),
@@ -65,7 +76,7 @@ export function MapChrome({
   return (
     <View
       pointerEvents="box-none"
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      onLayout={event => setSize(event.nativeEvent.layout)}
       style={[
         StyleSheet.absoluteFill,
         {
@@ -100,7 +111,9 @@ export function MapChrome({
           style={[besidePanel, hasSidePanel && styles.sideControlArea]}
           scaleSubject={scaleSubject}
           scaleOffset={hasSidePanel && cardHeight === 0 ? panelWidth + MARGIN : 0}
+          notice={notice}
           onCoveredHeightChange={setControlsHeight}
+          onNoticeInsetChange={setNoticeHeight}
         >
           {controls}
         </MapControlArea>

@@ -44,6 +44,7 @@ export function MapScreenFrame({
       <ScaleSubjectContext value={setScaleSubject}>{children}</ScaleSubjectContext>
       <MapChrome
         {...chromeProps}
+        isMainMap={false}
         scaleSubject={scaleSubject}
         insets={useSafeAreaInsets()}
         status={banner}
