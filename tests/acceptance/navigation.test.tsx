@@ -100,6 +100,12 @@ test('after arrival the arrow and distance stay until End', async () => {
   expect(screen.queryByText('Arrived')).toBeNull();
 });
 
+test('on the target itself the panel shows no bearing', async () => {
+  const phone = await navigateToPoint();
+  await moveTo(phone, [0, 0]);
+  expect(screen.getByText('Here')).toBeOnTheScreen();
+});
+
 test('after 30 s without a fix the panel shows the age of the last one', async () => {
   const phone = await navigateToPoint();
   await runAndSettle(() => phone.clock.advanceTime(30_000));

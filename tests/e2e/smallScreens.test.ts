@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { createGroup } from '../../dev/demo/apiUsers';
 import { DEMO_CENTER } from '../../dev/demo/demoArea';
 import { test } from './support/fixtures';
 import { openTool } from './support/huntSteps';
@@ -42,4 +43,38 @@ test('a rotation leaves the Tools sheet open', async ({ openPhone }) => {
   await phone.map.waitUntilIdle();
 
   await expect(phone.page.getByRole('button', { name: 'Ruler' })).toBeVisible();
+});
+
+test('in landscape under an alert banner, every wind direction shows without scrolling', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const hunter = await createAccount('Alex');
+  await createGroup('Elk camp', hunter, []);
+  const phone = await openPhone({ frame: 'smallPhone', email: hunter.email });
+  await phone.page.getByRole('button', { name: 'SOS', exact: true }).waitFor();
+  await openTool(phone, 'Wind');
+  await phone.page.evaluate(() => window.preview.stores.sos.getState().sendSos());
+
+  await phone.page.setViewportSize(LANDSCAPE_VIEWPORT);
+
+  await expect(phone.page.getByText('Your SOS')).toBeVisible();
+  await expect(phone.page.getByRole('radiogroup')).toBeInViewport({ ratio: 1 });
+});
+
+test('a scrolled chip row keeps Hide in view, and returns to a poor accuracy', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const hunter = await createAccount('Alex');
+  await createGroup('Elk camp', hunter, [await createAccount('Jo')]);
+  const phone = await openPhone({ frame: 'smallPhone', fontScale: 1.3, email: hunter.email });
+  const { page } = phone;
+  await phone.pressButton('Show more status');
+  await expect(page.getByText(/of 1 visible/)).not.toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: /Hide my location/ })).toBeInViewport({ ratio: 1 });
+
+  await page.evaluate(() => window.preview.gps.configure({ accuracyM: 80 }));
+
+  await expect(page.getByText('±262 ft')).toBeInViewport({ ratio: 1 });
 });

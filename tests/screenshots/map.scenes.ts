@@ -23,6 +23,11 @@ function setNotice(text: string | null): Step {
     page.evaluate(value => window.preview.stores.notices.setState({ text: value }), text);
 }
 
+function setAccuracy(accuracyM: number): Step {
+  return ({ page }) =>
+    page.evaluate(value => window.preview.gps.configure({ accuracyM: value }), accuracyM);
+}
+
 test('map', ({ party: { phone } }) =>
   captureScenes(phone, [
     { name: 'map-content', variants: 'all', steps: [] },
@@ -66,6 +71,8 @@ test('map', ({ party: { phone } }) =>
         openTool('Range rings'),
       ],
     },
+    { name: 'map-chipsScrolled', variants: 'portrait', steps: [press('Show more status')] },
+    { name: 'map-poorAccuracy', variants: 'all', steps: [setAccuracy(80), showText('±262 ft')] },
     {
       name: 'map-crowded',
       variants: 'all',
@@ -81,10 +88,12 @@ test('alerts and notices', ({ party: { phone, groupId, buddies } }) =>
   captureScenes(phone, [
     { name: 'map-notice', variants: 'all', steps: [setNotice(common.saveFailed)] },
     { name: 'buddies-notice', variants: 'all', steps: [openTab('Buddies')] },
+    { name: 'about-notice', variants: 'all', steps: [openTab('Settings'), press(/^About/)] },
     {
       name: 'map-overdueNotice',
       variants: 'all',
       steps: [
+        press('Back'),
         openTab('Map'),
         () =>
           buddies[0]!.callApi(api =>
@@ -97,9 +106,19 @@ test('alerts and notices', ({ party: { phone, groupId, buddies } }) =>
       ],
     },
     {
+      name: 'wind-overdue',
+      variants: 'all',
+      steps: [setNotice(null), openTool('Wind'), press('west', 'radio')],
+    },
+    {
       name: 'navigation-overdue',
       variants: 'all',
-      steps: [setNotice(null), press(/Jo Rivera is overdue/), press('Navigate to Jo')],
+      steps: [press(/Jo Rivera is overdue/), press('Navigate to Jo')],
     },
-    { name: 'map-overdueCollapsed', variants: 'all', steps: [press('Minimize this alert')] },
+    { name: 'navigation-notice', variants: 'all', steps: [setNotice(common.saveFailed)] },
+    {
+      name: 'map-overdueCollapsed',
+      variants: 'all',
+      steps: [setNotice(null), press('Minimize this alert')],
+    },
   ]));

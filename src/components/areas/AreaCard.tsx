@@ -9,9 +9,9 @@ import { Button } from '../common/Button';
 import { DeleteButton } from '../common/DeleteButton';
 import { IconBadge } from '../common/IconBadge';
 import { IconButton } from '../common/IconButton';
-import { Row } from '../common/Stack';
 import { ExportButton } from '../files/ExportButton';
 import { MapCard, MapCardHeader } from '../map/MapCard';
+import { MapCardActionRow } from '../map/MapCardActionRow';
 import { MapCardDetails } from '../map/MapCardDetails';
 import { AreaFigures } from './AreaFigures';
 import { AREA_ICON } from './areaIcon';
@@ -37,13 +37,16 @@ export function AreaCard({ areaId }: { areaId: string }): ReactElement | null {
   return (
     <MapCard
       actions={
-        <Row gap="xs">
-          <Button
-            isFlexible
-            icon="download-outline"
-            label={t('areas.downloadCharts')}
-            onPress={() => openChartDownload({ bbox: getAreaBounds(area), name: area.name })}
-          />
+        <MapCardActionRow
+          mainButton={
+            <Button
+              isFlexible
+              icon="download-outline"
+              label={t('areas.downloadCharts')}
+              onPress={() => openChartDownload({ bbox: getAreaBounds(area), name: area.name })}
+            />
+          }
+        >
           <IconButton
             isOutlined
             icon="pencil-outline"
@@ -54,7 +57,7 @@ export function AreaCard({ areaId }: { areaId: string }): ReactElement | null {
           <DeleteButton
             renderDialog={onClose => <DeleteAreaDialog area={area} onClose={onClose} />}
           />
-        </Row>
+        </MapCardActionRow>
       }
     >
       <MapCardHeader

@@ -5,7 +5,7 @@ import type { Area } from '../../domain/area';
 import { createPresenceCheck } from '../../domain/areaPresence';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
-import { preventOrphanWord } from '../../utils/lineBreaks';
+import { joinDetails, preventOrphanWord } from '../../utils/lineBreaks';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
@@ -25,15 +25,15 @@ export function AreaPresenceLine({ area }: { area: Area }): ReactElement {
   const presence = fix && checkPresence(fix);
   const status = presence?.status ?? 'unknown';
   const color = status === 'inside' ? 'success' : 'onSurfaceVariant';
+  const text = t(`areas.presence.${status}`, {
+    distance: formatDistance(presence?.boundaryDistanceM ?? 0),
+  });
+  const phrases = text.split(' · ');
   return (
     <Row>
       <Icon name={STATUS_ICONS[status]} size={20} color={color} />
       <AppText variant="labelStrong" color={color} style={styles.text}>
-        {preventOrphanWord(
-          t(`areas.presence.${status}`, {
-            distance: formatDistance(presence?.boundaryDistanceM ?? 0),
-          }),
-        )}
+        {phrases.length > 1 ? joinDetails(phrases) : preventOrphanWord(text)}
       </AppText>
     </Row>
   );

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import type { ColorToken } from '../../styles/colors';
 import { FLOATING_SHADOW, FORM_MAX_WIDTH, RADII, SPACING } from '../../styles/theme';
+import { preventOrphanWord } from '../../utils/lineBreaks';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
@@ -17,6 +18,9 @@ const TONE_COLORS: Record<BannerTone, { fill: ColorToken; accent: ColorToken }> 
   safety: { fill: 'safetyContainer', accent: 'safetyStrong' },
   error: { fill: 'errorContainer', accent: 'error' },
 };
+
+/** The action wraps below a message that it would leave narrower than this. */
+const MIN_MESSAGE_WIDTH = 160;
 
 interface Props {
   icon: IconName;
@@ -51,21 +55,31 @@ export function Banner({
       ]}
     >
       <Icon name={icon} color={accent} />
-      <Column isFlexible style={isFloating ? styles.floatingText : styles.text}>
-        {title && <AppText variant="labelStrong">{title}</AppText>}
-        {message && (
-          <AppText variant="label" color={title ? 'onSurfaceVariant' : 'onSurface'}>
-            {message}
-          </AppText>
+      <View style={[styles.body, !!message && styles.wrappingBody]}>
+        <Column
+          style={[
+            isFloating ? styles.floatingText : styles.text,
+            message ? styles.wrappingText : styles.fill,
+          ]}
+        >
+          {title && <AppText variant="labelStrong">{preventOrphanWord(title)}</AppText>}
+          {message && (
+            <AppText variant="label" color={title ? 'onSurfaceVariant' : 'onSurface'}>
+              {preventOrphanWord(message)}
+            </AppText>
+          )}
+        </Column>
+        {action && (
+          <Touchable
+            onPress={() => action.onPress()}
+            style={[styles.action, !message && styles.narrowAction]}
+          >
+            <AppText variant="labelStrong" color={accent} isCentered>
+              {action.label}
+            </AppText>
+          </Touchable>
         )}
-      </Column>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="labelStrong" color={accent} isCentered>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      </View>
     </Row>
   );
 }
@@ -75,5 +89,10 @@ const styles = StyleSheet.create({
   floating: { maxWidth: FORM_MAX_WIDTH, boxShadow: FLOATING_SHADOW },
   floatingText: { paddingVertical: SPACING.sm },
   text: { paddingVertical: SPACING.md },
-  action: { minHeight: 48, minWidth: 48, maxWidth: 96, justifyContent: 'center' },
+  fill: { flex: 1 },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: SPACING.md },
+  wrappingBody: { flexWrap: 'wrap' },
+  wrappingText: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_MESSAGE_WIDTH },
+  action: { minHeight: 48, minWidth: 48, justifyContent: 'center' },
+  narrowAction: { maxWidth: 96 },
 });

@@ -1,8 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { SPACING } from '../../styles/theme';
 import { AppText } from './AppText';
+
+/** The narrowest row that holds three figures at their full size. */
+const FULL_SIZE_MIN_ROW_WIDTH = 280;
+const IsRowNarrowContext = createContext(false);
 
 interface Props {
   value: string;
@@ -14,7 +18,8 @@ interface Props {
 
 /** A live number with its unit and a caption below. */
 export function Figure({ value, unit, caption, isSmall, isDimmed }: Props): ReactElement {
-  const isCompact = useIsShortLayout() && !isSmall;
+  const isRowNarrow = useContext(IsRowNarrowContext);
+  const isCompact = (useIsShortLayout() || isRowNarrow) && !isSmall;
   return (
     <View accessible style={styles.figure}>
       <AppText
@@ -41,7 +46,15 @@ export function Figure({ value, unit, caption, isSmall, isDimmed }: Props): Reac
 }
 
 export function FigureRow({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.row}>{children}</View>;
+  const [isNarrow, setIsNarrow] = useState(false);
+  return (
+    <View
+      onLayout={event => setIsNarrow(event.nativeEvent.layout.width < FULL_SIZE_MIN_ROW_WIDTH)}
+      style={styles.row}
+    >
+      <IsRowNarrowContext value={isNarrow}>{children}</IsRowNarrowContext>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Guidance } from '../../domain/guidance/guidance';
+import { MIN_DIRECTION_DISTANCE_M } from '../../hooks/useDirectionText';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatCompassPoint } from '../../utils/formatBearing';
 import { formatMeasurement, measureDistance } from '../../utils/formatDistance';
@@ -25,11 +26,15 @@ export function GuidanceFigures({ guidance, isFinalLeg, isDimmed }: Props): Reac
         caption={formatMeasurement(measureDistance(distanceM, otherUnits, 2))}
         isDimmed={isDimmed}
       />
-      <Figure
-        {...formatters.measureBearing(bearingDeg)}
-        caption={formatCompassPoint(bearingDeg)}
-        isDimmed={isDimmed}
-      />
+      {distanceM < MIN_DIRECTION_DISTANCE_M ? (
+        <Figure value="–" caption={t('common.here')} isDimmed={isDimmed} />
+      ) : (
+        <Figure
+          {...formatters.measureBearing(bearingDeg)}
+          caption={formatCompassPoint(bearingDeg)}
+          isDimmed={isDimmed}
+        />
+      )}
       <Figure
         {...measureDuration(travelTimeMs)}
         caption={t(isFinalLeg ? 'navigation.toGo' : 'navigation.toNext')}

@@ -7,9 +7,9 @@ import { AppText } from '../common/AppText';
 import { DeleteButton } from '../common/DeleteButton';
 import { IconBadge } from '../common/IconBadge';
 import { IconButton } from '../common/IconButton';
-import { Row } from '../common/Stack';
 import { ExportButton } from '../files/ExportButton';
 import { MapCard, MapCardHeader } from '../map/MapCard';
+import { MapCardActionRow } from '../map/MapCardActionRow';
 import { MapCardDetails } from '../map/MapCardDetails';
 import { NavigateButton } from '../navigation/NavigateButton';
 import { StandCheckIn } from '../rollCall/StandCheckIn';
@@ -42,8 +42,7 @@ export function PointCard({ pointId }: { pointId: string }): ReactElement | null
   return (
     <MapCard
       actions={
-        <Row gap="xs">
-          <NavigateButton target={{ type: 'point', id: pointId }} />
+        <MapCardActionRow mainButton={<NavigateButton target={{ type: 'point', id: pointId }} />}>
           <IconButton
             isOutlined
             icon="pencil-outline"
@@ -54,7 +53,7 @@ export function PointCard({ pointId }: { pointId: string }): ReactElement | null
           <DeleteButton
             renderDialog={onClose => <DeletePointDialog point={point} onClose={onClose} />}
           />
-        </Row>
+        </MapCardActionRow>
       }
     >
       <MapCardHeader

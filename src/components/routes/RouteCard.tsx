@@ -9,9 +9,9 @@ import { DeleteButton } from '../common/DeleteButton';
 import { Figure } from '../common/Figure';
 import { IconBadge } from '../common/IconBadge';
 import { IconButton } from '../common/IconButton';
-import { Row } from '../common/Stack';
 import { ExportButton } from '../files/ExportButton';
 import { MapCard, MapCardHeader } from '../map/MapCard';
+import { MapCardActionRow } from '../map/MapCardActionRow';
 import { MapCardDetails } from '../map/MapCardDetails';
 import { NavigateButton } from '../navigation/NavigateButton';
 import { DeleteRouteDialog } from './DeleteRouteDialog';
@@ -37,8 +37,7 @@ export function RouteCard(): ReactElement | null {
   return (
     <MapCard
       actions={
-        <Row gap="xs">
-          <NavigateButton target={{ type: 'route', id: route.id }} />
+        <MapCardActionRow mainButton={<NavigateButton target={{ type: 'route', id: route.id }} />}>
           <IconButton
             isOutlined
             icon="pencil-outline"
@@ -49,7 +48,7 @@ export function RouteCard(): ReactElement | null {
           <DeleteButton
             renderDialog={onClose => <DeleteRouteDialog route={route} onClose={onClose} />}
           />
-        </Row>
+        </MapCardActionRow>
       }
     >
       <MapCardHeader

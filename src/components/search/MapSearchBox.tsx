@@ -1,5 +1,5 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { FLOATING_SHADOW, RADII, SPACING } from '../../styles/theme';
@@ -9,10 +9,14 @@ import { Column } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
 import { MAP_CONTROL_SIZE } from '../map/MapControlButton';
 
+/** The narrowest box that holds the full label. */
+const FULL_LABEL_MIN_WIDTH = 190;
+
 export function MapSearchBox(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  const [width, setWidth] = useState(Infinity);
   const isSearchOpen = useNavigationState(({ routes, index }) => routes[index]?.name === 'Search');
   // In the wide layout the search screen stands beside the map, with a field of its own.
   if (isSearchOpen) {
@@ -22,11 +26,12 @@ export function MapSearchBox(): ReactElement {
     <Touchable
       aria-label={t('search.box')}
       onPress={() => navigation.navigate('Search')}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={styles.box}
     >
       <Icon name="magnify" color="onSurfaceVariant" />
       <AppText color="onSurfaceVariant" numberOfLines={1} style={styles.label}>
-        {t('search.box')}
+        {t(width < FULL_LABEL_MIN_WIDTH ? 'search.title' : 'search.box')}
       </AppText>
     </Touchable>
   );

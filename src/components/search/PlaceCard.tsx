@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { MAX_NAME_LENGTH } from '../../domain/name';
 import type { Place } from '../../domain/place';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDirectionText } from '../../hooks/useDirectionText';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Coordinate } from '../../utils/geodesy';
+import { preventLineBreaks } from '../../utils/lineBreaks';
 import { Button } from '../common/Button';
 import { IconBadge } from '../common/IconBadge';
 import { Row } from '../common/Stack';
@@ -33,8 +35,9 @@ export function PlaceCard({ coordinate: { lat, lon }, place }: Props): ReactElem
   return (
     <MapCard
       actions={
-        <Row>
+        <Row style={styles.buttons}>
           <Button
+            isFlexible
             variant="outlined"
             label={t('search.savePoint')}
             onPress={() =>
@@ -54,7 +57,9 @@ export function PlaceCard({ coordinate: { lat, lon }, place }: Props): ReactElem
         leading={<IconBadge icon={place ? getPlaceIcon(place) : COORDINATE_ICON} />}
         title={place?.name ?? t('coordinates.title')}
         subtitle={
-          [place && describePlace(place), direction].filter(Boolean).join('\n') || undefined
+          [place && describePlace(place), direction && preventLineBreaks(direction)]
+            .filter(Boolean)
+            .join(' · ') || undefined
         }
         onClose={() => setSelection(null)}
       />
@@ -62,3 +67,5 @@ export function PlaceCard({ coordinate: { lat, lon }, place }: Props): ReactElem
     </MapCard>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { flexWrap: 'wrap' } });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { SosAlert } from '../../domain/buddies/sosAlert';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useEmergencyLinks } from '../../hooks/useEmergencyLinks';
@@ -27,7 +28,7 @@ export function SosActions({ alert }: { alert: SosAlert }): ReactElement {
   }
 
   return (
-    <Row>
+    <Row style={styles.buttons}>
       <Button
         isFlexible
         variant="safety"
@@ -35,7 +36,15 @@ export function SosActions({ alert }: { alert: SosAlert }): ReactElement {
         label={t(isOnTheWay ? 'common.navigate' : 'sos.onMyWay')}
         onPress={reportOnTheWay}
       />
-      <Button variant="outlined" icon="phone" label={t('sos.call911')} onPress={call911} />
+      <Button
+        isFlexible
+        variant="outlined"
+        icon="phone"
+        label={t('sos.call911')}
+        onPress={call911}
+      />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { flexWrap: 'wrap' } });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../hooks/useAppStore';
+import { preventOrphanWord } from '../../utils/lineBreaks';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { IconBadge } from '../common/IconBadge';
@@ -27,11 +28,11 @@ export function BatteryWarningCard(): ReactElement {
     >
       <MapCardHeader
         leading={<IconBadge icon="battery-alert-variant-outline" />}
-        title={t('tracks.batteryTitle')}
+        title={preventOrphanWord(t('tracks.batteryTitle'))}
         onClose={() => map.getState().setSelection(null)}
       />
       <AppText variant="label" color="onSurfaceVariant">
-        {t('tracks.batteryMessage')}
+        {preventOrphanWord(t('tracks.batteryMessage'))}
       </AppText>
     </MapCard>
   );

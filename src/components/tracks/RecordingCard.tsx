@@ -45,7 +45,7 @@ export function RecordingCard(): ReactElement {
         />
         <Figure
           value={formatInteger(track.sampleCount)}
-          caption={t('tracks.sampleCount')}
+          caption={t('tracks.sampleCount', { count: track.sampleCount })}
           isDimmed={isPaused}
         />
       </FigureRow>

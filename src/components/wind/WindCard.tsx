@@ -1,30 +1,43 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useWind } from '../../hooks/useWind';
+import { SPACING } from '../../styles/theme';
+import { preventOrphanWord } from '../../utils/lineBreaks';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Column, Row } from '../common/Stack';
 import { MapCard, MapCardHeader } from '../map/MapCard';
+import { CompactWindCard } from './CompactWindCard';
 import { WindDial } from './WindDial';
+
+/** The height below the alert banners that holds the map's header and the dial. */
+const DIAL_MIN_FRAME_HEIGHT = 320;
+const MIN_TEXT_WIDTH = 108;
 
 export function WindCard(): ReactElement {
   const { t } = useTranslation();
   const wind = useWind();
   const setWindDirection = useAppStore('wind', state => state.setWindDirection);
   const setSelection = useAppStore('map', state => state.setSelection);
+  if (useSafeAreaFrame().height < DIAL_MIN_FRAME_HEIGHT) {
+    return <CompactWindCard />;
+  }
   return (
     <MapCard>
-      <Row gap="md" style={styles.content}>
-        <WindDial value={wind?.direction ?? null} onChange={setWindDirection} />
-        <Column isFlexible>
+      <Row style={styles.content}>
+        <View style={styles.dial}>
+          <WindDial value={wind?.direction ?? null} onChange={setWindDirection} />
+        </View>
+        <Column style={styles.side}>
           <MapCardHeader title={t('wind.title')} onClose={() => setSelection(null)} />
           <Column style={styles.status}>
             <AppText variant={wind ? 'labelStrong' : 'label'}>
               {wind
                 ? t('wind.from', { direction: t(`wind.directions.${wind.direction}`) })
-                : t('wind.prompt')}
+                : preventOrphanWord(t('wind.prompt'))}
             </AppText>
             {wind && (
               <AppText variant="caption" color="onSurfaceVariant">
@@ -45,4 +58,11 @@ export function WindCard(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { alignItems: 'stretch' }, status: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  // The negative margin leaves the text its minimum width in the narrowest side panel.
+  dial: { justifyContent: 'center', marginLeft: -SPACING.sm },
+  side: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
+  // On a narrow map the text wraps above the dial.
+  content: { flexWrap: 'wrap-reverse', justifyContent: 'center', alignItems: 'stretch' },
+  status: { flexGrow: 1 },
+});

@@ -6,9 +6,8 @@ import { getWindBearingDeg } from '../../domain/wind';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { RADII, TOUCH_TARGET_SIZE } from '../../styles/theme';
 import { toRadians } from '../../utils/geodesy';
-import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { Touchable } from '../common/Touchable';
+import { WindDirectionButton } from './WindDirectionButton';
 
 /** The smallest radius at which eight touch targets do not overlap. */
 const RADIUS = 63;
@@ -38,22 +37,13 @@ export function WindDial({ value, onChange }: Props): ReactElement {
           top: PADDING + RADIUS * (1 - Math.cos(angle)),
         };
         return (
-          <Touchable
+          <WindDirectionButton
             key={direction}
-            role="radio"
-            aria-label={t(`wind.directions.${direction}`)}
-            aria-checked={direction === value}
-            onPress={() => onChange(direction)}
-            style={[styles.direction, position, direction === value && styles.selected]}
-          >
-            <AppText
-              variant="labelStrong"
-              maxFontSizeMultiplier={1.3}
-              color={direction === value ? 'onPrimary' : 'onSurface'}
-            >
-              {direction}
-            </AppText>
-          </Touchable>
+            direction={direction}
+            isSelected={direction === value}
+            onSelect={onChange}
+            style={[styles.direction, position]}
+          />
         );
       })}
     </View>
@@ -70,16 +60,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.surfaceVariant,
   },
-  direction: {
-    position: 'absolute',
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  direction: { position: 'absolute' },
 }));

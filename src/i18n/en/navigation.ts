@@ -9,7 +9,7 @@ export const navigation = {
     follow: 'Following',
     backtrack: 'Backtracking',
     arrived: 'Arrived',
-    lastSeen: 'Position from {{age}} ago',
+    lastSeen: 'Seen {{age}} ago',
   },
   toNext: 'to next',
   toGo: 'to go',

@@ -1,5 +1,6 @@
 export const wind = {
   title: 'Wind',
+  compactTitle: 'The wind blows from',
   prompt: 'Tap where it blows from.',
   status: 'Wind from the {{direction}}, set {{age}} ago',
   from: 'From the {{direction}}',
