@@ -76,7 +76,7 @@ export function GroupView({ group }: { group: Group }): ReactElement {
           {isSosScrolled && sosButton}
           <GroupLinks groupId={group.id} />
         </ScrollView>
-        <NoticeSlot />
+        <NoticeSlot style={hasTwoColumns && styles.secondColumnContent} />
       </View>
       {!isLandscapePhone && <View style={[styles.footer, styles.divider]}>{sosButton}</View>}
     </View>

@@ -103,7 +103,7 @@ export function StackScreen({
               {children}
             </View>
           )}
-          <NoticeSlot bottomInset={contentInset} />
+          <NoticeSlot style={{ marginBottom: contentInset }} />
         </View>
         {footer && (
           <ScrollView

@@ -74,12 +74,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingLeft: SPACING.sm,
-    paddingRight: 10,
+    paddingLeft: 7,
+    paddingRight: 9,
     borderRadius: RADII.pill,
+    // The border separates the pinned chip from one that scrolls under it.
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
-  alert: { backgroundColor: colors.safety },
+  alert: { borderColor: colors.safety, backgroundColor: colors.safety },
   text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 }));
