@@ -34,7 +34,11 @@ export function ChartsScreen(): ReactElement {
     );
   }
   return (
-    <StackScreen title={t('charts.title')} footer={<Button {...downloadAction} />}>
+    <StackScreen
+      title={t('charts.title')}
+      icon="map-outline"
+      footer={<Button {...downloadAction} />}
+    >
       {[...regions].reverse().map(region => (
         <ChartRegionCard key={region.id} region={region} />
       ))}

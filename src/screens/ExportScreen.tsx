@@ -36,6 +36,7 @@ export function ExportScreen(): ReactElement {
   return (
     <StackScreen
       isModal
+      icon="file-export-outline"
       title={t('files.export.title')}
       footer={
         <>

@@ -39,6 +39,7 @@ export function PointFormScreen({
   return (
     <StackScreen
       isModal
+      icon="map-marker-plus-outline"
       title={t('point' in route.params ? 'points.form.editTitle' : 'points.form.addTitle')}
       footer={
         <Row style={styles.buttons}>

@@ -105,3 +105,16 @@ test('overlapping markers', async ({ createAccount, openPhone }) => {
     },
   ]);
 });
+
+test('a point being added', async ({ openPhone }) =>
+  captureScenes(await openPhone(), [
+    {
+      name: 'pointForm-longPress',
+      variants: 'all',
+      steps: [
+        centerMap(13.5),
+        ({ map }) => map.longPress(offsetFromCenter(320, 400)),
+        showText('New point'),
+      ],
+    },
+  ]));

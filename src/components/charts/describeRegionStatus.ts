@@ -46,7 +46,9 @@ function describeCompleteRegion(
 function describeFailedRegion(region: ChartRegion): RegionStatus {
   const count = countMissingTiles(region);
   const missing =
-    count > 0 ? ` ${i18n.t('charts.status.missing', { count, number: formatInteger(count) })}` : '';
+    count > 0
+      ? `\n${i18n.t('charts.status.missing', { count, number: formatInteger(count) })}`
+      : '';
   return {
     icon: 'alert-circle',
     color: 'error',

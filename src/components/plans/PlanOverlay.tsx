@@ -8,7 +8,7 @@ import { createFeatureCollection, createPointFeature } from '../../utils/geoJson
 import { getVertex, interpolatePath, measurePath } from '../../utils/measuredPath';
 import { AreaShapes } from '../areas/AreaShapes';
 import { MapOverlay } from '../map/MapOverlay';
-import { createCenteredLabelLayer } from '../map/overlayLayers';
+import { createCenteredLabelLayer, createLabelLayer } from '../map/overlayLayers';
 import { PinsOverlay } from '../map/PinsOverlay';
 import { RouteLegsOverlay } from '../routes/RouteLegsOverlay';
 
@@ -16,7 +16,7 @@ function createLabelFeatures({ kind, record }: Item): Feature[] {
   if (kind === 'route') {
     const path = measurePath(record.geometry);
     const midpoint = interpolatePath(path, getVertex(path, path.length - 1).alongM / 2);
-    return [createPointFeature(midpoint, { label: record.name })];
+    return [createPointFeature(midpoint, { label: record.name, isRoute: true })];
   }
   return kind === 'area' ? [createPointFeature(getAreaCenter(record), { label: record.name })] : [];
 }
@@ -34,7 +34,21 @@ export function PlanOverlay({ items }: { items: Item[] }): ReactElement {
     [items],
   );
   const labelLayers = useMemo(
-    () => [createCenteredLabelLayer({ id: 'plan-labels', colors })],
+    () => [
+      createCenteredLabelLayer({
+        id: 'plan-area-labels',
+        colors,
+        filter: ['!', ['has', 'isRoute']],
+      }),
+      // Beside the line, so that the label hides no turn.
+      createLabelLayer({
+        id: 'plan-route-labels',
+        colors,
+        offsetEm: 1.1,
+        anchors: ['bottom', 'top', 'left', 'right'],
+        filter: ['has', 'isRoute'],
+      }),
+    ],
     [colors],
   );
   return (

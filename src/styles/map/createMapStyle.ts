@@ -31,15 +31,14 @@ export interface MapStyleOptions {
 
 const LAST_NETWORK_ZOOM = 16;
 
-const NIGHT_RASTER_PAINT = { 'raster-saturation': -1, 'raster-brightness-max': 0.4 };
-/** Dimming and tinting would wash out a chart's thin lines and the detail of imagery. */
-const NIGHT_TOPO_PAINT = { ...NIGHT_RASTER_PAINT, 'raster-contrast': 0.3 };
-/** Imagery is mostly below mid-grey, so it stays darker than topo with a higher maximum. */
-const NIGHT_IMAGERY_PAINT = {
-  ...NIGHT_RASTER_PAINT,
-  'raster-contrast': 0.45,
-  'raster-brightness-max': 0.55,
+/** Dimming and tinting would wash out thin lines. More contrast would turn dark canopy black. */
+const NIGHT_TOPO_PAINT = {
+  'raster-saturation': -1,
+  'raster-brightness-max': 0.4,
+  'raster-contrast': 0.3,
 };
+/** Imagery is darker than topo, so it is dimmed less. */
+const NIGHT_IMAGERY_PAINT = { ...NIGHT_TOPO_PAINT, 'raster-brightness-max': 0.5 };
 export const NIGHT_TINT = { color: '#600000', opacity: 0.5 };
 const NIGHT_TINT_LAYER: LayerSpecification = {
   id: 'night-tint',
