@@ -3,6 +3,7 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDirectionText } from '../../hooks/useDirectionText';
+import { preventOrphanWord } from '../../utils/lineBreaks';
 import { AppText } from '../common/AppText';
 import { DeleteButton } from '../common/DeleteButton';
 import { IconBadge } from '../common/IconBadge';
@@ -67,7 +68,7 @@ export function PointCard({ pointId }: { pointId: string }): ReactElement | null
         <CoordinatesRow coordinate={point} name={point.name} elevationM={point.elevationM} />
         {details.length > 0 && (
           <AppText variant="label" numberOfLines={3}>
-            {details.join(' · ')}
+            {preventOrphanWord(details.join(' · '))}
           </AppText>
         )}
       </MapCardDetails>

@@ -9,8 +9,8 @@ import { Column } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
 import { MAP_CONTROL_SIZE } from '../map/MapControlButton';
 
-/** The narrowest box that holds the full label. */
-const FULL_LABEL_MIN_WIDTH = 190;
+/** The narrowest box that holds the full label at 130% text. */
+const FULL_LABEL_MIN_WIDTH = 210;
 
 export function MapSearchBox(): ReactElement {
   const { t } = useTranslation();

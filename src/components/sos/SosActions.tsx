@@ -39,7 +39,7 @@ export function SosActions({ alert }: { alert: SosAlert }): ReactElement {
       <Button
         isFlexible
         variant="outlined"
-        icon="phone"
+        icon={isShortLayout ? undefined : 'phone'}
         label={t('sos.call911')}
         onPress={call911}
       />

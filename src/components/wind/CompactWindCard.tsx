@@ -22,8 +22,8 @@ export function CompactWindCard(): ReactElement {
   return (
     <MapCard>
       <Row style={styles.content}>
-        <Column gap="xs">
-          <AppText role="heading" variant="labelStrong">
+        <Column>
+          <AppText role="heading" variant="captionStrong">
             {t('wind.compactTitle')}
           </AppText>
           <View role="radiogroup" aria-label={t('wind.dial')} style={styles.grid}>
@@ -60,7 +60,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: SPACING.sm,
-    rowGap: 2,
   },
   buttons: { justifyContent: 'space-between' },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useHasAlertBanner } from '../../hooks/useAlertBanners';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useIsLandscapePhone } from '../../hooks/useIsShortLayout';
 import { useWind } from '../../hooks/useWind';
 import { SPACING } from '../../styles/theme';
 import { preventOrphanWord } from '../../utils/lineBreaks';
@@ -13,8 +14,6 @@ import { MapCard, MapCardHeader } from '../map/MapCard';
 import { CompactWindCard } from './CompactWindCard';
 import { WindDial } from './WindDial';
 
-/** The height below the alert banners that holds the map's header and the dial. */
-const DIAL_MIN_FRAME_HEIGHT = 320;
 const MIN_TEXT_WIDTH = 108;
 
 export function WindCard(): ReactElement {
@@ -22,7 +21,8 @@ export function WindCard(): ReactElement {
   const wind = useWind();
   const setWindDirection = useAppStore('wind', state => state.setWindDirection);
   const setSelection = useAppStore('map', state => state.setSelection);
-  if (useSafeAreaFrame().height < DIAL_MIN_FRAME_HEIGHT) {
+  const hasAlertBanner = useHasAlertBanner();
+  if (useIsLandscapePhone() && hasAlertBanner) {
     return <CompactWindCard />;
   }
   return (
@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   side: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
   // On a narrow map the text wraps above the dial.
   content: { flexWrap: 'wrap-reverse', justifyContent: 'center', alignItems: 'stretch' },
-  status: { flexGrow: 1 },
+  status: { flexGrow: 1, paddingBottom: SPACING.sm },
 });
