@@ -17,8 +17,8 @@ export interface Scene {
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../artifacts/screenshots');
 const SCENE_PATTERN = new RegExp(process.env.SCENES ?? '');
-/** Covers the layout passes and the fade of a map's labels. */
-const SETTLE_DELAY_MS = 250;
+/** Covers the layout passes, and the 300 ms fade of tiles and labels. */
+const SETTLE_DELAY_MS = 320;
 
 /** Overlays reload with each fix, so under load a map is never idle: each source is awaited alone. */
 async function waitUntilSettled({ page }: Phone): Promise<void> {
