@@ -1,4 +1,8 @@
-import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
+import {
+  NavigationContainerRefContext,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
 import { useContext } from 'react';
 import { Keyboard } from 'react-native';
 import { useIsWideLayout } from './useIsWideLayout';
@@ -14,12 +18,14 @@ export function useOpenMap(): () => void {
   return () => {
     if (!isWideLayout) {
       navigation.navigate('Tabs', { screen: 'Map' }, { pop: true });
-    } else if (
-      container?.getRootState()?.routes.every(({ name }) => LIST_ROUTE_NAMES.includes(name))
-    ) {
+      return;
+    }
+    const routes = container?.getRootState()?.routes ?? [];
+    const firstClosedIndex = routes.findIndex(({ name }) => !LIST_ROUTE_NAMES.includes(name));
+    if (firstClosedIndex === -1) {
       Keyboard.dismiss();
     } else {
-      navigation.navigate('Tabs', undefined, { pop: true });
+      navigation.dispatch(StackActions.pop(routes.length - firstClosedIndex));
     }
   };
 }

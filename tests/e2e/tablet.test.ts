@@ -17,6 +17,34 @@ test('search results stay beside the map, which shows the chosen one', async ({ 
   await expect(result).toBeVisible();
 });
 
+test('a screen opened from the map replaces the open one', async ({ openPhone }) => {
+  const tablet = await openPhone({ frame: 'tablet' });
+  await tablet.pressButton('Search the map');
+  await tablet.pressButton('Tools');
+  await tablet.pressButton('Trip check');
+  await expect(tablet.page.getByRole('heading', { name: 'Trip check' })).toBeVisible();
+
+  await tablet.pressButton('Back');
+
+  await expect(tablet.page.getByRole('tablist')).toBeVisible();
+});
+
+test('saving a point keeps the search open', async ({ openPhone }) => {
+  const tablet = await openPhone({ frame: 'tablet' });
+  await tablet.pressButton('Search the map');
+  await tablet.page.getByRole('searchbox').fill('schultz pass');
+  await tablet.page
+    .getByRole('button', { name: /^Schultz Pass/ })
+    .first()
+    .click();
+  await tablet.pressButton('Save point');
+
+  await tablet.pressButton('Save');
+
+  await expect(getMapControl(tablet.page)).toBeVisible();
+  await expect(tablet.page.getByRole('searchbox')).toHaveValue('schultz pass');
+});
+
 test('the map takes no input beside a form, until the form closes', async ({ openPhone }) => {
   const tablet = await openPhone({ frame: 'tablet' });
   await tablet.map.waitUntilIdle();

@@ -1,14 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPercentage, isPending } from '../../domain/chartRegion';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useOpenPanel } from '../../hooks/useOpenPanel';
 import { MapChip } from '../map/MapChip';
 
 /** Shows a download in progress, or else one that failed and that the user may believe is ready. */
 export function ChartChip(): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openPanel = useOpenPanel();
   const isOnline = useAppStore('device', state => state.isOnline);
   const region = useAppStore(
     'charts',
@@ -20,7 +20,7 @@ export function ChartChip(): ReactElement | null {
   if (!region) {
     return null;
   }
-  const openCharts = (): void => navigation.navigate('Charts');
+  const openCharts = (): void => openPanel('Charts');
   if (region.state === 'failed') {
     return (
       <MapChip

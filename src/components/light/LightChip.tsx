@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOpenPanel } from '../../hooks/useOpenPanel';
 import { useShootingLight } from '../../hooks/useShootingLight';
 import { formatClockTime, formatDuration, HOUR_MS } from '../../utils/formatTime';
 import { MapChip } from '../map/MapChip';
 
 export function LightChip(): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openPanel = useOpenPanel();
   const change = useShootingLight();
   if (!change) {
     return null;
@@ -24,7 +24,7 @@ export function LightChip(): ReactElement | null {
       iconColor="onSurface"
       text={text}
       label={`${text}. ${t(`light.countdown.${change.kind}`, values)}`}
-      onPress={() => navigation.navigate('SunAndMoon')}
+      onPress={() => openPanel('SunAndMoon')}
     />
   );
 }

@@ -1,15 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOpenPanel } from '../../hooks/useOpenPanel';
 import { ToolTile, type ToolProps } from '../map/ToolTile';
 
 export function SunAndMoonTool({ onClose }: ToolProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openPanel = useOpenPanel();
 
   function openSunAndMoon(): void {
     onClose();
-    navigation.navigate('SunAndMoon');
+    openPanel('SunAndMoon');
   }
 
   return <ToolTile icon="weather-sunset" label={t('light.title')} onPress={openSunAndMoon} />;

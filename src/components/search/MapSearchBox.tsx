@@ -1,6 +1,7 @@
-import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useNavigationState } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOpenPanel } from '../../hooks/useOpenPanel';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { FLOATING_SHADOW, RADII, SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
@@ -14,7 +15,7 @@ const FULL_LABEL_MIN_WIDTH = 210;
 
 export function MapSearchBox(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openPanel = useOpenPanel();
   const styles = useStyles();
   const [width, setWidth] = useState(Infinity);
   const isSearchOpen = useNavigationState(({ routes, index }) => routes[index]?.name === 'Search');
@@ -25,7 +26,7 @@ export function MapSearchBox(): ReactElement {
   return (
     <Touchable
       aria-label={t('search.box')}
-      onPress={() => navigation.navigate('Search')}
+      onPress={() => openPanel('Search')}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={styles.box}
     >

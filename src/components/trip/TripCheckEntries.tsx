@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOpenPanel } from '../../hooks/useOpenPanel';
 import { LinkRow } from '../common/LinkRow';
 import { type ToolProps, ToolTile } from '../map/ToolTile';
 
@@ -8,11 +9,11 @@ const TRIP_CHECK_ICON = 'clipboard-check-outline';
 
 export function TripCheckTool({ onClose }: ToolProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openPanel = useOpenPanel();
 
   function openTripCheck(): void {
     onClose();
-    navigation.navigate('TripCheck');
+    openPanel('TripCheck');
   }
 
   return <ToolTile icon={TRIP_CHECK_ICON} label={t('trip.title')} onPress={openTripCheck} />;
