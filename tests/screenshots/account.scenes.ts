@@ -50,6 +50,7 @@ test('account and settings', async ({ getMail, openPhone }) =>
     },
     {
       name: 'joinGroup-error',
+      variants: 'all',
       steps: [
         press('Join with a code'),
         fillField('Join code', 'K7M4QP'),
@@ -68,7 +69,7 @@ test('account and settings', async ({ getMail, openPhone }) =>
         showText(/^No one else/),
       ],
     },
-    { name: 'buddies-safetyNotice', variants: 'portrait', steps: [press('Start sharing')] },
+    { name: 'buddies-safetyNotice', variants: 'all', steps: [press('Start sharing')] },
     { name: 'standCheckIn-empty', steps: [press('I understand'), press(/^Check in to a stand/)] },
     { name: 'buddies-confirmSos', steps: [press('Close'), press('Hold for SOS')] },
     {

@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useIsLandscapePhone } from '../../hooks/useIsShortLayout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { RADII, SPACING } from '../../styles/theme';
 import { AppText } from './AppText';
 import { ModalFrame } from './ModalFrame';
 import { SlideInView } from './SlideInView';
-import { Row } from './Stack';
 
 interface Props {
   title: string;
@@ -28,23 +27,23 @@ export function Dialog({
   onClose,
 }: Props): ReactElement {
   const styles = useStyles();
-  // In landscape the keyboard leaves no room for buttons that stay in view.
-  const areButtonsScrolled = useIsLandscapePhone();
-  const buttonRow = (
-    <Row style={[styles.buttons, !areButtonsScrolled && styles.pinnedButtons]}>{buttons}</Row>
-  );
+  // In landscape the keyboard leaves no height for buttons below the content.
+  const hasSideButtons = useIsLandscapePhone();
   return (
     <ModalFrame label={title} justifyContent="center" isInline={isInline} onClose={onClose}>
-      <SlideInView style={styles.dialog}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <SlideInView style={[styles.dialog, hasSideButtons && styles.wideDialog]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={hasSideButtons && styles.scrollerBesideButtons}
+          contentContainerStyle={[styles.content, hasSideButtons && styles.contentBesideButtons]}
+        >
           <AppText role="heading" variant="subheading">
             {title}
           </AppText>
           {message && <AppText color="onSurfaceVariant">{message}</AppText>}
           {children}
-          {areButtonsScrolled && buttonRow}
         </ScrollView>
-        {!areButtonsScrolled && buttonRow}
+        <View style={hasSideButtons ? styles.sideButtons : styles.bottomButtons}>{buttons}</View>
       </SlideInView>
     </ModalFrame>
   );
@@ -62,6 +61,22 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   content: { padding: SPACING.xl, paddingBottom: SPACING.sm, gap: SPACING.md },
-  buttons: { flexWrap: 'wrap', paddingTop: SPACING.md, paddingBottom: SPACING.lg },
-  pinnedButtons: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl },
+  bottomButtons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.xl,
+    paddingTop: SPACING.md,
+  },
+  wideDialog: { flexDirection: 'row', maxWidth: 600 },
+  scrollerBesideButtons: { flex: 1 },
+  contentBesideButtons: { paddingBottom: SPACING.xl },
+  sideButtons: {
+    width: 200,
+    alignSelf: 'flex-end',
+    gap: SPACING.sm,
+    paddingRight: SPACING.xl,
+    paddingBottom: SPACING.xl,
+  },
 }));
