@@ -61,7 +61,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       </View>
     </ScrollView>
   ) : (
-    <View role="tablist" style={[styles.bar, edgePadding, { paddingRight: insets.right }]}>
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        edgePadding,
+        { paddingLeft: insets.left + SPACING.xs, paddingRight: insets.right + SPACING.xs },
+      ]}
+    >
       {tabs}
     </View>
   );

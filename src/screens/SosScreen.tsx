@@ -77,5 +77,6 @@ export function SosScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  sideContent: { flexGrow: 1 },
+  // Keeps Call 911 clear of the map's SOS button, where the second tap of a double tap lands.
+  sideContent: { flexGrow: 1, justifyContent: 'center' },
 });

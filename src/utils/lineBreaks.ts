@@ -18,5 +18,5 @@ export function joinDetails(phrases: (string | false | null)[]): string {
 
 /** Like `preventOrphanWord`, but only for a sentence that ends in two words short enough for any line. */
 export function preventSentenceOrphan(text: string): string {
-  return / \S{1,9} \S{1,8}[.?]$/.test(text) ? preventOrphanWord(text) : text;
+  return / \S{1,9} \S{1,9}[.?]$/.test(text) ? preventOrphanWord(text) : text;
 }

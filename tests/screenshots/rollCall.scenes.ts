@@ -20,12 +20,26 @@ test('roll call and battery', ({ party: { phone, groupId, buddies } }) => {
         showText(/Out since/),
       ],
     },
-    { name: 'buddies-stopSharing', steps: [press('I’m out')] },
+    { name: 'buddies-stopSharing', variants: 'all', steps: [press('I’m out')] },
     { name: 'buddies-checkedOut', steps: [press('Keep sharing'), showText('You’re out')] },
+    {
+      name: 'buddies-overdue',
+      variants: 'portrait',
+      steps: [
+        ({ page }) =>
+          page.evaluate(() => {
+            const { services, stores } = window.preview;
+            stores.ownReturn.getState().setDeadline(services.clock.getTimeMs() + 2000);
+          }),
+        press(/You’re overdue/),
+      ],
+    },
     {
       name: 'map-overdue',
       variants: 'portrait',
       steps: [
+        press('I’m out'),
+        press('Keep sharing'),
         () =>
           buddies[0]!.callApi(api =>
             api.PUT('/groups/{groupId}/return-deadline', {
@@ -45,18 +59,6 @@ test('roll call and battery', ({ party: { phone, groupId, buddies } }) => {
           ),
         () => phone.skipTime(60_000),
         showText('Your battery is low'),
-      ],
-    },
-    {
-      name: 'buddies-overdue',
-      variants: 'portrait',
-      steps: [
-        ({ page }) =>
-          page.evaluate(() => {
-            const { services, stores } = window.preview;
-            stores.ownReturn.getState().setDeadline(services.clock.getTimeMs() - 60_000);
-          }),
-        press(/You’re overdue/),
       ],
     },
   ]);

@@ -14,7 +14,7 @@ import { NoticeSlot } from './NoticeSlot';
 import { OptionalIllustration } from './OptionalIllustration';
 import { Row } from './Stack';
 
-const SIDE_FOOTER_WIDTH = 228;
+const SIDE_FOOTER_WIDTH = 256;
 
 interface Props {
   title: string;

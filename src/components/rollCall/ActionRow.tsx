@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { Icon, type IconName } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
-import { Column, Row } from '../common/Stack';
 
-const TEXT_MIN_WIDTH = 224;
+const TEXT_MIN_WIDTH = 216;
 const ACTION_MARGIN = 10;
 
 interface Props {
@@ -23,32 +22,39 @@ interface Props {
 export function ActionRow({ icon, isWarning, action, ...rowProps }: Props): ReactElement {
   useAnnouncement(isWarning ? `${rowProps.title}. ${rowProps.subtitle}` : null);
   return (
-    <Row style={styles.row}>
-      <Column style={[styles.text, action && styles.textBesideAction]}>
+    <View style={styles.row}>
+      <View style={styles.text}>
         <ListRow
           {...rowProps}
           leading={<Icon name={icon} color={isWarning ? 'error' : 'primaryStrong'} />}
         />
-      </Column>
+      </View>
       {action && (
-        <Column style={styles.action}>
+        <View style={styles.action}>
           <Button variant="outlined" {...action} />
-        </Column>
+        </View>
       )}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap', columnGap: 0, paddingVertical: ACTION_MARGIN },
-  // The large `flexGrow` leaves the button at its own width unless it has a line to itself.
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexWrap: 'wrap',
+    rowGap: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    paddingVertical: ACTION_MARGIN,
+  },
+  // The list row has padding of its own, so it extends over this row's.
   text: {
+    // Leaves the button at its own width unless it has a line to itself.
     flexGrow: 1000,
     flexShrink: 1,
     flexBasis: TEXT_MIN_WIDTH,
+    marginLeft: -SPACING.lg,
     marginVertical: -ACTION_MARGIN,
   },
-  // Overlaps the list row's right padding with the button's left margin.
-  textBesideAction: { marginRight: -SPACING.xl },
-  action: { flexGrow: 1, marginHorizontal: SPACING.lg },
+  action: { flexGrow: 1, marginRight: SPACING.lg },
 });

@@ -12,6 +12,7 @@ import { useNowMs } from '../../hooks/useNowMs';
 import { useIsSharing } from '../../hooks/useSharingStatus';
 import { SPACING } from '../../styles/theme';
 import { MINUTE_MS } from '../../utils/formatTime';
+import { preventOrphanWord } from '../../utils/lineBreaks';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
@@ -45,7 +46,7 @@ export function RollCallSummary(): ReactElement {
               <Icon {...STATUS_ICONS[status]} size={20} />
               <AppText variant="label" style={styles.names}>
                 <AppText variant="labelStrong">{`${t(`rollCall.statuses.${status}`)}: `}</AppText>
-                {names.join(', ')}
+                {preventOrphanWord(names.join(', '))}
               </AppText>
             </Row>
           )

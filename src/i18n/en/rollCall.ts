@@ -21,7 +21,7 @@ export const rollCall = {
   backBy: 'Back by {{time}}',
   checkOut: 'I’m out',
   checkedOut: 'You’re out',
-  checkOutPending: 'Buddies don’t know you’re out',
+  checkOutPending: 'Buddies don’t know you’re\u00a0out',
   checkedOutHint: 'Tap to set your next return time.',
   inGroup: 'In “{{name}}”.',
   stored: 'The server has it. Buddies get an alert after.',

@@ -8,7 +8,7 @@ export const sos = {
     message: 'Your group gets an alert with your position, even if you’re hidden.',
     confirm: 'Send SOS',
   },
-  readyTitle: 'Call your buddies for help',
+  readyTitle: 'Call your buddies for\u00a0help',
   readyMessage: '“{{group}}” gets an alarm and your position, even if you’re hidden.',
   notEmergencyServices:
     'An SOS doesn’t reach emergency services. Buddies whose app is closed are reached by email only.',
