@@ -77,6 +77,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignSelf: 'flex-end',
     gap: SPACING.sm,
     paddingRight: SPACING.xl,
-    paddingBottom: SPACING.xl,
+    paddingVertical: SPACING.xl,
   },
 }));
