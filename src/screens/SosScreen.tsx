@@ -13,6 +13,7 @@ import { EmergencyPositionCard } from '../components/sos/EmergencyPositionCard';
 import { EndSosButton } from '../components/sos/EndSosButton';
 import { SosHoldButton } from '../components/sos/SosHoldButton';
 import { SosStatusCard } from '../components/sos/SosStatusCard';
+import { useSosTrigger } from '../components/sos/useSosTrigger';
 import { useAppStore } from '../hooks/useAppStore';
 import { useHasSideFooter } from '../hooks/useHasSideFooter';
 import { useIsSharing } from '../hooks/useSharingStatus';
@@ -25,10 +26,11 @@ export function SosScreen(): ReactElement {
   const isDelivered = useAppStore('sos', state => state.isDelivered);
   const isSignedIn = useAppStore('account', state => state.token !== null);
   const isSharing = useIsSharing();
+  const { sosHandlers, sosDialog } = useSosTrigger();
   const footer = ownAlert ? (
     <EndSosButton alert={ownAlert} />
   ) : (
-    group && <SosHoldButton label={t('sos.hold')} />
+    group && <SosHoldButton label={t('sos.hold')} {...sosHandlers} />
   );
   const hasSideFooter = useHasSideFooter() && !!footer;
   return (
@@ -71,7 +73,8 @@ export function SosScreen(): ReactElement {
           <StartSharingButton isEmergency />
         </Column>
       )}
-      {isDelivered && <SosHoldButton label={t('sos.holdAgain')} />}
+      {isDelivered && <SosHoldButton label={t('sos.holdAgain')} {...sosHandlers} />}
+      {sosDialog}
     </StackScreen>
   );
 }

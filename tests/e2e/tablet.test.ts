@@ -92,6 +92,19 @@ test('“Open the map” in an empty list gives the map the whole width', async 
   await expect(tablet.page.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
 });
 
+test('a rotation keeps the SOS confirmation open', async ({ createAccount, openPhone }) => {
+  const hunter = await createAccount('Ann');
+  await createGroup('Elk camp', hunter, []);
+  const phone = await openPhone({ email: hunter.email });
+  await phone.openTab('Buddies');
+  await phone.pressButton('Hold for SOS');
+
+  await phone.page.setViewportSize({ width: 844, height: 390 });
+  await phone.map.waitUntilIdle();
+
+  await expect(phone.page.getByRole('dialog', { name: 'Send an SOS?' })).toBeVisible();
+});
+
 test('a rotation into the wide layout keeps the name typed for a track', async ({ openPhone }) => {
   const phone = await openPhone({ scenario: 'demo' });
   await phone.page.evaluate(() => window.preview.stores.recording.getState().startRecording());

@@ -71,7 +71,7 @@ test('account and settings', async ({ getMail, openPhone }) =>
     },
     { name: 'buddies-safetyNotice', variants: 'all', steps: [press('Start sharing')] },
     { name: 'standCheckIn-empty', steps: [press('I understand'), press(/^Check in to a stand/)] },
-    { name: 'buddies-confirmSos', steps: [press('Close'), press('Hold for SOS')] },
+    { name: 'buddies-confirmSos', variants: 'all', steps: [press('Close'), press('Hold for SOS')] },
     {
       name: 'sharePlan-empty',
       steps: [press('Cancel'), press(/^Shared plans/), press('Share a plan')],

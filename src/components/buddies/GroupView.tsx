@@ -19,10 +19,12 @@ import { Column } from '../common/Stack';
 import { ReturnRow } from '../rollCall/ReturnRow';
 import { StandRow } from '../rollCall/StandRow';
 import { SosHoldButton } from '../sos/SosHoldButton';
+import { useSosTrigger } from '../sos/useSosTrigger';
 import { BuddyList } from './BuddyList';
 import { ConnectionBanner } from './ConnectionBanner';
 import { GroupLinks } from './GroupLinks';
-import { SharingControls } from './SharingControls';
+import { HideCard } from './HideCard';
+import { StartSharingButton } from './StartSharingButton';
 
 /** With more buddies than this, their rows would push the hunter's own roll call out of view. */
 const MAX_LEADING_BUDDY_COUNT = 3;
@@ -33,6 +35,8 @@ export function GroupView({ group }: { group: Group }): ReactElement {
   const navigation = useNavigation();
   const isLandscapePhone = useIsLandscapePhone();
   const isWideLayout = useIsWideLayout();
+  const hasSharingGroup = useAppStore('sharing', state => state.sharingGroupId !== null);
+  const { sosHandlers, sosDialog } = useSosTrigger(() => navigation.navigate('Sos'));
   const deadlineMs = useAppStore('ownReturn', state => state.deadlineMs);
   const nowMs = useServerNowMs(15 * SECOND_MS);
   const isOverdue = deadlineMs !== null && deadlineMs <= nowMs;
@@ -40,7 +44,7 @@ export function GroupView({ group }: { group: Group }): ReactElement {
 
   const sosButton = (
     <Column gap="xs">
-      <SosHoldButton label={t('sos.hold')} onSent={() => navigation.navigate('Sos')} />
+      <SosHoldButton label={t('sos.hold')} {...sosHandlers} />
       <AppText variant="caption" color="onSurfaceVariant" isCentered maxFontSizeMultiplier={1.15}>
         {t('sos.disclaimer')}
       </AppText>
@@ -54,7 +58,7 @@ export function GroupView({ group }: { group: Group }): ReactElement {
       {hasTwoColumns && (
         <View style={styles.fill}>
           <ScrollView contentContainerStyle={styles.content}>
-            <SharingControls />
+            <HideCard />
           </ScrollView>
           <View style={styles.footer}>{sosButton}</View>
         </View>
@@ -64,7 +68,8 @@ export function GroupView({ group }: { group: Group }): ReactElement {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, hasTwoColumns && styles.secondColumnContent]}
         >
-          {!hasTwoColumns && <SharingControls />}
+          {!hasTwoColumns && <HideCard />}
+          {!hasSharingGroup && <StartSharingButton />}
           <ConnectionBanner />
           <AccountBanner />
           {isListLeading && <BuddyList group={group} />}
@@ -79,6 +84,7 @@ export function GroupView({ group }: { group: Group }): ReactElement {
         <NoticeSlot style={hasTwoColumns && styles.secondColumnContent} />
       </View>
       {!isLandscapePhone && <View style={[styles.footer, styles.divider]}>{sosButton}</View>}
+      {sosDialog}
     </View>
   );
 }

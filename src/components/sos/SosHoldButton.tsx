@@ -1,24 +1,22 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, Easing, StyleSheet } from 'react-native';
-import { useAppStore } from '../../hooks/useAppStore';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { RADII, SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
-import { ConfirmDialog } from '../common/ConfirmDialog';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
+import type { SosHandlers } from './useSosTrigger';
 
 const HOLD_DURATION_MS = 1500;
 export const SOS_TARGET_SIZE = 56;
 
-/** A hold sends at once. A plain tap, which is all that a screen reader can do, asks first. */
-export function SosHoldButton({ label, onSent }: { label: string; onSent?(): void }): ReactElement {
-  const { t } = useTranslation();
+export function SosHoldButton({
+  label,
+  onHold,
+  onTap,
+}: SosHandlers & { label: string }): ReactElement {
   const styles = useStyles();
-  const sendSos = useAppStore('sos', state => state.sendSos);
   const [progress] = useState(() => new Animated.Value(0));
-  const [isConfirming, setIsConfirming] = useState(false);
 
   function startProgress(): void {
     Animated.timing(progress, {
@@ -29,48 +27,34 @@ export function SosHoldButton({ label, onSent }: { label: string; onSent?(): voi
     }).start();
   }
 
-  function raiseSos(): void {
-    setIsConfirming(false);
+  function completeHold(): void {
     progress.setValue(0);
-    sendSos();
-    onSent?.();
+    onHold();
   }
 
   return (
-    <>
-      <Touchable
-        delayLongPress={HOLD_DURATION_MS}
-        onPressIn={startProgress}
-        onPressOut={() => progress.setValue(0)}
-        onLongPress={raiseSos}
-        onPress={() => setIsConfirming(true)}
-        style={styles.button}
+    <Touchable
+      delayLongPress={HOLD_DURATION_MS}
+      onPressIn={startProgress}
+      onPressOut={() => progress.setValue(0)}
+      onLongPress={completeHold}
+      onPress={() => onTap()}
+      style={styles.button}
+    >
+      <Animated.View
+        style={[StyleSheet.absoluteFill, styles.progress, { transform: [{ scaleX: progress }] }]}
+      />
+      <Icon name="alarm-light-outline" color="onSafety" />
+      <AppText
+        variant="subheading"
+        color="onSafety"
+        isCentered
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}
       >
-        <Animated.View
-          style={[StyleSheet.absoluteFill, styles.progress, { transform: [{ scaleX: progress }] }]}
-        />
-        <Icon name="alarm-light-outline" color="onSafety" />
-        <AppText
-          variant="subheading"
-          color="onSafety"
-          isCentered
-          maxFontSizeMultiplier={1.3}
-          style={styles.label}
-        >
-          {label}
-        </AppText>
-      </Touchable>
-      {isConfirming && (
-        <ConfirmDialog
-          isDestructive
-          title={t('sos.confirmation.title')}
-          message={t('sos.confirmation.message')}
-          confirmLabel={t('sos.confirmation.confirm')}
-          onConfirm={raiseSos}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+        {label}
+      </AppText>
+    </Touchable>
   );
 }
 

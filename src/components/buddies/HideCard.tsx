@@ -6,27 +6,23 @@ import { useSharingStatus } from '../../hooks/useSharingStatus';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { RADII } from '../../styles/theme';
 import { SwitchRow } from '../common/SwitchRow';
-import { StartSharingButton } from './StartSharingButton';
 
-export function SharingControls(): ReactElement {
+export function HideCard(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isHidden, setHidden, sharingGroupId } = useAppStore('sharing', state => state);
+  const { isHidden, setHidden } = useAppStore('sharing', state => state);
   const status = useSharingStatus();
   return (
-    <>
-      <View style={styles.hideCard}>
-        <SwitchRow
-          icon="eye-off-outline"
-          iconColor="safetyStrong"
-          title={t('sharing.hide')}
-          subtitle={t(`sharing.states.${status}`)}
-          value={isHidden}
-          onChange={setHidden}
-        />
-      </View>
-      {sharingGroupId === null && <StartSharingButton />}
-    </>
+    <View style={styles.hideCard}>
+      <SwitchRow
+        icon="eye-off-outline"
+        iconColor="safetyStrong"
+        title={t('sharing.hide')}
+        subtitle={t(`sharing.states.${status}`)}
+        value={isHidden}
+        onChange={setHidden}
+      />
+    </View>
   );
 }
 
