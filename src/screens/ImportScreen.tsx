@@ -15,6 +15,7 @@ export function ImportScreen(): ReactElement {
   return (
     <StackScreen
       isModal
+      icon="file-import-outline"
       title={t('files.import.title')}
       isScrollable={!session || !('plan' in session)}
       footer={<ImportActions session={session} />}

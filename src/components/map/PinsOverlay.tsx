@@ -1,3 +1,4 @@
+import type { SymbolLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { useMemo, type ReactElement } from 'react';
 import type { Point } from '../../domain/point';
 import { useTheme } from '../../hooks/useTheme';
@@ -23,6 +24,10 @@ function shortenLabel(name: string): string {
 }
 
 function createPinLayers(colors: MapColors): OverlayLayer[] {
+  const pinLayout: SymbolLayerSpecification['layout'] = {
+    'icon-image': ['get', 'icon'],
+    'icon-anchor': 'bottom',
+  };
   return [
     // Dense dots would otherwise hide a buddy's label.
     assignTier('shape', {
@@ -36,14 +41,18 @@ function createPinLayers(colors: MapColors): OverlayLayer[] {
         'circle-stroke-width': 1,
       },
     }),
+    // In this tier a pin also yields to buddies and their labels.
+    assignTier('label', {
+      id: 'points-overview-pin',
+      type: 'symbol',
+      maxzoom: DETAIL_ZOOM,
+      layout: pinLayout,
+    }),
     {
       id: 'points-pin',
       type: 'symbol',
-      layout: {
-        'icon-image': ['get', 'icon'],
-        'icon-anchor': 'bottom',
-        'icon-allow-overlap': ['step', ['zoom'], false, DETAIL_ZOOM, true],
-      },
+      minzoom: DETAIL_ZOOM,
+      layout: { ...pinLayout, 'icon-allow-overlap': true },
     },
   ];
 }
