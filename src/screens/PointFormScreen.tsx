@@ -9,6 +9,7 @@ import { useDiscardGuard } from '../components/common/useDiscardGuard';
 import { PointFields } from '../components/points/PointFields';
 import type { Point } from '../domain/point';
 import { useStores } from '../hooks/useAppStore';
+import { useDraftPointMarker } from '../hooks/useDraftPointMarker';
 import { useOpenMap } from '../hooks/useOpenMap';
 import { usePointForm } from '../hooks/usePointForm';
 import { useStartNavigation } from '../hooks/useStartNavigation';
@@ -22,6 +23,7 @@ export function PointFormScreen({
   const { canNavigate, startNavigation } = useStartNavigation();
   const { control, hasChanges, submitForm } = usePointForm(route.params);
   const { allowLeaving, discardDialog } = useDiscardGuard(hasChanges);
+  useDraftPointMarker(control, 'coordinate' in route.params ? route.params.coordinate : null);
 
   function showSavedPoint(point: Point): void {
     allowLeaving();

@@ -31,6 +31,8 @@ export interface MapState {
   isFollowing: boolean;
   isHeadingUp: boolean;
   selection: MapSelection | null;
+  /** Where the open point form would save its point. */
+  draftCoordinate: Coordinate | null;
   /** The sheet or dialog that is open over a map. */
   modalName: MapModalName | null;
   setCamera(viewport: MapViewport): void;
@@ -47,6 +49,7 @@ export interface MapState {
   /** Has an effect only while the map follows the user heading up. */
   rotateToHeading(headingDeg: number | null): void;
   setSelection(selection: MapSelection | null): void;
+  setDraftCoordinate(coordinate: Coordinate | null): void;
   setModalName(modalName: MapModalName | null): void;
 }
 
@@ -67,6 +70,7 @@ export function createMapStore(
     isFollowing: savedCamera === null,
     isHeadingUp: false,
     selection: null,
+    draftCoordinate: null,
     modalName: null,
     setCamera({ bounds, ...camera }) {
       visibleBounds = bounds;
@@ -116,6 +120,9 @@ export function createMapStore(
     },
     setSelection(selection) {
       set({ selection, fittedTarget: null });
+    },
+    setDraftCoordinate(draftCoordinate) {
+      set({ draftCoordinate });
     },
     setModalName(modalName) {
       set({ modalName });

@@ -1,9 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { projectCoordinate } from '../../src/utils/geodesy';
-import { toLonLat } from '../../src/utils/geoJson';
 import { addPoint, ORIGIN } from '../support/records';
-import { launchApp, runAndSettle } from '../support/renderApp';
+import { fillField, launchApp, runAndSettle } from '../support/renderApp';
 
 const ELSEWHERE = projectCoordinate(ORIGIN, 90, 500);
 
@@ -67,9 +66,20 @@ test('a rotation keeps the center of a panned map', async () => {
 test('in the wide layout, the map marks the point that the form adds', async () => {
   const { map } = await launchWithFix({ width: 1024, height: 768 });
 
-  map.longPress(ELSEWHERE);
+  await runAndSettle(() => map.longPress({ lat: 45.01, lon: -110.01 }));
 
   expect(map.getFeatures('draft-point')).toMatchObject([
-    { geometry: { coordinates: toLonLat(ELSEWHERE) } },
+    { geometry: { coordinates: [-110.01, 45.01] } },
+  ]);
+});
+
+test('the mark of a new point follows the typed coordinates', async () => {
+  const { map } = await launchWithFix({ width: 1024, height: 768 });
+  await runAndSettle(() => map.longPress(ELSEWHERE));
+
+  await fillField('Coordinates', '45.002, -110.003');
+
+  expect(map.getFeatures('draft-point')).toMatchObject([
+    { geometry: { coordinates: [-110.003, 45.002] } },
   ]);
 });
