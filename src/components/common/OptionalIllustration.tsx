@@ -4,14 +4,17 @@ import { SPACING } from '../../styles/theme';
 import type { IconName } from './Icon';
 import { RIDGE_ASPECT_RATIO, RidgeIllustration } from './RidgeIllustration';
 
-/** Takes a column's free height, and is empty when the drawing does not fit in it. */
+const MIN_WIDTH = 160;
+
+/** Fits the drawing in a column's free height, and is empty when it would be under `MIN_WIDTH`. */
 export function OptionalIllustration({ icon }: { icon: IconName }): ReactElement {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const fittedWidth = Math.min(width, (height - SPACING.sm) * RIDGE_ASPECT_RATIO);
   return (
     <View onLayout={event => setSize(event.nativeEvent.layout)} style={styles.frame}>
-      {height >= width / RIDGE_ASPECT_RATIO + SPACING.sm && (
+      {fittedWidth >= MIN_WIDTH && (
         <View style={styles.overlay}>
-          <RidgeIllustration icon={icon} width={width} />
+          <RidgeIllustration icon={icon} width={fittedWidth} />
         </View>
       )}
     </View>
