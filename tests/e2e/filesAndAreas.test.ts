@@ -49,6 +49,6 @@ test('offline, an area drawn around the hunter has its acreage and says inside',
   await phone.page.getByRole('textbox', { name: 'Name' }).fill('Back forty');
   await phone.pressButton('Save');
 
-  await expect(phone.page.getByText(/^You’re inside/)).toBeVisible();
+  await expect(phone.page.getByText(/^You’re\sinside/)).toBeVisible();
   await expect(phone.page.getByText(/^(39|40)\.\d acres$/)).toBeVisible();
 });
