@@ -5,9 +5,10 @@ import {
 } from '@react-navigation/native';
 import { useContext } from 'react';
 import { Keyboard } from 'react-native';
+import { useIsLandscapePhone } from './useIsShortLayout';
 import { useIsWideLayout } from './useIsWideLayout';
 
-/** In the wide layout these lists stay open beside the map while it shows one of their rows. */
+/** On a tablet these lists stay open beside the map while it shows one of their rows. */
 const LIST_ROUTE_NAMES = ['Tabs', 'Search', 'Charts'];
 
 /** Returns a function that brings the main map into view. */
@@ -15,8 +16,10 @@ export function useOpenMap(): () => void {
   const navigation = useNavigation();
   const container = useContext(NavigationContainerRefContext);
   const isWideLayout = useIsWideLayout();
+  // Beside a list, a landscape phone's card would leave only a strip of map.
+  const isLandscapePhone = useIsLandscapePhone();
   return () => {
-    if (!isWideLayout) {
+    if (!isWideLayout || isLandscapePhone) {
       navigation.navigate('Tabs', { screen: 'Map' }, { pop: true });
       return;
     }

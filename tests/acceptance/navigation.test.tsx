@@ -100,6 +100,15 @@ test('after arrival the arrow and distance stay until End', async () => {
   expect(screen.queryByText('Arrived')).toBeNull();
 });
 
+test('on the target itself the panel shows no arrow', async () => {
+  const phone = await navigateToPoint();
+  expect(screen.getByRole('img', { name: /^Arrow/ })).toBeOnTheScreen();
+
+  await moveTo(phone, [0, 0]);
+
+  expect(screen.queryByRole('img', { name: /^Arrow/ })).toBeNull();
+});
+
 test('on the target itself the panel shows no bearing', async () => {
   const phone = await navigateToPoint();
   await moveTo(phone, [0, 0]);

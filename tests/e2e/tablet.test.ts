@@ -117,3 +117,15 @@ test('a rotation into the wide layout keeps the name typed for a track', async (
 
   await expect(phone.page.getByLabel('Name')).toHaveValue('Walk to the saddle');
 });
+
+test('on a phone in landscape, a point of the list opens on the whole map', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({ scenario: 'demo' });
+  await phone.page.setViewportSize({ width: 844, height: 390 });
+  await phone.openTab('Points');
+
+  await phone.pressButton(/^Truck/);
+
+  await expect(phone.page.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore, useStores } from '../../hooks/useAppStore';
+import { MIN_DIRECTION_DISTANCE_M } from '../../hooks/useDirectionText';
 import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useNowMs } from '../../hooks/useNowMs';
 import { SECOND_MS } from '../../utils/formatTime';
@@ -34,13 +35,16 @@ export function NavigationPanel(): ReactElement | null {
   const { name, plan, progress } = session;
   const { status, title } = description;
   const statusVariant = isShortLayout ? 'caption' : 'label';
+  const isOnTarget = guidance !== null && guidance.distanceM < MIN_DIRECTION_DISTANCE_M;
 
   return (
     <MapCard>
       <Row gap="md">
-        {guidance ? (
+        {guidance && !isOnTarget && (
           <SteeringArrow bearingDeg={guidance.steeringBearingDeg} isDimmed={isFixStale} />
-        ) : (
+        )}
+        {isOnTarget && <IconBadge icon="map-marker-check" />}
+        {!guidance && (
           <IconBadge
             icon={plan ? 'crosshairs-question' : 'eye-off-outline'}
             color="onSurfaceVariant"

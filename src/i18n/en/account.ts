@@ -38,7 +38,7 @@ export const account = {
   },
   confirmation: {
     title: 'Confirm your email',
-    message: 'Until you do, SOS alerts can’t reach you while the app is closed.',
+    message: 'Until then, an SOS reaches you only in the app.',
     action: 'Confirm',
   },
   changePassword: 'Set a new password',

@@ -82,7 +82,7 @@ export const sharing = {
   states: {
     sharing: 'Off. Your buddies can see you.',
     waitingForGps: 'Off. Your buddies see you once GPS has a position.',
-    notConnected: 'Off. Your buddies see your last position until you reconnect.',
+    notConnected: 'Off. Buddies see only your last position.',
     showPending: 'Off, pending. Your buddies see you once the server is reached.',
     notSharing: 'Off, but you aren’t sharing yet.',
     hidden: 'On. No group can see you.',
@@ -117,7 +117,7 @@ export const sharing = {
   safetyNotice: {
     title: 'Before you share',
     message:
-      'The map can’t tell you whether a shot is safe. Positions lag, buddies can be hidden, and other people aren’t on it. Always be sure of your target and what is beyond it.\n\nSome states restrict electronic aids while hunting. Check your regulations.',
+      'The map can’t tell you whether a shot is safe. Positions lag, buddies can be hidden, and other people aren’t on it. Always be sure of your target and what is beyond it.\n\nSome states restrict electronic aids while hunting. Check the regulations where you hunt.',
     confirm: 'I understand',
   },
 } as const;
