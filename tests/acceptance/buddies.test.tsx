@@ -25,6 +25,16 @@ test('a buddy has a marker with initials, name and age, and a row with distance 
   );
 });
 
+test('a marker gives the whole name when another buddy has the same first name', async () => {
+  const { server, broadcast, getFeatures } = await launchBuddyApp({
+    prepareServer: ({ members }) => members.push(createMember('kim', 'Jo Kim')),
+  });
+
+  await broadcast('position', createPosition(server.getTimeMs()));
+
+  expect(getFeatures('buddies')[0]!.properties!.label).toMatch(/^Jo Ruiz · /);
+});
+
 test('a position that was queued for 20 minutes shows as 20 minutes old, and grey', async () => {
   const { server, broadcast, getFeatures } = await launchBuddyApp();
 

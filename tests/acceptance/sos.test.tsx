@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createAlert } from '../support/buddyRecords';
 import { launchBuddyApp } from '../support/launchBuddyApp';
-import { fillField, pressButton, runAndSettle } from '../support/renderApp';
+import { fillField, openTab, pressButton, runAndSettle } from '../support/renderApp';
 
 async function holdSosButton() {
   const button = await screen.findByRole('button', { name: /Hold for SOS/ });
@@ -144,4 +144,14 @@ test('saving a track leaves the card of an SOS open', async () => {
   await pressButton('Save');
 
   expect(screen.getByRole('button', { name: 'On my way' })).toBeOnTheScreen();
+});
+
+test("the sender's row in Buddies names the SOS", async () => {
+  await launchBuddyApp({
+    prepareServer: server => (server.alerts = [createAlert(server.getTimeMs())]),
+  });
+
+  await openTab('Buddies');
+
+  expect(screen.getByText(/^SOS · /)).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { clusterMarkers, getClusterCenter } from '../../domain/buddies/markerClusters';
 import { getActiveStand, getVisiblePosition } from '../../domain/buddies/member';
+import { createShortNameGetter } from '../../domain/buddies/shortName';
 import { useAppStore, useStores } from '../../hooks/useAppStore';
 import { useMappedBuddies } from '../../hooks/useBuddies';
 import { useNowMs } from '../../hooks/useNowMs';
@@ -27,21 +28,19 @@ export function BuddiesOverlay(): ReactElement {
   const zoom = useMarkerZoom();
   const nowMs = useNowMs(buddies.length > 0 ? MARKER_AGE_INTERVAL_MS : HOUR_MS);
   const layers = useMemo(() => createBuddyLayers(colors), [colors]);
-  const markers = useMemo(
-    () =>
-      buddies.flatMap((buddy): BuddyMarker[] => {
-        const { userId, displayName } = buddy;
-        const position = getVisiblePosition(buddy, nowMs);
-        // The SOS marker, which is never clustered, stands for its sender.
-        if (!position || buddyAlerts.some(alert => alert.userId === userId)) {
-          return [];
-        }
-        return [
-          { ...position, userId, displayName, standName: getActiveStand(buddy, nowMs)?.name },
-        ];
-      }),
-    [buddies, buddyAlerts, nowMs],
-  );
+  const markers = useMemo(() => {
+    const getShortName = createShortNameGetter(buddies);
+    return buddies.flatMap((buddy): BuddyMarker[] => {
+      const { userId, displayName } = buddy;
+      const position = getVisiblePosition(buddy, nowMs);
+      // The SOS marker, which is never clustered, stands for its sender.
+      if (!position || buddyAlerts.some(alert => alert.userId === userId)) {
+        return [];
+      }
+      const standName = getActiveStand(buddy, nowMs)?.name;
+      return [{ ...position, userId, displayName, shortName: getShortName(buddy), standName }];
+    });
+  }, [buddies, buddyAlerts, nowMs]);
   const getTextShift = useTextShift(markers);
   const data = useMemo(
     () => createFeatureCollection(createBuddyFeatures(markers, { zoom, nowMs, t, getTextShift })),

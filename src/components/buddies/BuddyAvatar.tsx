@@ -8,11 +8,14 @@ import { IconBadge } from '../common/IconBadge';
 
 interface Props {
   name: string;
-  state: 'current' | 'stale' | 'hidden';
+  state: 'current' | 'stale' | 'hidden' | 'sos';
 }
 
 export function BuddyAvatar({ name, state }: Props): ReactElement {
   const { colors } = useTheme();
+  if (state === 'sos') {
+    return <IconBadge icon="alarm-light" color="onSos" fill="sos" />;
+  }
   if (state === 'hidden') {
     return <IconBadge icon="eye-off-outline" color="surface" fill="onSurfaceVariant" />;
   }

@@ -26,15 +26,14 @@ interface RowProps {
 function BuddyRow({ buddy, origin, nowMs }: RowProps): ReactElement {
   const showOnMap = useShowOnMap();
   const { position, state, text } = useBuddyStatus(buddy, nowMs);
+  const kind = state === 'sos' ? 'sos' : 'buddy';
   return (
     <ListRow
       title={buddy.displayName}
       subtitle={text}
       leading={<BuddyAvatar name={buddy.displayName} state={state} />}
       trailing={origin && position && <DirectionLabel from={origin} to={position} />}
-      onPress={
-        position ? () => showOnMap({ kind: 'buddy', id: buddy.userId }, position) : undefined
-      }
+      onPress={position ? () => showOnMap({ kind, id: buddy.userId }, position) : undefined}
     />
   );
 }

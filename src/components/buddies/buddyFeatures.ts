@@ -1,12 +1,7 @@
 import type { Feature } from 'geojson';
 import type { TFunction } from 'i18next';
 import { clusterMarkers, getClusterCenter } from '../../domain/buddies/markerClusters';
-import {
-  getFirstName,
-  getInitials,
-  isPositionStale,
-  type SharedPosition,
-} from '../../domain/buddies/member';
+import { getInitials, isPositionStale, type SharedPosition } from '../../domain/buddies/member';
 import { formatAge } from '../../utils/formatTime';
 import type { Coordinate } from '../../utils/geodesy';
 import { createPointFeature } from '../../utils/geoJson';
@@ -16,6 +11,7 @@ import type { TextShift } from './useTextShift';
 export interface BuddyMarker extends SharedPosition {
   userId: string;
   displayName: string;
+  shortName: string;
   standName?: string;
 }
 
@@ -32,13 +28,13 @@ const MIN_DOT_OFFSET_PX = 14;
 const MIN_DOT_OFFSET_WITH_SHIFT_PX = 28;
 
 export function formatMarkerLabel(name: string, { timeMs }: SharedPosition, nowMs: number): string {
-  return `${getFirstName(name)} · ${formatAge(nowMs - timeMs)}`;
+  return `${name} · ${formatAge(nowMs - timeMs)}`;
 }
 
 /** "Jo, Max · 12 s", with the age of the oldest position. */
 function formatMemberLine(members: BuddyMarker[], { nowMs, t }: FeatureOptions): string {
   const names = members
-    .map(({ displayName }) => getFirstName(displayName))
+    .map(({ shortName }) => shortName)
     .sort()
     .slice(0, MAX_LABEL_NAME_COUNT)
     .join(', ');
@@ -54,7 +50,7 @@ function createSingleFeature(
 ): Feature {
   const textShift = getTextShift(marker);
   const labelLines = [
-    formatMarkerLabel(marker.displayName, marker, nowMs),
+    formatMarkerLabel(marker.shortName, marker, nowMs),
     ...(marker.standName ? [t('stand.on', { name: marker.standName })] : []),
   ];
   return createPointFeature(marker, {

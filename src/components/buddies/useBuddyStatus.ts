@@ -9,13 +9,14 @@ import {
   type SharedPosition,
 } from '../../domain/buddies/member';
 import { getRollCallStatus } from '../../domain/buddies/rollCall';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useIsLive } from '../../hooks/useBuddies';
 import { formatDeadline } from '../../utils/formatDeadline';
 import { formatAge } from '../../utils/formatTime';
 
 interface BuddyStatus {
   position: SharedPosition | null;
-  state: 'current' | 'stale' | 'hidden';
+  state: 'current' | 'stale' | 'hidden' | 'sos';
   text: string;
 }
 
@@ -47,10 +48,14 @@ function describeRollCall(t: TFunction, buddy: Member, nowMs: number): string | 
 export function useBuddyStatus(buddy: Member, nowMs: number): BuddyStatus {
   const { t } = useTranslation();
   const isLive = useIsLive();
+  const hasSos = useAppStore('sos', state =>
+    state.buddyAlerts.some(({ userId }) => userId === buddy.userId),
+  );
   const position = getVisiblePosition(buddy, nowMs);
   const stand = getActiveStand(buddy, nowMs);
   const level = position?.batteryLevel ?? null;
   const parts = [
+    hasSos && t('sos.title'),
     stand && t('stand.on', { name: stand.name }),
     describePosition(t, buddy, nowMs),
     level !== null &&
@@ -61,6 +66,9 @@ export function useBuddyStatus(buddy: Member, nowMs: number): BuddyStatus {
     describeRollCall(t, buddy, nowMs),
   ];
   const text = parts.filter(Boolean).join(' · ');
+  if (hasSos) {
+    return { position, state: 'sos', text };
+  }
   if (buddy.isHidden) {
     return { position, state: 'hidden', text };
   }

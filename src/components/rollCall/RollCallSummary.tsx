@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  getRollCallName,
-  getRollCallStatus,
-  ROLL_CALL_STATUSES,
-} from '../../domain/buddies/rollCall';
+import { getRollCallStatus, ROLL_CALL_STATUSES } from '../../domain/buddies/rollCall';
+import { createShortNameGetter } from '../../domain/buddies/shortName';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useMembers } from '../../hooks/useBuddies';
 import { useNowMs } from '../../hooks/useNowMs';
@@ -29,12 +26,13 @@ export function RollCallSummary(): ReactElement {
   const ownId = useAppStore('account', state => state.user?.id);
   const isSharing = useIsSharing();
   const nowMs = useNowMs(MINUTE_MS);
+  const getShortName = createShortNameGetter(members);
   const entries = members.map(member => {
     const status = getRollCallStatus(member, nowMs);
     // The server does not echo the hunter's own positions.
     return member.userId === ownId
       ? { name: t('rollCall.you'), status: status === 'unknown' && isSharing ? 'inWoods' : status }
-      : { name: getRollCallName(member, members), status };
+      : { name: getShortName(member), status };
   });
   return (
     <View style={styles.summary}>

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
-import { getActiveStand, getFirstName, getVisiblePosition } from '../../domain/buddies/member';
+import { getActiveStand, getVisiblePosition } from '../../domain/buddies/member';
 import { isAtStand } from '../../domain/buddies/rollCall';
+import { createShortNameGetter } from '../../domain/buddies/shortName';
 import { useBuddies } from '../../hooks/useBuddies';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useTheme } from '../../hooks/useTheme';
@@ -22,10 +23,11 @@ export function StandsOverlay(): ReactElement {
     [colors],
   );
   const data = useMemo(() => {
+    const getShortName = createShortNameGetter(buddies);
     const features = buddies.flatMap(buddy => {
       const stand = getActiveStand(buddy, nowMs);
       return stand && !isAtStand(getVisiblePosition(buddy, nowMs), stand)
-        ? createPointFeature(stand, { label: `${stand.name} · ${getFirstName(buddy.displayName)}` })
+        ? createPointFeature(stand, { label: `${stand.name} · ${getShortName(buddy)}` })
         : [];
     });
     return createFeatureCollection(features);

@@ -1,6 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createShortNameGetter } from '../../domain/buddies/shortName';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useBuddies } from '../../hooks/useBuddies';
 import { useLocatedAlerts } from '../../hooks/useLocatedAlerts';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useTheme } from '../../hooks/useTheme';
@@ -29,24 +31,27 @@ export function SosOverlay(): ReactElement {
   const nowMs = useNowMs(alerts.length > 0 ? MARKER_AGE_INTERVAL_MS : HOUR_MS);
   const layers = useMemo(() => createSosLayers(colors), [colors]);
   const getTextShift = useTextShift(alerts.flatMap(({ position }) => position ?? []));
+  const buddies = useBuddies();
   const data = useMemo(() => {
+    const getShortName = createShortNameGetter(buddies);
     const features = alerts.flatMap(({ userId: id, displayName, position }) => {
       if (!position) {
         return [];
       }
+      const name = getShortName({ userId: id, displayName });
       const textShift = getTextShift(position);
       const marker = createPointFeature(position, {
         id,
         title: t('sos.title'),
         ...(textShift && { textShift }),
-        label: `${t('sos.title')} · ${formatMarkerLabel(displayName, position, nowMs)}`,
+        label: `${t('sos.title')} · ${formatMarkerLabel(name, position, nowMs)}`,
       });
       return fix && id === selectedId
         ? [createLineFeature([fix, position], { id }), marker]
         : [marker];
     });
     return createFeatureCollection(features);
-  }, [alerts, fix, getTextShift, nowMs, selectedId, t]);
+  }, [alerts, buddies, fix, getTextShift, nowMs, selectedId, t]);
   return (
     <MapOverlay
       id="sos"

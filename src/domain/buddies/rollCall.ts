@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '../../utils/formatTime';
 import { getDistanceM, type Coordinate } from '../../utils/geodesy';
-import { getActiveStand, getFirstName, getVisiblePosition, type Member } from './member';
+import { getActiveStand, getVisiblePosition, type Member } from './member';
 
 export const DEADLINE_STEP_MS = 15 * MINUTE_MS;
 const MAX_DEADLINE_OFFSET_MS = 48 * HOUR_MS;
@@ -56,13 +56,4 @@ export function findOccupant(
   nowMs: number,
 ): Member | undefined {
   return members.find(member => isAtStand(getActiveStand(member, nowMs), coordinate));
-}
-
-/** The first name, or the whole `displayName` when another of `members` has the same first name. */
-export function getRollCallName(member: Member, members: readonly Member[]): string {
-  const firstName = getFirstName(member.displayName);
-  const isAmbiguous = members.some(
-    other => other.userId !== member.userId && getFirstName(other.displayName) === firstName,
-  );
-  return isAmbiguous ? member.displayName : firstName;
 }
