@@ -56,6 +56,16 @@ test('a drawn area is listed with its acreage after a restart', async () => {
   expect(screen.getByText('Area · 40.0 acres')).toBeOnTheScreen();
 });
 
+test("an area's row says that its distance is to the center", async () => {
+  const phone = await drawCorners(SQUARE);
+  await runAndSettle(() => phone.emitFix(SQUARE[0]));
+  await pressButton('Name and save');
+  await fillField('Name', 'Back forty');
+  await pressDialogButton('Save');
+  await openTab('Points');
+  expect(screen.getByRole('button', { name: /^Back forty/ })).toHaveTextContent(/to center$/);
+});
+
 async function reopenEditor(phone: TestPhone) {
   await relaunchApp(phone);
   await pressButton('Tools');

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createPhoneState } from '../../dev/phoneState';
 import { createTestPhone, type TestPhone, type TestPhoneOptions } from '../support/createTestPhone';
-import { createLine, type Offset, toCoordinate } from '../support/guidanceFixtures';
+import {
+  createLine,
+  createStraightRoute,
+  type Offset,
+  toCoordinate,
+} from '../support/guidanceFixtures';
 import { addPoint, ORIGIN } from '../support/records';
 import {
   fillField,
@@ -98,6 +103,24 @@ test('after arrival the arrow and distance stay until End', async () => {
   expect(screen.getByLabelText(/^Arrow: 270°/)).toBeOnTheScreen();
   await pressButton('End');
   expect(screen.queryByText('Arrived')).toBeNull();
+});
+
+test('a bearing that differs from the way of the trail is captioned as direct', async () => {
+  const phone = await createTestPhone({ isSubscriber: true });
+  const route = createStraightRoute([
+    [0, 0],
+    [500, 0],
+    [500, 500],
+  ]);
+  const [start, , end] = route.waypoints;
+  phone.stores.routes.getState().saveRoute({ ...route, waypoints: [start, end] });
+  await renderApp(phone);
+  await moveTo(phone, [0, 0]);
+  await openTab('Routes & Tracks');
+
+  await pressButton('Navigate');
+
+  expect(screen.getByText('NE direct')).toBeOnTheScreen();
 });
 
 test('on the target itself the panel shows no arrow', async () => {

@@ -126,6 +126,22 @@ test('a screen reader skips the swipe action of a closed row', async () => {
   expect(screen.queryByRole('button', { name: 'Delete Truck' })).toBeNull();
 });
 
+test('only the point whose card is open has a halo', async () => {
+  const phone = await launchApp();
+  const map = phone.mapRenderer.getMap();
+  await runAndSettle(() => {
+    addPoint(phone, { name: 'Truck' });
+    addPoint(phone, { name: 'Oak stand', lat: 45.01, lon: -110.01 });
+  });
+  await openTab('Points');
+
+  await pressButton(/^Oak stand/);
+
+  expect(map.getFeatures('selected-point')).toMatchObject([
+    { geometry: { coordinates: [-110.01, 45.01] } },
+  ]);
+});
+
 test('search ignores case and apostrophes', async () => {
   await openPointList();
   await fillField('Search points', 'BOBS');

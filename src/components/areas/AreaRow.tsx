@@ -32,7 +32,7 @@ export function AreaRow({ area, origin, onDeleteRequest }: Props): ReactElement 
           subtitle={details.filter(Boolean).join(' · ')}
           subtitleLineCount={1}
           leading={<IconBadge icon={AREA_ICON} />}
-          trailing={origin && <DirectionLabel from={origin} to={area} />}
+          trailing={origin && <DirectionLabel from={origin} to={area} isCenter />}
           onPress={() => showArea(area)}
         />
       </Card>

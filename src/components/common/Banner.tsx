@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import type { ColorToken } from '../../styles/colors';
-import { FLOATING_SHADOW, FORM_MAX_WIDTH, RADII, SPACING } from '../../styles/theme';
+import { FLOATING_SHADOW, RADII, SPACING } from '../../styles/theme';
 import { preventOrphanWord } from '../../utils/lineBreaks';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -21,6 +21,8 @@ const TONE_COLORS: Record<BannerTone, { fill: ColorToken; accent: ColorToken }> 
 
 /** The action wraps below a message that it would leave narrower than this. */
 const MIN_MESSAGE_WIDTH = 160;
+/** Spans any map that is too narrow for a side panel. */
+const MAX_FLOATING_WIDTH = 616;
 
 interface Props {
   icon: IconName;
@@ -58,7 +60,7 @@ export function Banner({
       <View style={[styles.body, !!message && styles.wrappingBody]}>
         <Column
           style={[
-            isFloating ? styles.floatingText : styles.text,
+            isFloating && !(title && message) ? styles.floatingText : styles.text,
             message ? styles.wrappingText : styles.fill,
           ]}
         >
@@ -86,7 +88,7 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: SPACING.lg, borderRadius: RADII.card },
-  floating: { maxWidth: FORM_MAX_WIDTH, boxShadow: FLOATING_SHADOW },
+  floating: { maxWidth: MAX_FLOATING_WIDTH, boxShadow: FLOATING_SHADOW },
   floatingText: { paddingVertical: SPACING.sm },
   text: { paddingVertical: SPACING.md },
   fill: { flex: 1 },

@@ -9,8 +9,15 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 
+interface Props {
+  from: Coordinate;
+  to: Coordinate;
+  /** Says that `to` is the center of an area, which `from` may be inside. */
+  isCenter?: boolean;
+}
+
 /** The distance and direction at the end of a list row. */
-export function DirectionLabel({ from, to }: { from: Coordinate; to: Coordinate }): ReactElement {
+export function DirectionLabel({ from, to, isCenter }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const distanceM = getDistanceM(from, to);
@@ -18,6 +25,7 @@ export function DirectionLabel({ from, to }: { from: Coordinate; to: Coordinate 
     return <AppText variant="bodyStrong">{t('common.here')}</AppText>;
   }
   const bearingDeg = getBearingDeg(from, to);
+  const compassPoint = formatCompassPoint(bearingDeg);
   return (
     <View style={styles.label}>
       <AppText variant="bodyStrong">{formatDistance(distanceM)}</AppText>
@@ -29,7 +37,7 @@ export function DirectionLabel({ from, to }: { from: Coordinate; to: Coordinate 
           rotationDeg={Math.round(bearingDeg)}
         />
         <AppText variant="label" color="onSurfaceVariant">
-          {formatCompassPoint(bearingDeg)}
+          {isCenter ? t('common.toCenter', { compassPoint }) : compassPoint}
         </AppText>
       </Row>
     </View>

@@ -5,6 +5,7 @@ import { BuddiesOverlay } from '../buddies/BuddiesOverlay';
 import { RangeRingsOverlay } from '../compass/RangeRingsOverlay';
 import { NavigationOverlay } from '../navigation/NavigationOverlay';
 import { DraftPointOverlay } from '../points/DraftPointOverlay';
+import { SelectedPointOverlay } from '../points/SelectedPointOverlay';
 import { StandsOverlay } from '../rollCall/StandsOverlay';
 import { SelectedRouteOverlay } from '../routes/SelectedRouteOverlay';
 import { RulerOverlay } from '../ruler/RulerOverlay';
@@ -28,6 +29,7 @@ export function MainMapOverlays(): ReactElement {
       <SelectedRouteOverlay />
       <RulerOverlay />
       <PlaceOverlay />
+      <SelectedPointOverlay />
       <PointsOverlay onPointPress={id => setSelection({ kind: 'point', id })} />
       <DraftPointOverlay />
       <StandsOverlay />

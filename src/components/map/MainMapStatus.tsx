@@ -21,6 +21,7 @@ import { MapChipRow } from './MapChipRow';
 /** The chips come first, so that a banner never moves the one that hides the hunter. */
 export function MainMapStatus(): ReactElement {
   const { hasLocationBanner, hasMinimalHeader } = useMapChromeLayout();
+  const hasRecordingCard = useAppStore('map', state => state.selection?.kind === 'recording');
   const hasGroup = useAppStore('groups', state => state.activeGroupId !== null);
   const isAccuracyPoor = useIsAccuracyPoor();
   // A short screen has no room for two banners; the record control also shows a pause.
@@ -43,7 +44,7 @@ export function MainMapStatus(): ReactElement {
         <OverdueChip />
         <OffRouteChip />
         {hasGroup && <VisibleCountChip />}
-        <RecordingChip />
+        {!hasRecordingCard && <RecordingChip />}
         <NorthChip />
         <ChartChip />
         <LightChip />

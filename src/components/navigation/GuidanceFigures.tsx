@@ -6,7 +6,11 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { formatCompassPoint } from '../../utils/formatBearing';
 import { formatMeasurement, measureDistance } from '../../utils/formatDistance';
 import { measureDuration } from '../../utils/formatTime';
+import { normalizeBearing } from '../../utils/geodesy';
 import { Figure, FigureRow } from '../common/Figure';
+
+/** From this angle between the arrow and the bearing, the caption says that the bearing is direct. */
+const MIN_DIRECT_CAPTION_ANGLE_DEG = 10;
 
 interface Props {
   guidance: Guidance;
@@ -17,7 +21,9 @@ interface Props {
 export function GuidanceFigures({ guidance, isFinalLeg, isDimmed }: Props): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { distanceM, bearingDeg, travelTimeMs } = guidance;
+  const { distanceM, bearingDeg, steeringBearingDeg, travelTimeMs } = guidance;
+  const compassPoint = formatCompassPoint(bearingDeg);
+  const angleDeg = Math.abs(normalizeBearing(bearingDeg - steeringBearingDeg + 180) - 180);
   const otherUnits = formatters.units === 'imperial' ? 'metric' : 'imperial';
   return (
     <FigureRow>
@@ -31,7 +37,11 @@ export function GuidanceFigures({ guidance, isFinalLeg, isDimmed }: Props): Reac
       ) : (
         <Figure
           {...formatters.measureBearing(bearingDeg)}
-          caption={formatCompassPoint(bearingDeg)}
+          caption={
+            angleDeg < MIN_DIRECT_CAPTION_ANGLE_DEG
+              ? compassPoint
+              : t('navigation.direct', { compassPoint })
+          }
           isDimmed={isDimmed}
         />
       )}

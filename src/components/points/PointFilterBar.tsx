@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { PointFilter } from '../../domain/pointList';
 import { useIsLandscapePhone } from '../../hooks/useIsShortLayout';
+import { useIsTabletLayout } from '../../hooks/useIsTabletLayout';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { SPACING } from '../../styles/theme';
 import { formatInteger } from '../../utils/formatDistance';
@@ -21,6 +22,7 @@ export function PointFilterBar({ filter, totalCount, onChange }: Props): ReactEl
   const { t } = useTranslation();
   const isWideLayout = useIsWideLayout();
   const isLandscapePhone = useIsLandscapePhone();
+  const isTabletLayout = useIsTabletLayout();
   const isOneRow = isLandscapePhone && !isWideLayout;
   // Above the keyboard, a short side panel has room for the chips or for a result.
   const hasChips = !isLandscapePhone || isOneRow || filter.query === '' || filter.category !== null;
@@ -35,12 +37,16 @@ export function PointFilterBar({ filter, totalCount, onChange }: Props): ReactEl
       </View>
       {hasChips && (
         <ScrollView
-          horizontal
+          horizontal={!isTabletLayout}
           role="radiogroup"
           aria-label={t('points.categoryFilter')}
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.chips, isOneRow && styles.rowChips]}
+          contentContainerStyle={[
+            styles.chips,
+            isOneRow && styles.rowChips,
+            isTabletLayout && styles.wrappedChips,
+          ]}
         >
           <Chip
             label={t('points.all', { number: formatInteger(totalCount) })}
@@ -68,5 +74,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.xs },
   rowSearch: { width: '40%', paddingLeft: SPACING.lg },
   rowChips: { paddingLeft: 0, paddingVertical: 0 },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  wrappedChips: { flexDirection: 'row', flexWrap: 'wrap' },
+  chips: { columnGap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 });

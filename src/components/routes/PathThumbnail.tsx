@@ -51,8 +51,8 @@ export function PathThumbnail({
           cx={start.x}
           cy={start.y}
           r={3.5}
-          fill={mapColors.band}
-          stroke={mapColors.casing}
+          fill={colors.surfaceVariant}
+          stroke={colors.onSurface}
           strokeWidth={1.5}
         />
       )}
@@ -61,8 +61,8 @@ export function PathThumbnail({
           cx={end.x}
           cy={end.y}
           r={3.5}
-          fill={mapColors.casing}
-          stroke={mapColors.band}
+          fill={colors.onSurface}
+          stroke={colors.surfaceVariant}
           strokeWidth={1.5}
         />
       )}

@@ -1,4 +1,3 @@
-import { useNavigationState } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenPanel } from '../../hooks/useOpenPanel';
@@ -6,7 +5,6 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { FLOATING_SHADOW, RADII, SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { Column } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
 import { MAP_CONTROL_SIZE } from '../map/MapControlButton';
 
@@ -18,11 +16,6 @@ export function MapSearchBox(): ReactElement {
   const openPanel = useOpenPanel();
   const styles = useStyles();
   const [width, setWidth] = useState(Infinity);
-  const isSearchOpen = useNavigationState(({ routes, index }) => routes[index]?.name === 'Search');
-  // In the wide layout the search screen stands beside the map, with a field of its own.
-  if (isSearchOpen) {
-    return <Column isFlexible pointerEvents="none" />;
-  }
   return (
     <Touchable
       aria-label={t('search.box')}

@@ -44,6 +44,7 @@ export function OwnItemRow({ item: { kind, record }, position }: Props): ReactEl
       subtitle={t(isArea ? 'search.kinds.area' : `points.categories.${record.category}`)}
       from={position}
       to={record}
+      isCenter={isArea}
       onPress={() => (isArea ? showArea(record) : showOnMap({ kind: 'point', id }, record))}
     />
   );

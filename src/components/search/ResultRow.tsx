@@ -13,16 +13,17 @@ interface Props {
   /** With both, the row shows the distance and direction. */
   from?: Coordinate | null;
   to?: Coordinate;
+  isCenter?: boolean;
   onPress(): void;
 }
 
-export function ResultRow({ icon, from, to, ...rowProps }: Props): ReactElement {
+export function ResultRow({ icon, from, to, isCenter, ...rowProps }: Props): ReactElement {
   return (
     <Card>
       <ListRow
         {...rowProps}
         leading={<IconBadge icon={icon} />}
-        trailing={from && to && <DirectionLabel from={from} to={to} />}
+        trailing={from && to && <DirectionLabel from={from} to={to} isCenter={isCenter} />}
       />
     </Card>
   );

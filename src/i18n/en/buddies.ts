@@ -110,7 +110,7 @@ export const sharing = {
   disconnect: 'Disconnect until the next hunt',
   disconnectHint: 'Stops sharing and SOS alerts, so nothing runs at home.',
   disconnectedTitle: 'You’re disconnected',
-  disconnectedMessage: 'Nothing is shared, and an SOS reaches you by email only.',
+  disconnectedMessage: 'Nothing new is shared, and an SOS reaches you by email only.',
   disconnectBlocked: 'End your SOS first.',
   connect: 'Connect',
   openBuddies: 'Open Buddies',

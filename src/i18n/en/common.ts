@@ -15,6 +15,7 @@ export const common = {
   retry: 'Try again',
   save: 'Save',
   saveFailed: 'Couldn’t save. Free up some storage on this device and try again.',
+  toCenter: '{{compassPoint}} to center',
   subscriberOnly: 'Needs a subscription',
   discard: {
     title: 'Discard your changes?',

@@ -12,6 +12,7 @@ export const navigation = {
     lastSeen: 'Seen {{age}} ago',
   },
   toNext: 'to next',
+  direct: '{{compassPoint}} direct',
   toGo: 'to go',
   turnRelative: 'Arrow: {{degrees}}° clockwise from the way you face',
   turnAbsolute: 'Arrow: {{degrees}}° clockwise from the top of the map',

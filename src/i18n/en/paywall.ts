@@ -15,7 +15,7 @@ export const paywall = {
   subscribe: 'Subscribe',
   restore: 'Restore purchase',
   outcomes: {
-    failed: 'The store couldn’t complete that. Your subscription hasn’t changed.',
+    failed: 'The store couldn’t complete that, so nothing has changed. Try again.',
     pending: 'Your purchase is waiting for approval. It unlocks as soon as the store confirms it.',
     nothingToRestore: 'This store account has no active subscription.',
   },

@@ -24,7 +24,7 @@ export const rollCall = {
   checkOutPending: 'Buddies don’t know you’re\u00a0out',
   checkedOutHint: 'Tap to set your next return time.',
   inGroup: 'In “{{name}}”.',
-  stored: 'The server has it. Buddies get an alert after.',
+  stored: 'The server has it. Buddies get an alert if you’re late.',
   passed: 'This time has passed, so your buddies get an alert.',
   queued: 'Not sent yet. No one gets an alert until the server has it.',
   queuedCheckOut: 'Not sent yet. It goes out when you have signal.',

@@ -35,6 +35,7 @@ export const VARIANT_SETS = {
     { frame: rotateFrame(FRAMES.smallPhone), theme: 'light' },
     { frame: rotateFrame(FRAMES.phone), theme: 'light' },
     { frame: FRAMES.tablet, theme: 'light' },
+    { frame: FRAMES.tablet, theme: 'night' },
     { frame: { ...FRAMES.tablet, width: 768, height: 1024 }, theme: 'dark' },
   ],
   keyboard: [
