@@ -49,6 +49,8 @@ export interface MapState {
   /** Has an effect only while the map follows the user heading up. */
   rotateToHeading(headingDeg: number | null): void;
   setSelection(selection: MapSelection | null): void;
+  /** Also keeps a position in view, where the scent cone starts, from under the card. */
+  openWindCard(): void;
   setDraftCoordinate(coordinate: Coordinate | null): void;
   setModalName(modalName: MapModalName | null): void;
 }
@@ -120,6 +122,13 @@ export function createMapStore(
     },
     setSelection(selection) {
       set({ selection, fittedTarget: null });
+    },
+    openWindCard() {
+      const { fix } = location.getState();
+      get().setSelection({ kind: 'wind' });
+      if (!get().isFollowing && fix && visibleBounds && isInsideBox(fix, visibleBounds)) {
+        get().centerOn(fix);
+      }
     },
     setDraftCoordinate(draftCoordinate) {
       set({ draftCoordinate });

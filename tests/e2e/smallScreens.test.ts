@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { createGroup } from '../../dev/demo/apiUsers';
 import { DEMO_CENTER } from '../../dev/demo/demoArea';
+import { projectCoordinate } from '../../src/utils/geodesy';
 import { test } from './support/fixtures';
 import { openTool } from './support/huntSteps';
 import type { Phone } from './support/Phone';
@@ -22,6 +23,19 @@ test('at 130% text on a small phone, the wind card leaves the position uncovered
   const phone = await openPhone({ frame: 'smallPhone', fontScale: 1.3 });
 
   await openTool(phone, 'Wind');
+
+  await expect.poll(() => isPositionUncovered(phone)).toBe(true);
+});
+
+test('the wind card uncovers the position of a map that does not follow it', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({ frame: 'smallPhone' });
+  await expect(phone.page.getByRole('button', { name: 'Mark here' })).toBeEnabled();
+  await phone.map.moveCamera(projectCoordinate(DEMO_CENTER, 0, 700), 13.5);
+
+  await openTool(phone, 'Wind');
+  await phone.map.waitUntilIdle();
 
   await expect.poll(() => isPositionUncovered(phone)).toBe(true);
 });

@@ -17,8 +17,6 @@ import { Touchable } from '../common/Touchable';
 
 const CHIP_GAP = 6;
 const SCROLL_TAB_WIDTH = 28;
-/** A chip's corner radius: the scroll view's edge is hidden this far under the pinned chip. */
-const PINNED_CHIP_OVERLAP = 17;
 
 interface Props {
   /** Comes first, and does not scroll. */
@@ -106,9 +104,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // A scroll view clips, so it reaches past the margins to hold the shadows and touch targets.
   bleed: { flexDirection: 'row', marginHorizontal: -SPACING.md, marginVertical: -SPACING.sm },
   pinnedChip: {
-    zIndex: 1,
     marginLeft: SPACING.md,
-    marginRight: -PINNED_CHIP_OVERLAP,
+    // With no gap, the end of a scrolled chip would read as part of the pinned one.
+    marginRight: CHIP_GAP,
     paddingVertical: SPACING.sm,
   },
   viewport: { flex: 1, alignItems: 'flex-start' },
@@ -120,7 +118,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  lineAfterPinnedChip: { paddingLeft: PINNED_CHIP_OVERLAP + CHIP_GAP },
+  lineAfterPinnedChip: { paddingLeft: 0 },
   wrappedLines: { flexDirection: 'row', flexWrap: 'wrap', columnGap: CHIP_GAP, rowGap: SPACING.sm },
   scrollTarget: {
     position: 'absolute',

@@ -7,7 +7,7 @@ import { MapChip } from '../map/MapChip';
 export function WindChip(): ReactElement | null {
   const { t } = useTranslation();
   const wind = useWind();
-  const setSelection = useAppStore('map', state => state.setSelection);
+  const openWindCard = useAppStore('map', state => state.openWindCard);
   if (!wind) {
     return null;
   }
@@ -18,7 +18,7 @@ export function WindChip(): ReactElement | null {
       icon="weather-windy"
       text={text}
       label={`${text}. ${t('wind.status', { direction, age: wind.age })}`}
-      onPress={() => setSelection({ kind: 'wind' })}
+      onPress={openWindCard}
     />
   );
 }

@@ -5,12 +5,12 @@ import { ToolTile, type ToolProps } from '../map/ToolTile';
 
 export function WindTool({ onClose }: ToolProps): ReactElement {
   const { t } = useTranslation();
-  const setSelection = useAppStore('map', state => state.setSelection);
+  const openWindCard = useAppStore('map', state => state.openWindCard);
 
-  function openWindCard(): void {
+  function handlePress(): void {
     onClose();
-    setSelection({ kind: 'wind' });
+    openWindCard();
   }
 
-  return <ToolTile icon="weather-windy" label={t('wind.title')} onPress={openWindCard} />;
+  return <ToolTile icon="weather-windy" label={t('wind.title')} onPress={handlePress} />;
 }
