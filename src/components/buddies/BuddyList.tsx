@@ -2,41 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatJoinCode, type Group } from '../../domain/buddies/group';
-import type { Member } from '../../domain/buddies/member';
 import { useBuddies, useMembers } from '../../hooks/useBuddies';
 import { useListOrigin } from '../../hooks/useListOrigin';
 import { useNowMs } from '../../hooks/useNowMs';
-import { useShowOnMap } from '../../hooks/useShowOnMap';
 import { HOUR_MS, SECOND_MS } from '../../utils/formatTime';
-import type { Coordinate } from '../../utils/geodesy';
 import { Banner } from '../common/Banner';
-import { DirectionLabel } from '../common/DirectionLabel';
-import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 import { RollCallSummary } from '../rollCall/RollCallSummary';
-import { BuddyAvatar } from './BuddyAvatar';
-import { useBuddyStatus } from './useBuddyStatus';
-
-interface RowProps {
-  buddy: Member;
-  origin: Coordinate | null;
-  nowMs: number;
-}
-
-function BuddyRow({ buddy, origin, nowMs }: RowProps): ReactElement {
-  const showOnMap = useShowOnMap();
-  const { position, state, text } = useBuddyStatus(buddy, nowMs);
-  const kind = state === 'sos' ? 'sos' : 'buddy';
-  return (
-    <ListRow
-      title={buddy.displayName}
-      subtitle={text}
-      leading={<BuddyAvatar name={buddy.displayName} state={state} />}
-      trailing={origin && position && <DirectionLabel from={origin} to={position} />}
-      onPress={position ? () => showOnMap({ kind, id: buddy.userId }, position) : undefined}
-    />
-  );
-}
+import { BuddyRow } from './BuddyRow';
 
 /** In order of joining, so that no row moves under a finger. */
 export function BuddyList({ group }: { group: Group }): ReactElement | null {
