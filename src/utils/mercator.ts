@@ -33,6 +33,11 @@ export function getMetersPerPixel({ center, zoom }: NorthUpCamera): number {
   return parallelLengthM / (WORLD_SIZE_PX * 2 ** zoom);
 }
 
+/** The side of one pixel at `zoom`, in the units of a `WorldPoint`. */
+export function getPixelSize(zoom: number): number {
+  return 1 / (WORLD_SIZE_PX * 2 ** zoom);
+}
+
 /** The distance on screen between two coordinates at `zoom`. */
 export function getPixelDistance(from: Coordinate, to: Coordinate, zoom: number): number {
   const [start, end] = [toWorldPoint(from), toWorldPoint(to)];

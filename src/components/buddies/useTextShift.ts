@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
 import type { Coordinate } from '../../utils/geodesy';
-import { getPixelDistance, getPixelOffset } from '../../utils/mercator';
+import { getPixelDistance, getPixelOffset, getPixelSize } from '../../utils/mercator';
 
 /** The direction on screen in which a disc's text moves to clear the position dot. */
 export type TextShift = 'up' | 'down';
@@ -21,29 +21,39 @@ export function useMarkerZoom(): number {
 
 /**
  * Returns a function that gives the shift of the text at a coordinate, or undefined when the
- * position dot does not cover it. A fix causes a render only near one of `markers`.
+ * position dot does not cover it. A fix causes a render only near one of `markers`, and only when
+ * it moves to another pixel.
  */
 export function useTextShift(
   markers: readonly Coordinate[],
 ): (textCenter: Coordinate) => TextShift | undefined {
   const zoom = useMarkerZoom();
-  const nearbyFix = useAppStore('location', ({ fix }) =>
-    fix && markers.some(marker => getPixelDistance(marker, fix, zoom) < NEARBY_DISTANCE_PX)
-      ? fix
-      : null,
+  const isNearby = useAppStore(
+    'location',
+    ({ fix }) =>
+      fix !== null &&
+      markers.some(marker => getPixelDistance(marker, fix, zoom) < NEARBY_DISTANCE_PX),
   );
-  const bearingDeg = useAppStore('map', state => (nearbyFix ? state.camera.bearingDeg : 0));
+  const pixelDeg = 360 * getPixelSize(zoom);
+  const roundToPixel = (degrees: number): number => Math.round(degrees / pixelDeg) * pixelDeg;
+  const lat = useAppStore('location', ({ fix }) =>
+    isNearby && fix ? roundToPixel(fix.lat) : null,
+  );
+  const lon = useAppStore('location', ({ fix }) =>
+    isNearby && fix ? roundToPixel(fix.lon) : null,
+  );
+  const bearingDeg = useAppStore('map', state => (isNearby ? state.camera.bearingDeg : 0));
   return useCallback(
     textCenter => {
-      if (!nearbyFix) {
+      if (lat === null || lon === null) {
         return undefined;
       }
-      const { x, y } = getPixelOffset({ center: textCenter, zoom, bearingDeg }, nearbyFix);
+      const { x, y } = getPixelOffset({ center: textCenter, zoom, bearingDeg }, { lat, lon });
       if (Math.abs(x) >= OVERLAP_X_PX || Math.abs(y) >= OVERLAP_Y_PX) {
         return undefined;
       }
       return y > DEAD_ZONE_PX ? 'up' : 'down';
     },
-    [bearingDeg, nearbyFix, zoom],
+    [bearingDeg, lat, lon, zoom],
   );
 }

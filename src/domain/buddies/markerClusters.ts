@@ -1,5 +1,10 @@
 import type { Coordinate } from '../../utils/geodesy';
-import { getPixelDistance } from '../../utils/mercator';
+import {
+  getPixelDistance,
+  getPixelSize,
+  toWorldPoint,
+  type WorldPoint,
+} from '../../utils/mercator';
 
 /** Discs whose centers are closer than this cover each other's initials. */
 const LINK_DISTANCE_PX = 32;
@@ -13,17 +18,22 @@ export function clusterMarkers<Marker extends Coordinate>(
   markers: readonly Marker[],
   zoom: number,
 ): Cluster<Marker>[] {
-  let clusters: Cluster<Marker>[] = [];
+  const linkDistance = LINK_DISTANCE_PX * getPixelSize(zoom);
+  let clusters: Cluster<WorldPoint & { marker: Marker }>[] = [];
   for (const marker of markers) {
+    const { x, y } = toWorldPoint(marker);
     const linkedClusters = clusters.filter(cluster =>
-      cluster.some(member => getPixelDistance(member, marker, zoom) < LINK_DISTANCE_PX),
+      cluster.some(member => Math.hypot(member.x - x, member.y - y) < linkDistance),
     );
     clusters = [
       ...clusters.filter(cluster => !linkedClusters.includes(cluster)),
-      [marker, ...linkedClusters.flat()],
+      [{ x, y, marker }, ...linkedClusters.flat()],
     ];
   }
-  return clusters;
+  return clusters.map(([first, ...others]) => [
+    first.marker,
+    ...others.map(({ marker }) => marker),
+  ]);
 }
 
 /** The centroid, or the member nearest to it when the members surround empty ground. */
@@ -32,7 +42,8 @@ export function getClusterCenter(members: readonly Coordinate[], zoom: number): 
     lat: members.reduce((sum, { lat }) => sum + lat, 0) / members.length,
     lon: members.reduce((sum, { lon }) => sum + lon, 0) / members.length,
   };
-  const getOffsetPx = (member: Coordinate): number => getPixelDistance(member, centroid, zoom);
-  const nearest = members.reduce((a, b) => (getOffsetPx(b) < getOffsetPx(a) ? b : a));
-  return getOffsetPx(nearest) <= MAX_CENTER_OFFSET_PX ? centroid : nearest;
+  const nearest = members
+    .map(member => ({ member, offsetPx: getPixelDistance(member, centroid, zoom) }))
+    .reduce((a, b) => (b.offsetPx < a.offsetPx ? b : a));
+  return nearest.offsetPx <= MAX_CENTER_OFFSET_PX ? centroid : nearest.member;
 }
