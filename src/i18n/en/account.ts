@@ -18,7 +18,7 @@ export const account = {
   hidePassword: 'Hide password',
   changeName: 'Change your name',
   newPasswordMessage: 'Saving a new password signs out your other devices.',
-  signedOut: 'Needed only for buddies and to restore a purchase.',
+  signedOut: 'Not signed in. Needed only for buddies and to restore a purchase.',
   sessionEnded: 'Your sign-in has ended. Sign in again to reconnect.',
   verification: {
     title: 'Check your email',
