@@ -49,3 +49,15 @@ test('a fix renders the live figures and leaves the tab bar alone', async () => 
   expect(renderedTexts).toContainEqual(expect.stringMatching(/\d/));
   expect(renderedTexts).not.toContain('Settings');
 });
+
+test('a buddy’s position gives the empty SOS overlay no new data', async () => {
+  const { phone, broadcast } = await createBuddyPhone({ stage: 'sharing' });
+  await renderApp(phone);
+  const { overlays } = phone.mapRenderer.getMap();
+  const earlierData = overlays.get('sos')!.data;
+
+  await runAndSettle(() => broadcast('position', createPosition(phone.clock.getTimeMs())));
+
+  expect(overlays.get('buddies')!.data.features).toHaveLength(1);
+  expect(overlays.get('sos')!.data).toBe(earlierData);
+});

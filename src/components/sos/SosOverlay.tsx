@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Member } from '../../domain/buddies/member';
 import { createShortNameGetter } from '../../domain/buddies/shortName';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useBuddies } from '../../hooks/useBuddies';
@@ -18,6 +19,8 @@ import { createSosLayers } from '../buddies/buddyLayers';
 import { useTextShift } from '../buddies/useTextShift';
 import { MapOverlay } from '../map/MapOverlay';
 
+const NO_BUDDIES: Member[] = [];
+
 /** A marker for each buddy's SOS, and a line from the hunter to the selected one. */
 export function SosOverlay(): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +34,9 @@ export function SosOverlay(): ReactElement {
   const nowMs = useNowMs(alerts.length > 0 ? MARKER_AGE_INTERVAL_MS : HOUR_MS);
   const layers = useMemo(() => createSosLayers(colors), [colors]);
   const getTextShift = useTextShift(alerts.flatMap(({ position }) => position ?? []));
-  const buddies = useBuddies();
+  // With no alert, a buddy's update must not give the map new data.
+  const groupBuddies = useBuddies();
+  const buddies = alerts.length > 0 ? groupBuddies : NO_BUDDIES;
   const data = useMemo(() => {
     const getShortName = createShortNameGetter(buddies);
     const features = alerts.flatMap(({ userId: id, displayName, position }) => {
