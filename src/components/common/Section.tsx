@@ -2,8 +2,8 @@ import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { SPACING } from '../../styles/theme';
-import { AppText } from './AppText';
 import { Card } from './Card';
+import { SectionTitle } from './SectionTitle';
 import { Column } from './Stack';
 
 /** A titled card of rows, with a divider between them. */
@@ -17,11 +17,7 @@ export function Section({
   const styles = useStyles();
   return (
     <Column gap="sm">
-      {title && (
-        <AppText role="heading" variant="labelStrong" color="onSurfaceVariant" style={styles.title}>
-          {title}
-        </AppText>
-      )}
+      {title && <SectionTitle>{title}</SectionTitle>}
       <Card>
         {Children.toArray(children).map((child, index) => (
           <Fragment key={index}>
@@ -35,6 +31,5 @@ export function Section({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  title: { paddingHorizontal: SPACING.xs },
   divider: { height: 1, marginHorizontal: SPACING.lg, backgroundColor: colors.divider },
 }));

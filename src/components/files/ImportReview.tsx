@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ImportPlan } from '../../domain/importPlan';
 import { SPACING } from '../../styles/theme';
-import { AppText } from '../common/AppText';
 import { CardList } from '../common/CardList';
+import { SectionTitle } from '../common/SectionTitle';
 import { Column } from '../common/Stack';
 import { ItemCounts } from './ItemCounts';
 import { PlannedItemRow } from './PlannedItemRow';
@@ -41,16 +41,7 @@ export function ImportReview({
             {hasItems && <ItemCounts items={plannedItems.map(({ item }) => item)} />}
           </SummaryCard>
           {skippedFeatures.length > 0 && <SkippedFeatureSection features={skippedFeatures} />}
-          {hasItems && (
-            <AppText
-              role="heading"
-              variant="labelStrong"
-              color="onSurfaceVariant"
-              style={styles.title}
-            >
-              {t('files.import.itemsTitle')}
-            </AppText>
-          )}
+          {hasItems && <SectionTitle>{t('files.import.itemsTitle')}</SectionTitle>}
         </Column>
       }
     />
@@ -59,5 +50,4 @@ export function ImportReview({
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.sm },
-  title: { paddingHorizontal: SPACING.xs },
 });

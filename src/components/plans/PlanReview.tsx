@@ -5,13 +5,13 @@ import { StyleSheet } from 'react-native';
 import { useAppStore } from '../../hooks/useAppStore';
 import type { LoadedPreview } from '../../stores/buddies/planPreviewStore';
 import { SPACING } from '../../styles/theme';
-import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { CardList } from '../common/CardList';
 import { IconBadge } from '../common/IconBadge';
 import { ListRow } from '../common/ListRow';
+import { SectionTitle } from '../common/SectionTitle';
 import { Column } from '../common/Stack';
 import { ItemCounts } from '../files/ItemCounts';
 import { PlannedItemRow } from '../files/PlannedItemRow';
@@ -88,16 +88,7 @@ export function PlanReview({ preview }: { preview: LoadedPreview }): ReactElemen
           {merge.skippedFeatures.length > 0 && (
             <SkippedFeatureSection features={merge.skippedFeatures} />
           )}
-          {rows.length > 0 && (
-            <AppText
-              role="heading"
-              variant="labelStrong"
-              color="onSurfaceVariant"
-              style={styles.heading}
-            >
-              {t('plans.preview.changes')}
-            </AppText>
-          )}
+          {rows.length > 0 && <SectionTitle>{t('plans.preview.changes')}</SectionTitle>}
         </Column>
       }
     />
@@ -106,5 +97,4 @@ export function PlanReview({ preview }: { preview: LoadedPreview }): ReactElemen
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.sm },
-  heading: { paddingHorizontal: SPACING.xs },
 });
