@@ -1,7 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../components/common/Button';
 import { Row } from '../components/common/Stack';
 import { StackScreen } from '../components/common/StackScreen';
@@ -44,7 +43,7 @@ export function PointFormScreen({
       icon="map-marker-plus-outline"
       title={t('point' in route.params ? 'points.form.editTitle' : 'points.form.addTitle')}
       footer={
-        <Row style={styles.buttons}>
+        <Row isWrapping>
           <Button
             isFlexible
             variant="outlined"
@@ -67,5 +66,3 @@ export function PointFormScreen({
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({ buttons: { flexWrap: 'wrap' } });

@@ -17,11 +17,19 @@ export function Column({ gap, isFlexible, style, ...viewProps }: Props): ReactEl
   );
 }
 
-export function Row({ gap = 'sm', style, ...columnProps }: Props): ReactElement {
-  return <Column {...columnProps} gap={gap} style={[styles.row, style]} />;
+interface RowProps extends Props {
+  /** Moves a child that does not fit to the next line. */
+  isWrapping?: boolean;
+}
+
+export function Row({ gap = 'sm', isWrapping, style, ...columnProps }: RowProps): ReactElement {
+  return (
+    <Column {...columnProps} gap={gap} style={[styles.row, isWrapping && styles.wrapping, style]} />
+  );
 }
 
 const styles = StyleSheet.create({
   flexible: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
 });

@@ -52,7 +52,7 @@ export function PathCard({
           onPress={onPress}
         />
         <Row gap="xs" style={styles.actions}>
-          <Row isFlexible style={styles.buttons}>
+          <Row isFlexible isWrapping>
             {children}
           </Row>
           <IconButton
@@ -75,5 +75,4 @@ export function PathCard({
 
 const styles = StyleSheet.create({
   actions: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingBottom: SPACING.md },
-  buttons: { flexWrap: 'wrap' },
 });

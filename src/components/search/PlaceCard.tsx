@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { MAX_NAME_LENGTH } from '../../domain/name';
 import type { Place } from '../../domain/place';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -35,7 +34,7 @@ export function PlaceCard({ coordinate: { lat, lon }, place }: Props): ReactElem
   return (
     <MapCard
       actions={
-        <Row style={styles.buttons}>
+        <Row isWrapping>
           <Button
             isFlexible
             variant="outlined"
@@ -67,5 +66,3 @@ export function PlaceCard({ coordinate: { lat, lon }, place }: Props): ReactElem
     </MapCard>
   );
 }
-
-const styles = StyleSheet.create({ buttons: { flexWrap: 'wrap' } });

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useEmergencyLinks } from '../../hooks/useEmergencyLinks';
 import { Button } from '../common/Button';
 import { Row } from '../common/Stack';
@@ -11,7 +10,7 @@ export function EmergencyButtons(): ReactElement {
   const { call911, sendText } = useEmergencyLinks();
   const position = useEmergencyPosition();
   return (
-    <Row style={styles.buttons}>
+    <Row isWrapping>
       <Button isFlexible variant="danger" icon="phone" label={t('sos.call911')} onPress={call911} />
       <Button
         isFlexible
@@ -23,7 +22,3 @@ export function EmergencyButtons(): ReactElement {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexWrap: 'wrap' },
-});

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { SosAlert } from '../../domain/buddies/sosAlert';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useEmergencyLinks } from '../../hooks/useEmergencyLinks';
@@ -28,7 +27,7 @@ export function SosActions({ alert }: { alert: SosAlert }): ReactElement {
   }
 
   return (
-    <Row style={styles.buttons}>
+    <Row isWrapping>
       <Button
         isFlexible
         variant="safety"
@@ -46,5 +45,3 @@ export function SosActions({ alert }: { alert: SosAlert }): ReactElement {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ buttons: { flexWrap: 'wrap' } });

@@ -58,7 +58,7 @@ export function RecordingActions({ track }: { track: Track }): ReactElement {
   return (
     <>
       {!isShortLayout && (
-        <Row style={styles.buttons}>
+        <Row isWrapping>
           <Button isFlexible variant={isPaused ? 'primary' : 'outlined'} {...pauseAction} />
           <Button isFlexible variant="outlined" {...stopAction} />
         </Row>
@@ -104,6 +104,5 @@ export function RecordingActions({ track }: { track: Track }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  buttons: { flexWrap: 'wrap' },
   resumeFill: { borderRadius: RADII.pill, backgroundColor: colors.primary },
 }));

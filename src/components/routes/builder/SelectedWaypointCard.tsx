@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../common/Button';
 import { Row } from '../../common/Stack';
 import { MapCard, MapCardHeader } from '../../map/MapCard';
@@ -18,7 +17,7 @@ export function SelectedWaypointCard({ title, onAppend, onRemove, onClose }: Pro
   return (
     <MapCard>
       <MapCardHeader title={title} subtitle={t('routes.builder.moveHint')} onClose={onClose} />
-      <Row style={styles.buttons}>
+      <Row isWrapping>
         <Button
           isFlexible
           variant="outlined"
@@ -37,5 +36,3 @@ export function SelectedWaypointCard({ title, onAppend, onRemove, onClose }: Pro
     </MapCard>
   );
 }
-
-const styles = StyleSheet.create({ buttons: { flexWrap: 'wrap' } });
