@@ -9,6 +9,7 @@ import {
   getVisibleBounds,
   offsetCamera,
   projectBox,
+  type NorthUpCamera,
 } from '../utils/mercator';
 import { getRectangleSize, type PixelRectangle, type PixelSize } from '../utils/pixelRectangle';
 import { useStores } from './useAppStore';
@@ -19,8 +20,6 @@ const DEFAULT_ZOOM = 11;
 const MAX_FIT_ZOOM = 13;
 const MAX_VERTICAL_INSET_PX = 60;
 const HORIZONTAL_INSET_PX = 20;
-
-type NorthUpCamera = Omit<MapCamera, 'bearingDeg'>;
 
 /** The area that the user chose, and its rectangle in the layout of `limits`. */
 interface Selection {

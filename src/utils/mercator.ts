@@ -8,7 +8,7 @@ export interface WorldPoint {
   y: number;
 }
 
-interface NorthUpCamera {
+export interface NorthUpCamera {
   center: Coordinate;
   zoom: number;
 }

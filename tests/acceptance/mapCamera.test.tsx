@@ -4,7 +4,7 @@ import { projectCoordinate } from '../../src/utils/geodesy';
 import { addPoint, ORIGIN } from '../support/records';
 import { fillField, launchApp, runAndSettle } from '../support/renderApp';
 
-const ELSEWHERE = projectCoordinate(ORIGIN, 90, 500);
+const OFFSET_COORDINATE = projectCoordinate(ORIGIN, 90, 500);
 
 async function launchWithFix(window = { width: 390, height: 844 }) {
   Dimensions.set({ window: { ...window, scale: 2, fontScale: 1 } });
@@ -17,7 +17,9 @@ async function launchWithFix(window = { width: 390, height: 844 }) {
 /** Jest runs no layout, so this reports the card's height to the view around it. */
 async function openPointCard(phone, height: number) {
   await runAndSettle(() =>
-    phone.stores.map.getState().setSelection({ kind: 'point', id: addPoint(phone, ELSEWHERE).id }),
+    phone.stores.map
+      .getState()
+      .setSelection({ kind: 'point', id: addPoint(phone, OFFSET_COORDINATE).id }),
   );
   let view = screen.getByRole('heading', { name: 'North stand' });
   while (!(view.props.onLayout && view.props.pointerEvents === 'box-none')) {
@@ -44,7 +46,7 @@ test('a card that opens moves the followed position above it', async () => {
 
 test('a card that opens does not move a panned map', async () => {
   const { phone, map, moveCamera } = await launchWithFix();
-  map.pan({ center: ELSEWHERE });
+  map.pan({ center: OFFSET_COORDINATE });
   moveCamera.mockClear();
 
   await openPointCard(phone, 200);
@@ -55,12 +57,12 @@ test('a card that opens does not move a panned map', async () => {
 test('a rotation keeps the center of a panned map', async () => {
   const { map, moveCamera } = await launchWithFix();
   await resizeMap(390, 760);
-  map.pan({ center: ELSEWHERE });
+  map.pan({ center: OFFSET_COORDINATE });
   moveCamera.mockClear();
 
   await resizeMap(640, 300);
 
-  expect(moveCamera.mock.lastCall[0]).toEqual({ center: ELSEWHERE });
+  expect(moveCamera.mock.lastCall[0]).toEqual({ center: OFFSET_COORDINATE });
 });
 
 test('in the wide layout, the map marks the point that the form adds', async () => {
@@ -75,7 +77,7 @@ test('in the wide layout, the map marks the point that the form adds', async () 
 
 test('the mark of a new point follows the typed coordinates', async () => {
   const { map } = await launchWithFix({ width: 1024, height: 768 });
-  await runAndSettle(() => map.longPress(ELSEWHERE));
+  await runAndSettle(() => map.longPress(OFFSET_COORDINATE));
 
   await fillField('Coordinates', '45.002, -110.003');
 

@@ -5,7 +5,7 @@ import { launchBuddyApp } from '../support/launchBuddyApp';
 import { addPoint, ORIGIN } from '../support/records';
 import { launchApp, openTab, pressButton, pressByRole, runAndSettle } from '../support/renderApp';
 
-async function launchOnStandRow() {
+async function launchOnStandCard() {
   const app = await launchBuddyApp({ stage: 'sharing' });
   await runAndSettle(() =>
     app.phone.stores.map.getState().setSelection({ kind: 'point', id: addPoint(app.phone).id }),
@@ -14,7 +14,7 @@ async function launchOnStandRow() {
 }
 
 test('a stand’s card checks in', async () => {
-  const { server } = await launchOnStandRow();
+  const { server } = await launchOnStandCard();
 
   await pressButton('I’m on this stand');
 
@@ -23,7 +23,7 @@ test('a stand’s card checks in', async () => {
 });
 
 test('a stand’s card warns of a buddy who is on the same tree', async () => {
-  const { server, broadcast } = await launchOnStandRow();
+  const { server, broadcast } = await launchOnStandCard();
   const at = new Date(server.getTimeMs()).toISOString();
   const stand = { name: 'Big oak', lat: 45.0001, lon: -110, at };
 

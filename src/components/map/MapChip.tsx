@@ -77,7 +77,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: 7,
     paddingRight: 9,
     borderRadius: RADII.pill,
-    // The border separates the pinned chip from one that scrolls under it.
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surface,

@@ -32,7 +32,7 @@ export function BatteryWarningCard(): ReactElement {
         onClose={() => map.getState().setSelection(null)}
       />
       <AppText variant="label" color="onSurfaceVariant">
-        {preventOrphanWord(t('tracks.batteryMessage'))}
+        {t('tracks.batteryMessage')}
       </AppText>
     </MapCard>
   );

@@ -6,7 +6,6 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useIsLandscapePhone } from '../../hooks/useIsShortLayout';
 import { useWind } from '../../hooks/useWind';
 import { SPACING } from '../../styles/theme';
-import { preventOrphanWord } from '../../utils/lineBreaks';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Column, Row } from '../common/Stack';
@@ -37,7 +36,7 @@ export function WindCard(): ReactElement {
             <AppText variant={wind ? 'labelStrong' : 'label'}>
               {wind
                 ? t('wind.from', { direction: t(`wind.directions.${wind.direction}`) })
-                : preventOrphanWord(t('wind.prompt'))}
+                : t('wind.prompt')}
             </AppText>
             {wind && (
               <AppText variant="caption" color="onSurfaceVariant">
